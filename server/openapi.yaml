@@ -1,0 +1,1101 @@
+openapi: 3.0.3
+info:
+  title: Trocarta API
+  version: 1.0.0
+  description: |
+    Lists are `{items, nextCursor}` with opaque cursors. Times are RFC 3339 in UTC. Text lengths count
+    Unicode code points. A create request carries a client-generated `id`; repeating it returns the
+    first result. Every response has an `X-Server-Time` header with the server's clock.
+
+    Errors: 400 invalid input; 401 no valid session; 402 a free limit or a Pro feature; 404 missing or
+    another user's; 409 a state conflict; 413 too large; 429 rate limit.
+security:
+  - bearerAuth: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '200': {description: The database answers and the search index is built.}
+        default: {$ref: '#/components/responses/Error'}
+
+  /auth/email/code:
+    post:
+      operationId: requestSignInCode
+      security: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SignInCodeRequest'}}}
+      responses:
+        '204': {description: 'The code was sent, whether or not the account exists.'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/email/verify:
+    post:
+      operationId: verifySignInCode
+      security: []
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SignInCodeVerification'}}}
+      responses:
+        '200':
+          description: A new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SessionToken'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/renew:
+    post:
+      operationId: renewSession
+      responses:
+        '200':
+          description: A token for the same session, valid for another 30 days.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SessionToken'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      responses:
+        '204': {description: The session is revoked.}
+        default: {$ref: '#/components/responses/Error'}
+
+  /me:
+    get:
+      operationId: getMe
+      tags: [Me]
+      responses:
+        '200':
+          description: The signed-in user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateMe
+      tags: [Me]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/UserChanges'}}}
+      responses:
+        '200':
+          description: The updated user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/onboarding:
+    post:
+      operationId: completeOnboarding
+      tags: [Me]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/OnboardingRequest'}}}
+      responses:
+        '200':
+          description: The user. Repeating the request returns the first result.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/regions/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    put:
+      operationId: saveRegion
+      tags: [Me, Explore, Listings]
+      description: Creates or replaces a region. The user's listings follow the home region.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/RegionInput'}}}
+      responses:
+        '200':
+          description: The updated user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /users/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getUser
+      tags: [Profiles]
+      responses:
+        '200':
+          description: A public profile.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PublicUser'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{id}/ratings:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: listUserRatings
+      tags: [Profiles]
+      parameters: [{$ref: '#/components/parameters/Cursor'}]
+      responses:
+        '200':
+          description: Received ratings, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/RatingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{id}/listings:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: listUserListings
+      tags: [Listings]
+      parameters: [{$ref: '#/components/parameters/Cursor'}, {$ref: '#/components/parameters/NameQuery'}]
+      responses:
+        '200':
+          description: The user's active listings, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ListingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /catalog/search:
+    get:
+      operationId: searchCatalog
+      description: One character finds only an exact name.
+      parameters:
+        - {name: game, in: query, required: true, schema: {$ref: '#/components/schemas/GameId'}}
+        - {name: q, in: query, required: true, schema: {type: string, minLength: 1, maxLength: 200}}
+        - {$ref: '#/components/parameters/SetCode'}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: Printings, best match first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CatalogCardPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /catalog/sets:
+    get:
+      operationId: listCatalogSets
+      parameters:
+        - {name: game, in: query, required: true, schema: {$ref: '#/components/schemas/GameId'}}
+      responses:
+        '200':
+          description: Every set of the game, by name.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CatalogSetPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /catalog/cards/{id}/printings:
+    get:
+      operationId: listCardPrintings
+      parameters:
+        - {name: id, in: path, required: true, schema: {$ref: '#/components/schemas/CatalogCardId'}}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: Every printing of the same card, this one included.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CatalogCardPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /prices:
+    get:
+      operationId: listPrices
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          description: Up to 200 catalog card ids, comma-separated.
+          schema: {type: string, minLength: 1, maxLength: 16000}
+      responses:
+        '200':
+          description: The known prices of those cards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ReferencePricePage'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /collection:
+    get:
+      operationId: getCollection
+      parameters:
+        - {name: sinceVersion, in: query, schema: {$ref: '#/components/schemas/CollectionVersion'}}
+      responses:
+        '200':
+          description: The rows changed after `sinceVersion`, or all rows. Repeat with `version` while `hasMore`.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CollectionDelta'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /collection/prices:
+    get:
+      operationId: getCollectionPrices
+      responses:
+        '200':
+          description: The prices of the user's cards, and the exchange rates.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CollectionPrices'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /collection/edits:
+    post:
+      operationId: applyCollectionEdits
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CollectionEditBatch'}}}
+      responses:
+        '200':
+          description: One result for each edit, in order.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CollectionEditResults'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /listings:
+    get:
+      operationId: listMyListings
+      tags: [Listings]
+      parameters:
+        - {name: ownedCardId, in: query, schema: {type: string, format: uuid}}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The user's active and reserved listings, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ListingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createListing
+      tags: [Listings, Me]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/NewListing'}}}
+      responses:
+        '200':
+          description: The listing.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Listing'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /listings/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getListing
+      tags: [Listings]
+      responses:
+        '200':
+          description: The listing.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Listing'}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateListing
+      tags: [Listings]
+      description: Replaces the terms. `quantity` includes the reserved copies and cannot go below them.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ListingTerms'}}}
+      responses:
+        '200':
+          description: The listing.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Listing'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /listings/{id}/close:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: closeListing
+      tags: [Listings, Me]
+      description: Withdraws the unreserved copies.
+      responses:
+        '200':
+          description: The listing.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Listing'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /explore:
+    get:
+      operationId: exploreListings
+      tags: [Explore]
+      description: '`condition`, `finish` and `set` need Pro. Without `regionId`, covers all of the user''s regions.'
+      parameters:
+        - {$ref: '#/components/parameters/GameFilter'}
+        - {$ref: '#/components/parameters/NameQuery'}
+        - {$ref: '#/components/parameters/ConditionFilter'}
+        - {$ref: '#/components/parameters/FinishFilter'}
+        - {$ref: '#/components/parameters/SetCode'}
+        - {$ref: '#/components/parameters/RegionFilter'}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: Other users' active listings in range, boosted first, then newest.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ListingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /safe-zones:
+    get:
+      operationId: listSafeZones
+      tags: [SafeZones]
+      description: With `counterpartyId`, ranks by the longer of the two parties' distances instead.
+      parameters:
+        - {name: lat, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: lng, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {name: counterpartyId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: Up to 50 approved zones within 100 km, nearest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/NearbySafeZonePage'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /trades:
+    get:
+      operationId: listTrades
+      tags: [Trades]
+      parameters:
+        - {name: scope, in: query, schema: {$ref: '#/components/schemas/TradeScope'}}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The user's trades, most recently changed first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/TradePage'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: proposeTrade
+      tags: [Trades, Me]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/NewTrade'}}}
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getTrade
+      tags: [Trades]
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}/counter:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: counterTrade
+      tags: [Trades, Me]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Counteroffer'}}}
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}/accept:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: acceptTrade
+      tags: [Trades, Me, Listings, Explore]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Acceptance'}}}
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}/decline:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: declineTrade
+      tags: [Trades, Me]
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}/cancel:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: cancelTrade
+      tags: [Trades, Me, Listings, Explore]
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}/check-in:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: checkInTrade
+      tags: [Trades, Me, Listings, Explore, Profiles]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CheckInRequest'}}}
+      responses:
+        '200': {$ref: '#/components/responses/Trade'}
+        default: {$ref: '#/components/responses/Error'}
+  /trades/{id}/rating:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: rateTrade
+      tags: [Trades, Profiles]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/NewRating'}}}
+      responses:
+        '200':
+          description: The rating.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Rating'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /chats/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: listMessages
+      description: |
+        Without a parameter, the latest page. `nextCursor` is the value of the same parameter for the
+        next page (`before`, when none was given).
+      parameters:
+        - {name: after, in: query, schema: {type: integer, minimum: 0}}
+        - {name: before, in: query, schema: {type: integer, minimum: 1}}
+      responses:
+        '200':
+          description: Messages in ascending sequence order.
+          content: {application/json: {schema: {$ref: '#/components/schemas/MessagePage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /chats/{id}/read:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: markChatRead
+      tags: [Trades]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ReadMarker'}}}
+      responses:
+        '204': {description: Messages up to `sequence` no longer count as unread.}
+        default: {$ref: '#/components/responses/Error'}
+
+  /socket.io/:
+    get:
+      operationId: openSocket
+      description: |
+        Socket.IO, on the WebSocket transport only, with the JWT in the handshake's `auth.token`. The
+        client emits only after `ready`, and refetches its data on every `ready`.
+      responses:
+        '200':
+          description: The payload of each event, by event name.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SocketEvents'}}}
+
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
+
+  parameters:
+    Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    Cursor: {name: cursor, in: query, schema: {type: string, maxLength: 300}}
+    NameQuery: {name: q, in: query, schema: {type: string, maxLength: 200}}
+    SetCode: {name: set, in: query, schema: {type: string, maxLength: 40}}
+    GameFilter: {name: game, in: query, schema: {$ref: '#/components/schemas/GameId'}}
+    ConditionFilter: {name: condition, in: query, schema: {$ref: '#/components/schemas/Condition'}}
+    FinishFilter: {name: finish, in: query, schema: {$ref: '#/components/schemas/Finish'}}
+    RegionFilter: {name: regionId, in: query, schema: {type: string, format: uuid}}
+
+  responses:
+    Error:
+      description: An error.
+      content: {application/json: {schema: {$ref: '#/components/schemas/ApiError'}}}
+    Trade:
+      description: The trade.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Trade'}}}
+
+  schemas:
+    # Shared values
+    ApiError:
+      type: object
+      required: [code, message]
+      properties:
+        code: {$ref: '#/components/schemas/ErrorCode'}
+        message: {type: string, description: Technical English. The app translates `code`.}
+        field: {type: string}
+        limit: {$ref: '#/components/schemas/LimitName'}
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_input
+        - unauthorized
+        - not_found
+        - too_large
+        - rate_limited
+        - internal_error
+        - unavailable
+        - limit_reached
+        - pro_required
+        - invalid_code
+        - account_suspended
+        - onboarding_required
+        - user_blocked
+        - card_reserved
+        - card_changed
+        - collection_full
+        - insufficient_quantity
+        - already_listed
+        - listing_unavailable
+        - own_listing
+        - cash_required
+        - cards_required
+        - empty_offer
+        - invalid_trade_state
+        - stale_revision
+        - own_offer
+        - meeting_time_passed
+        - outside_check_in_radius
+        - outside_check_in_window
+        - inaccurate_location
+        - already_rated
+        - rating_window_closed
+    LimitName: {type: string, enum: [folders, regions, listings, trades]}
+    GameId: {type: string, enum: [magic, pokemon, yugioh, lorcana, onepiece]}
+    Condition: {type: string, enum: [M, NM, LP, MP, HP, DMG]}
+    Finish: {type: string, enum: [normal, foil]}
+    CardLanguage: {type: string, enum: [es, en, ja, fr, de, it, pt, ko, ru, zh-Hans, zh-Hant]}
+    Currency:
+      type: string
+      enum: [USD, EUR, ARS, BOB, CLP, COP, CRC, CUP, DOP, GTQ, HNL, MXN, NIO, PAB, PEN, PYG, UYU, VES]
+    Amount: {type: string, pattern: '^[0-9]{1,12}(\.[0-9]{1,2})?$'}
+    Money:
+      type: object
+      required: [amount, currency]
+      properties:
+        amount: {$ref: '#/components/schemas/Amount'}
+        currency: {$ref: '#/components/schemas/Currency'}
+    Latitude: {type: number, format: double, minimum: -80, maximum: 80}
+    Longitude: {type: number, format: double, minimum: -180, maximum: 180}
+    Quantity: {type: integer, minimum: 1, maximum: 999}
+
+    # Accounts
+    SignInCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: {type: string, maxLength: 254}
+        language: {$ref: '#/components/schemas/AppLanguage'}
+    AppLanguage: {type: string, enum: [es, en]}
+    SignInCodeVerification:
+      type: object
+      required: [email, code]
+      properties:
+        email: {type: string, maxLength: 254}
+        code: {type: string, pattern: '^[0-9]{6}$'}
+    SessionToken:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string, description: A JWT whose `sub` is the user id.}
+    DisplayName: {type: string, minLength: 3, maxLength: 24}
+    GameIds: {type: array, minItems: 1, uniqueItems: true, items: {$ref: '#/components/schemas/GameId'}}
+    RegionInput:
+      type: object
+      required: [name, lat, lng, radiusKm]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        radiusKm: {type: integer, minimum: 5, maximum: 100}
+    Region:
+      allOf:
+        - {$ref: '#/components/schemas/RegionInput'}
+        - type: object
+          required: [id]
+          properties:
+            id: {type: string, format: uuid}
+    OnboardingRequest:
+      type: object
+      required: [displayName, gameIds, currency, hasAcceptedTerms, region]
+      properties:
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        gameIds: {$ref: '#/components/schemas/GameIds'}
+        currency: {$ref: '#/components/schemas/Currency'}
+        hasAcceptedTerms:
+          type: boolean
+          description: The user accepts the terms, and is an adult or meets only with a responsible adult.
+        region: {$ref: '#/components/schemas/RegionInput'}
+    UserChanges:
+      type: object
+      properties:
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        gameIds: {$ref: '#/components/schemas/GameIds'}
+        currency: {$ref: '#/components/schemas/Currency'}
+    PublicUser:
+      type: object
+      required: [id, displayName, avatarUrl, isPro, isDeleted, ratingAvg, ratingCount, tradeCount, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string, description: Empty for a deleted user.}
+        avatarUrl: {type: string, nullable: true}
+        isPro: {type: boolean}
+        isDeleted: {type: boolean}
+        ratingAvg: {type: number, format: double, nullable: true}
+        ratingCount: {type: integer}
+        tradeCount: {type: integer}
+        createdAt: {type: string, format: date-time}
+    User:
+      allOf:
+        - {$ref: '#/components/schemas/PublicUser'}
+        - type: object
+          required: [email, isOnboarded, gameIds, currency, homeRegionId, regions, proExpiresAt, limits, usage]
+          properties:
+            email: {type: string}
+            isOnboarded: {type: boolean}
+            gameIds: {type: array, items: {$ref: '#/components/schemas/GameId'}}
+            currency: {$ref: '#/components/schemas/Currency'}
+            homeRegionId: {type: string, format: uuid, nullable: true}
+            regions: {type: array, items: {$ref: '#/components/schemas/Region'}}
+            proExpiresAt: {type: string, format: date-time, nullable: true}
+            limits:
+              description: The free tier's limits. They do not apply while `isPro`.
+              allOf: [{$ref: '#/components/schemas/LimitCounts'}]
+            usage: {$ref: '#/components/schemas/LimitCounts'}
+    LimitCounts:
+      type: object
+      required: [folders, regions, listings, trades]
+      properties:
+        folders: {type: integer}
+        regions: {type: integer}
+        listings: {type: integer}
+        trades: {type: integer}
+
+    # Catalog
+    CatalogCardId: {type: string, minLength: 1, maxLength: 80}
+    CatalogCard:
+      type: object
+      required: [id, gameId, setCode, setName, number, name, nameEs, imageUrl, rarity, prices]
+      properties:
+        id: {$ref: '#/components/schemas/CatalogCardId'}
+        gameId: {$ref: '#/components/schemas/GameId'}
+        setCode: {type: string}
+        setName: {type: string}
+        number: {type: string}
+        name: {type: string}
+        nameEs: {type: string, nullable: true}
+        imageUrl: {type: string, nullable: true}
+        rarity: {type: string}
+        prices: {type: array, items: {$ref: '#/components/schemas/ReferencePrice'}}
+    CatalogCardPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CatalogCard'}}
+        nextCursor: {type: string, nullable: true}
+    CatalogSet:
+      type: object
+      required: [code, name, cardCount]
+      properties:
+        code: {type: string}
+        name: {type: string}
+        cardCount: {type: integer, description: Distinct card numbers.}
+    CatalogSetPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CatalogSet'}}
+        nextCursor: {type: string, nullable: true}
+    ReferencePrice:
+      type: object
+      required: [catalogCardId, finish, priceUsd, source, fetchedAt]
+      properties:
+        catalogCardId: {$ref: '#/components/schemas/CatalogCardId'}
+        finish: {$ref: '#/components/schemas/Finish'}
+        priceUsd: {$ref: '#/components/schemas/Amount'}
+        source: {type: string, description: 'The provider''s name, `import` for a catalog file, or `demo`.'}
+        fetchedAt: {type: string, format: date-time}
+    ReferencePricePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ReferencePrice'}}
+        nextCursor: {type: string, nullable: true}
+    ExchangeRate:
+      type: object
+      required: [currency, unitsPerUsd, fetchedAt]
+      properties:
+        currency: {$ref: '#/components/schemas/Currency'}
+        unitsPerUsd: {type: string, description: A positive decimal.}
+        fetchedAt: {type: string, format: date-time}
+
+    # Collection
+    CollectionVersion: {type: string, maxLength: 100, description: Opaque.}
+    FolderName: {type: string, minLength: 1, maxLength: 40}
+    Folder:
+      type: object
+      required: [id, name, sortOrder]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/FolderName'}
+        sortOrder: {type: integer}
+    OwnedCard:
+      type: object
+      required: [id, catalogCardId, folderId, condition, finish, language, quantity, estPrice, reservedQty, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        catalogCardId: {$ref: '#/components/schemas/CatalogCardId'}
+        folderId: {type: string, format: uuid, nullable: true}
+        condition: {$ref: '#/components/schemas/Condition'}
+        finish: {$ref: '#/components/schemas/Finish'}
+        language: {$ref: '#/components/schemas/CardLanguage'}
+        quantity: {$ref: '#/components/schemas/Quantity'}
+        estPrice: {nullable: true, allOf: [{$ref: '#/components/schemas/Money'}]}
+        reservedQty: {type: integer}
+        createdAt: {type: string, format: date-time}
+    CollectionDelta:
+      type: object
+      required: [folders, cards, catalogCards, deletedIds, version, hasMore]
+      properties:
+        folders: {type: array, items: {$ref: '#/components/schemas/Folder'}}
+        cards: {type: array, items: {$ref: '#/components/schemas/OwnedCard'}}
+        catalogCards: {type: array, items: {$ref: '#/components/schemas/CatalogCard'}}
+        deletedIds: {type: array, items: {type: string, format: uuid}}
+        version: {$ref: '#/components/schemas/CollectionVersion'}
+        hasMore: {type: boolean}
+    CollectionPrices:
+      type: object
+      required: [prices, exchangeRates]
+      properties:
+        prices: {type: array, items: {$ref: '#/components/schemas/ReferencePrice'}}
+        exchangeRates: {type: array, items: {$ref: '#/components/schemas/ExchangeRate'}}
+    OwnedCardChanges:
+      description: The changed fields. A new card needs all but `folderId` and `estPrice`; null clears those two.
+      type: object
+      required: [id]
+      properties:
+        id: {type: string, format: uuid}
+        catalogCardId: {$ref: '#/components/schemas/CatalogCardId'}
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-import: {path: github.com/oapi-codegen/nullable}
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        condition: {$ref: '#/components/schemas/Condition'}
+        finish: {$ref: '#/components/schemas/Finish'}
+        language: {$ref: '#/components/schemas/CardLanguage'}
+        quantity: {$ref: '#/components/schemas/Quantity'}
+        estPrice:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/Money'}]
+          x-go-type: nullable.Nullable[Money]
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+    FolderChanges:
+      type: object
+      required: [id]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/FolderName'}
+        sortOrder: {type: integer, minimum: -1000000, maximum: 1000000}
+    CollectionEdit:
+      type: object
+      required: [id, editedAt, type]
+      properties:
+        id: {type: string, format: uuid}
+        editedAt: {type: string, format: date-time}
+        baseVersion: {$ref: '#/components/schemas/CollectionVersion'}
+        type: {type: string, enum: [saveCard, deleteCard, saveFolder, deleteFolder]}
+        card: {$ref: '#/components/schemas/OwnedCardChanges'}
+        folder: {$ref: '#/components/schemas/FolderChanges'}
+    CollectionEditBatch:
+      type: object
+      required: [edits]
+      properties:
+        edits: {type: array, maxItems: 500, items: {$ref: '#/components/schemas/CollectionEdit'}}
+    CollectionEditResult:
+      type: object
+      required: [id, status]
+      properties:
+        id: {type: string, format: uuid}
+        status: {type: string, enum: [applied, superseded, rejected]}
+        code: {$ref: '#/components/schemas/ErrorCode'}
+    CollectionEditResults:
+      type: object
+      required: [results]
+      properties:
+        results: {type: array, items: {$ref: '#/components/schemas/CollectionEditResult'}}
+
+    # Listings
+    ListingMode: {type: string, enum: [trade, sell, either]}
+    ListingState: {type: string, enum: [active, reserved, closed]}
+    ListingTerms:
+      type: object
+      required: [mode, quantity]
+      properties:
+        mode: {$ref: '#/components/schemas/ListingMode'}
+        quantity: {$ref: '#/components/schemas/Quantity'}
+        askPrice: {nullable: true, allOf: [{$ref: '#/components/schemas/Money'}]}
+        note: {type: string, maxLength: 300}
+    NewListing:
+      allOf:
+        - {$ref: '#/components/schemas/ListingTerms'}
+        - type: object
+          required: [id, ownedCardId]
+          properties:
+            id: {type: string, format: uuid}
+            ownedCardId: {type: string, format: uuid}
+    Listing:
+      type: object
+      required:
+        - id
+        - userId
+        - owner
+        - ownedCardId
+        - card
+        - condition
+        - finish
+        - language
+        - mode
+        - quantity
+        - reservedQty
+        - availableQty
+        - askPrice
+        - note
+        - boosted
+        - state
+        - regionLat
+        - regionLng
+        - distanceKm
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+        owner: {$ref: '#/components/schemas/PublicUser'}
+        ownedCardId: {type: string, format: uuid}
+        card: {$ref: '#/components/schemas/CatalogCard'}
+        condition: {$ref: '#/components/schemas/Condition'}
+        finish: {$ref: '#/components/schemas/Finish'}
+        language: {$ref: '#/components/schemas/CardLanguage'}
+        mode: {$ref: '#/components/schemas/ListingMode'}
+        quantity: {type: integer}
+        reservedQty: {type: integer}
+        availableQty: {type: integer, description: The copies that a new proposal can request.}
+        askPrice: {description: For one copy., nullable: true, allOf: [{$ref: '#/components/schemas/Money'}]}
+        note: {type: string}
+        boosted: {type: boolean}
+        state: {$ref: '#/components/schemas/ListingState'}
+        regionLat: {$ref: '#/components/schemas/Latitude'}
+        regionLng: {$ref: '#/components/schemas/Longitude'}
+        distanceKm: {type: integer, description: 'From the viewer''s nearest region, between rounded positions.'}
+        createdAt: {type: string, format: date-time}
+    ListingPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Listing'}}
+        nextCursor: {type: string, nullable: true}
+
+    # Safe zones
+    SafeZoneCategory: {type: string, enum: [store, mall, police, library]}
+    SafeZone:
+      type: object
+      required: [id, name, placeRef, lat, lng, category]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        placeRef: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        category: {$ref: '#/components/schemas/SafeZoneCategory'}
+    NearbySafeZone:
+      allOf:
+        - {$ref: '#/components/schemas/SafeZone'}
+        - type: object
+          required: [distanceMeters]
+          properties:
+            distanceMeters: {type: integer}
+            counterpartyDistanceKm: {type: integer}
+    NearbySafeZonePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/NearbySafeZone'}}
+        nextCursor: {type: string, nullable: true}
+
+    # Trades
+    TradeState:
+      type: string
+      enum: [proposed, countered, accepted, checking_in, completed, cancelled, expired, declined]
+    TradeScope: {type: string, enum: [open, closed]}
+    Cash:
+      allOf:
+        - {$ref: '#/components/schemas/Money'}
+        - type: object
+          required: [payerId]
+          properties:
+            payerId: {type: string, format: uuid}
+    TradeLine:
+      description: |
+        Names a listing or an owned card, and moves from its owner to the other party. An owned card is
+        the author's own, or one that the current offer already holds.
+      type: object
+      required: [quantity]
+      properties:
+        listingId: {type: string, format: uuid}
+        ownedCardId: {type: string, format: uuid}
+        quantity: {$ref: '#/components/schemas/Quantity'}
+    TradeTerms:
+      type: object
+      required: [requestedItems, offeredItems, safeZoneId, meetAt]
+      properties:
+        requestedItems: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/TradeLine'}}
+        offeredItems: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/TradeLine'}}
+        cash: {nullable: true, allOf: [{$ref: '#/components/schemas/Cash'}]}
+        safeZoneId: {type: string, format: uuid}
+        meetAt: {type: string, format: date-time}
+    NewTrade:
+      allOf:
+        - {$ref: '#/components/schemas/TradeTerms'}
+        - type: object
+          required: [id, listingId]
+          properties:
+            id: {type: string, format: uuid}
+            listingId: {type: string, format: uuid}
+    Counteroffer:
+      allOf:
+        - {$ref: '#/components/schemas/TradeTerms'}
+        - {$ref: '#/components/schemas/Acceptance'}
+    Acceptance:
+      type: object
+      required: [revision]
+      properties:
+        revision: {type: integer, minimum: 1, description: The revision that the user is answering.}
+    CheckInRequest:
+      type: object
+      required: [lat, lng, accuracyMeters]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        accuracyMeters: {type: number, format: double, minimum: 0}
+    TradeItem:
+      type: object
+      required: [ownedCardId, listingId, fromUserId, quantity, card, condition, finish, language, askPrice]
+      properties:
+        ownedCardId: {type: string, format: uuid}
+        listingId: {type: string, format: uuid, nullable: true}
+        fromUserId: {type: string, format: uuid}
+        quantity: {$ref: '#/components/schemas/Quantity'}
+        card: {$ref: '#/components/schemas/CatalogCard'}
+        condition: {$ref: '#/components/schemas/Condition'}
+        finish: {$ref: '#/components/schemas/Finish'}
+        language: {$ref: '#/components/schemas/CardLanguage'}
+        askPrice:
+          description: The asking price of one copy when the offer was made.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/Money'}]
+    Offer:
+      type: object
+      required: [revision, offerAuthorId, items, cash, safeZoneId, safeZone, meetAt]
+      properties:
+        revision: {type: integer}
+        offerAuthorId: {type: string, format: uuid}
+        items: {type: array, items: {$ref: '#/components/schemas/TradeItem'}}
+        cash: {nullable: true, allOf: [{$ref: '#/components/schemas/Cash'}]}
+        safeZoneId: {type: string, format: uuid}
+        safeZone: {$ref: '#/components/schemas/SafeZone'}
+        meetAt: {type: string, format: date-time}
+    Trade:
+      allOf:
+        - {$ref: '#/components/schemas/Offer'}
+        - type: object
+          required:
+            - id
+            - listingId
+            - proposerId
+            - ownerId
+            - counterparty
+            - state
+            - previousOffer
+            - proposerCheckInAt
+            - ownerCheckInAt
+            - completedAt
+            - myRatingStars
+            - canRate
+            - chatChannelId
+            - lastMessage
+            - unreadCount
+            - createdAt
+            - updatedAt
+          properties:
+            id: {type: string, format: uuid}
+            listingId: {type: string, format: uuid, nullable: true}
+            proposerId: {type: string, format: uuid}
+            ownerId: {type: string, format: uuid}
+            counterparty: {$ref: '#/components/schemas/PublicUser'}
+            state: {$ref: '#/components/schemas/TradeState'}
+            previousOffer:
+              description: The offer that the current one replaced, while the state is `countered`.
+              nullable: true
+              allOf: [{$ref: '#/components/schemas/Offer'}]
+            proposerCheckInAt: {type: string, format: date-time, nullable: true}
+            ownerCheckInAt: {type: string, format: date-time, nullable: true}
+            completedAt: {type: string, format: date-time, nullable: true}
+            myRatingStars: {type: integer, nullable: true}
+            canRate: {type: boolean}
+            chatChannelId: {type: string, format: uuid}
+            lastMessage: {nullable: true, allOf: [{$ref: '#/components/schemas/Message'}]}
+            unreadCount: {type: integer}
+            createdAt: {type: string, format: date-time}
+            updatedAt: {type: string, format: date-time}
+    TradePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Trade'}}
+        nextCursor: {type: string, nullable: true}
+
+    # Ratings
+    NewRating:
+      type: object
+      required: [stars]
+      properties:
+        stars: {type: integer, minimum: 1, maximum: 5}
+        comment: {type: string, maxLength: 200}
+    Rating:
+      type: object
+      required: [id, rater, rateeId, stars, comment, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        rater:
+          description: Null once the author has deleted their account.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/PublicUser'}]
+        rateeId: {type: string, format: uuid}
+        stars: {type: integer}
+        comment: {type: string, nullable: true}
+        createdAt: {type: string, format: date-time}
+    RatingPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Rating'}}
+        nextCursor: {type: string, nullable: true}
+
+    # Chat
+    MessageKind:
+      description: '`text` is written by a user; the rest record trade events. `unfulfillable` is a proposal that can no longer be met.'
+      type: string
+      enum: [text, proposed, countered, accepted, declined, cancelled, unfulfillable, expired, checked_in, completed]
+    Message:
+      type: object
+      required: [id, channelId, sequence, senderId, kind, text, isFlagged, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        channelId: {type: string, format: uuid}
+        sequence: {type: integer, description: Starts at 1 in each channel and has no gaps.}
+        senderId: {type: string, format: uuid, nullable: true, description: Null when the server acted.}
+        kind: {$ref: '#/components/schemas/MessageKind'}
+        text: {type: string}
+        isFlagged: {type: boolean, description: The text holds a phone number or a link.}
+        createdAt: {type: string, format: date-time}
+    MessagePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Message'}}
+        nextCursor: {type: string, nullable: true}
+    ReadMarker:
+      type: object
+      required: [sequence]
+      properties:
+        sequence: {type: integer, minimum: 0}
+
+    # Socket.IO
+    SocketEvents:
+      description: |
+        The client emits `join` and `message:send`, both acknowledged with `ack`, and `typing`. The server
+        emits `ready` and `collection:changed` without a payload, `message:new` and `trade:state` to every
+        socket of both parties, and `typing` to the other party's sockets that joined the channel.
+      type: object
+      required: [join, typing, 'message:send', 'message:new', 'trade:state', ack]
+      properties:
+        join: {$ref: '#/components/schemas/ChannelReference'}
+        typing: {$ref: '#/components/schemas/ChannelReference'}
+        'message:send': {$ref: '#/components/schemas/NewMessage'}
+        'message:new': {$ref: '#/components/schemas/Message'}
+        'trade:state': {$ref: '#/components/schemas/TradeStateEvent'}
+        ack: {$ref: '#/components/schemas/SocketAck'}
+    ChannelReference:
+      type: object
+      required: [channelId]
+      properties:
+        channelId: {type: string, format: uuid}
+    NewMessage:
+      type: object
+      required: [id, channelId, text]
+      properties:
+        id: {type: string, format: uuid}
+        channelId: {type: string, format: uuid}
+        text: {type: string, minLength: 1, maxLength: 1000}
+    TradeStateEvent:
+      type: object
+      required: [tradeId, state, revision]
+      properties:
+        tradeId: {type: string, format: uuid}
+        state: {$ref: '#/components/schemas/TradeState'}
+        revision: {type: integer}
+    SocketAck:
+      description: Holds `error` on failure, and the stored `message` after `message:send`.
+      type: object
+      properties:
+        error: {$ref: '#/components/schemas/ApiError'}
+        message: {$ref: '#/components/schemas/Message'}

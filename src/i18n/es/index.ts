@@ -1,0 +1,29 @@
+import auth from './auth.json';
+import card from './card.json';
+import catalog from './catalog.json';
+import chat from './chat.json';
+import collection from './collection.json';
+import common from './common.json';
+import errors from './errors.json';
+import market from './market.json';
+import offer from './offer.json';
+import pro from './pro.json';
+import profile from './profile.json';
+import settings from './settings.json';
+import trade from './trade.json';
+
+export default {
+  auth,
+  card,
+  catalog,
+  chat,
+  collection,
+  common,
+  errors,
+  market,
+  offer,
+  pro,
+  profile,
+  settings,
+  trade,
+};

@@ -1,0 +1,45 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CatalogCard, LimitName} from '../services/generatedApi';
+
+export type TabParamList = {
+  Collection: undefined;
+  Explore: undefined;
+  Trades: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignInCode: {email: string};
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  /** `folderKey` is a folder id, `all` or `unfiled`. */
+  Folder: {folderKey: string; isSearchFocused?: boolean};
+  CatalogSearch: {folderId: string | null};
+  AddCard: {card: CatalogCard; folderId: string | null};
+  CardDetail: {ownedCardId: string};
+  EditCard: {ownedCardId: string};
+
+  /** Without `ownedCardId`, the user picks the card first. */
+  PublishListing: {ownedCardId?: string};
+  ListingDetail: {listingId: string};
+
+  Propose: {listingId: string};
+  Counteroffer: {tradeId: string};
+  TradeRoom: {tradeId: string};
+  Rate: {tradeId: string};
+
+  Profile: {userId: string};
+  Settings: undefined;
+  GoPro: {limit?: LimitName};
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,1076 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "Me",
+  "Explore",
+  "Listings",
+  "Profiles",
+  "SafeZones",
+  "Trades",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/healthz` }),
+        providesTags: [],
+      }),
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/email/code`,
+          method: "POST",
+          body: queryArg.signInCodeRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/email/verify`,
+          method: "POST",
+          body: queryArg.signInCodeVerification,
+        }),
+        invalidatesTags: [],
+      }),
+      renewSession: build.mutation<RenewSessionApiResponse, RenewSessionApiArg>(
+        {
+          query: () => ({ url: `/auth/renew`, method: "POST" }),
+          invalidatesTags: [],
+        },
+      ),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["Me"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.userChanges,
+        }),
+        invalidatesTags: ["Me"],
+      }),
+      completeOnboarding: build.mutation<
+        CompleteOnboardingApiResponse,
+        CompleteOnboardingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/onboarding`,
+          method: "POST",
+          body: queryArg.onboardingRequest,
+        }),
+        invalidatesTags: ["Me"],
+      }),
+      saveRegion: build.mutation<SaveRegionApiResponse, SaveRegionApiArg>({
+        query: (queryArg) => ({
+          url: `/me/regions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.regionInput,
+        }),
+        invalidatesTags: ["Me", "Explore", "Listings"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Profiles"],
+      }),
+      listUserRatings: build.query<
+        ListUserRatingsApiResponse,
+        ListUserRatingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/ratings`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Profiles"],
+      }),
+      listUserListings: build.query<
+        ListUserListingsApiResponse,
+        ListUserListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/listings`,
+          params: {
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["Listings"],
+      }),
+      searchCatalog: build.query<SearchCatalogApiResponse, SearchCatalogApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/catalog/search`,
+            params: {
+              game: queryArg.game,
+              q: queryArg.q,
+              set: queryArg["set"],
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
+      listCatalogSets: build.query<
+        ListCatalogSetsApiResponse,
+        ListCatalogSetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalog/sets`,
+          params: {
+            game: queryArg.game,
+          },
+        }),
+        providesTags: [],
+      }),
+      listCardPrintings: build.query<
+        ListCardPrintingsApiResponse,
+        ListCardPrintingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalog/cards/${encodeURIComponent(String(queryArg.id))}/printings`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: [],
+      }),
+      listPrices: build.query<ListPricesApiResponse, ListPricesApiArg>({
+        query: (queryArg) => ({
+          url: `/prices`,
+          params: {
+            ids: queryArg.ids,
+          },
+        }),
+        providesTags: [],
+      }),
+      getCollection: build.query<GetCollectionApiResponse, GetCollectionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/collection`,
+            params: {
+              sinceVersion: queryArg.sinceVersion,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
+      getCollectionPrices: build.query<
+        GetCollectionPricesApiResponse,
+        GetCollectionPricesApiArg
+      >({
+        query: () => ({ url: `/collection/prices` }),
+        providesTags: [],
+      }),
+      applyCollectionEdits: build.mutation<
+        ApplyCollectionEditsApiResponse,
+        ApplyCollectionEditsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/collection/edits`,
+          method: "POST",
+          body: queryArg.collectionEditBatch,
+        }),
+        invalidatesTags: [],
+      }),
+      listMyListings: build.query<
+        ListMyListingsApiResponse,
+        ListMyListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings`,
+          params: {
+            ownedCardId: queryArg.ownedCardId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Listings"],
+      }),
+      createListing: build.mutation<
+        CreateListingApiResponse,
+        CreateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings`,
+          method: "POST",
+          body: queryArg.newListing,
+        }),
+        invalidatesTags: ["Listings", "Me"],
+      }),
+      getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Listings"],
+      }),
+      updateListing: build.mutation<
+        UpdateListingApiResponse,
+        UpdateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.listingTerms,
+        }),
+        invalidatesTags: ["Listings"],
+      }),
+      closeListing: build.mutation<CloseListingApiResponse, CloseListingApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/listings/${encodeURIComponent(String(queryArg.id))}/close`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Listings", "Me"],
+        },
+      ),
+      exploreListings: build.query<
+        ExploreListingsApiResponse,
+        ExploreListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/explore`,
+          params: {
+            game: queryArg.game,
+            q: queryArg.q,
+            condition: queryArg.condition,
+            finish: queryArg.finish,
+            set: queryArg["set"],
+            regionId: queryArg.regionId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Explore"],
+      }),
+      listSafeZones: build.query<ListSafeZonesApiResponse, ListSafeZonesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/safe-zones`,
+            params: {
+              lat: queryArg.lat,
+              lng: queryArg.lng,
+              counterpartyId: queryArg.counterpartyId,
+            },
+          }),
+          providesTags: ["SafeZones"],
+        },
+      ),
+      listTrades: build.query<ListTradesApiResponse, ListTradesApiArg>({
+        query: (queryArg) => ({
+          url: `/trades`,
+          params: {
+            scope: queryArg.scope,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Trades"],
+      }),
+      proposeTrade: build.mutation<ProposeTradeApiResponse, ProposeTradeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/trades`,
+            method: "POST",
+            body: queryArg.newTrade,
+          }),
+          invalidatesTags: ["Trades", "Me"],
+        },
+      ),
+      getTrade: build.query<GetTradeApiResponse, GetTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Trades"],
+      }),
+      counterTrade: build.mutation<CounterTradeApiResponse, CounterTradeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/trades/${encodeURIComponent(String(queryArg.id))}/counter`,
+            method: "POST",
+            body: queryArg.counteroffer,
+          }),
+          invalidatesTags: ["Trades", "Me"],
+        },
+      ),
+      acceptTrade: build.mutation<AcceptTradeApiResponse, AcceptTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+          body: queryArg.acceptance,
+        }),
+        invalidatesTags: ["Trades", "Me", "Listings", "Explore"],
+      }),
+      declineTrade: build.mutation<DeclineTradeApiResponse, DeclineTradeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/trades/${encodeURIComponent(String(queryArg.id))}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Trades", "Me"],
+        },
+      ),
+      cancelTrade: build.mutation<CancelTradeApiResponse, CancelTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Trades", "Me", "Listings", "Explore"],
+      }),
+      checkInTrade: build.mutation<CheckInTradeApiResponse, CheckInTradeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/trades/${encodeURIComponent(String(queryArg.id))}/check-in`,
+            method: "POST",
+            body: queryArg.checkInRequest,
+          }),
+          invalidatesTags: ["Trades", "Me", "Listings", "Explore", "Profiles"],
+        },
+      ),
+      rateTrade: build.mutation<RateTradeApiResponse, RateTradeApiArg>({
+        query: (queryArg) => ({
+          url: `/trades/${encodeURIComponent(String(queryArg.id))}/rating`,
+          method: "POST",
+          body: queryArg.newRating,
+        }),
+        invalidatesTags: ["Trades", "Profiles"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            after: queryArg.after,
+            before: queryArg.before,
+          },
+        }),
+        providesTags: [],
+      }),
+      markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chats/${encodeURIComponent(String(queryArg.id))}/read`,
+            method: "POST",
+            body: queryArg.readMarker,
+          }),
+          invalidatesTags: ["Trades"],
+        },
+      ),
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: () => ({ url: `/socket.io/` }),
+        providesTags: [],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type GetHealthApiResponse = unknown;
+export type GetHealthApiArg = void;
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  signInCodeRequest: SignInCodeRequest;
+};
+export type VerifySignInCodeApiResponse =
+  /** status 200 A new session. */ SessionToken;
+export type VerifySignInCodeApiArg = {
+  signInCodeVerification: SignInCodeVerification;
+};
+export type RenewSessionApiResponse =
+  /** status 200 A token for the same session, valid for another 30 days. */ SessionToken;
+export type RenewSessionApiArg = void;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 The signed-in user. */ User;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 The updated user. */ User;
+export type UpdateMeApiArg = {
+  userChanges: UserChanges;
+};
+export type CompleteOnboardingApiResponse =
+  /** status 200 The user. Repeating the request returns the first result. */ User;
+export type CompleteOnboardingApiArg = {
+  onboardingRequest: OnboardingRequest;
+};
+export type SaveRegionApiResponse = /** status 200 The updated user. */ User;
+export type SaveRegionApiArg = {
+  id: string;
+  regionInput: RegionInput;
+};
+export type GetUserApiResponse = /** status 200 A public profile. */ PublicUser;
+export type GetUserApiArg = {
+  id: string;
+};
+export type ListUserRatingsApiResponse =
+  /** status 200 Received ratings, newest first. */ RatingPage;
+export type ListUserRatingsApiArg = {
+  id: string;
+  cursor?: string;
+};
+export type ListUserListingsApiResponse =
+  /** status 200 The user's active listings, newest first. */ ListingPage;
+export type ListUserListingsApiArg = {
+  id: string;
+  cursor?: string;
+  q?: string;
+};
+export type SearchCatalogApiResponse =
+  /** status 200 Printings, best match first. */ CatalogCardPage;
+export type SearchCatalogApiArg = {
+  game: GameId;
+  q: string;
+  set?: string;
+  cursor?: string;
+};
+export type ListCatalogSetsApiResponse =
+  /** status 200 Every set of the game, by name. */ CatalogSetPage;
+export type ListCatalogSetsApiArg = {
+  game: GameId;
+};
+export type ListCardPrintingsApiResponse =
+  /** status 200 Every printing of the same card, this one included. */ CatalogCardPage;
+export type ListCardPrintingsApiArg = {
+  id: CatalogCardId;
+  cursor?: string;
+};
+export type ListPricesApiResponse =
+  /** status 200 The known prices of those cards. */ ReferencePricePage;
+export type ListPricesApiArg = {
+  /** Up to 200 catalog card ids, comma-separated. */
+  ids: string;
+};
+export type GetCollectionApiResponse =
+  /** status 200 The rows changed after `sinceVersion`, or all rows. Repeat with `version` while `hasMore`. */ CollectionDelta;
+export type GetCollectionApiArg = {
+  sinceVersion?: CollectionVersion;
+};
+export type GetCollectionPricesApiResponse =
+  /** status 200 The prices of the user's cards, and the exchange rates. */ CollectionPrices;
+export type GetCollectionPricesApiArg = void;
+export type ApplyCollectionEditsApiResponse =
+  /** status 200 One result for each edit, in order. */ CollectionEditResults;
+export type ApplyCollectionEditsApiArg = {
+  collectionEditBatch: CollectionEditBatch;
+};
+export type ListMyListingsApiResponse =
+  /** status 200 The user's active and reserved listings, newest first. */ ListingPage;
+export type ListMyListingsApiArg = {
+  ownedCardId?: string;
+  cursor?: string;
+};
+export type CreateListingApiResponse = /** status 200 The listing. */ Listing;
+export type CreateListingApiArg = {
+  newListing: NewListing;
+};
+export type GetListingApiResponse = /** status 200 The listing. */ Listing;
+export type GetListingApiArg = {
+  id: string;
+};
+export type UpdateListingApiResponse = /** status 200 The listing. */ Listing;
+export type UpdateListingApiArg = {
+  id: string;
+  listingTerms: ListingTerms;
+};
+export type CloseListingApiResponse = /** status 200 The listing. */ Listing;
+export type CloseListingApiArg = {
+  id: string;
+};
+export type ExploreListingsApiResponse =
+  /** status 200 Other users' active listings in range, boosted first, then newest. */ ListingPage;
+export type ExploreListingsApiArg = {
+  game?: GameId;
+  q?: string;
+  condition?: Condition;
+  finish?: Finish;
+  set?: string;
+  regionId?: string;
+  cursor?: string;
+};
+export type ListSafeZonesApiResponse =
+  /** status 200 Up to 50 approved zones within 100 km, nearest first. */ NearbySafeZonePage;
+export type ListSafeZonesApiArg = {
+  lat: Latitude;
+  lng: Longitude;
+  counterpartyId?: string;
+};
+export type ListTradesApiResponse =
+  /** status 200 The user's trades, most recently changed first. */ TradePage;
+export type ListTradesApiArg = {
+  scope?: TradeScope;
+  cursor?: string;
+};
+export type ProposeTradeApiResponse = /** status 200 The trade. */ Trade;
+export type ProposeTradeApiArg = {
+  newTrade: NewTrade;
+};
+export type GetTradeApiResponse = /** status 200 The trade. */ Trade;
+export type GetTradeApiArg = {
+  id: string;
+};
+export type CounterTradeApiResponse = /** status 200 The trade. */ Trade;
+export type CounterTradeApiArg = {
+  id: string;
+  counteroffer: Counteroffer;
+};
+export type AcceptTradeApiResponse = /** status 200 The trade. */ Trade;
+export type AcceptTradeApiArg = {
+  id: string;
+  acceptance: Acceptance;
+};
+export type DeclineTradeApiResponse = /** status 200 The trade. */ Trade;
+export type DeclineTradeApiArg = {
+  id: string;
+};
+export type CancelTradeApiResponse = /** status 200 The trade. */ Trade;
+export type CancelTradeApiArg = {
+  id: string;
+};
+export type CheckInTradeApiResponse = /** status 200 The trade. */ Trade;
+export type CheckInTradeApiArg = {
+  id: string;
+  checkInRequest: CheckInRequest;
+};
+export type RateTradeApiResponse = /** status 200 The rating. */ Rating;
+export type RateTradeApiArg = {
+  id: string;
+  newRating: NewRating;
+};
+export type ListMessagesApiResponse =
+  /** status 200 Messages in ascending sequence order. */ MessagePage;
+export type ListMessagesApiArg = {
+  id: string;
+  after?: number;
+  before?: number;
+};
+export type MarkChatReadApiResponse = unknown;
+export type MarkChatReadApiArg = {
+  id: string;
+  readMarker: ReadMarker;
+};
+export type OpenSocketApiResponse =
+  /** status 200 The payload of each event, by event name. */ SocketEvents;
+export type OpenSocketApiArg = void;
+export type ErrorCode =
+  | "invalid_input"
+  | "unauthorized"
+  | "not_found"
+  | "too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "unavailable"
+  | "limit_reached"
+  | "pro_required"
+  | "invalid_code"
+  | "account_suspended"
+  | "onboarding_required"
+  | "user_blocked"
+  | "card_reserved"
+  | "card_changed"
+  | "collection_full"
+  | "insufficient_quantity"
+  | "already_listed"
+  | "listing_unavailable"
+  | "own_listing"
+  | "cash_required"
+  | "cards_required"
+  | "empty_offer"
+  | "invalid_trade_state"
+  | "stale_revision"
+  | "own_offer"
+  | "meeting_time_passed"
+  | "outside_check_in_radius"
+  | "outside_check_in_window"
+  | "inaccurate_location"
+  | "already_rated"
+  | "rating_window_closed";
+export type LimitName = "folders" | "regions" | "listings" | "trades";
+export type ApiError = {
+  code: ErrorCode;
+  /** Technical English. The app translates `code`. */
+  message: string;
+  field?: string;
+  limit?: LimitName;
+};
+export type AppLanguage = "es" | "en";
+export type SignInCodeRequest = {
+  email: string;
+  language?: AppLanguage;
+};
+export type SessionToken = {
+  /** A JWT whose `sub` is the user id. */
+  token: string;
+};
+export type SignInCodeVerification = {
+  email: string;
+  code: string;
+};
+export type PublicUser = {
+  id: string;
+  /** Empty for a deleted user. */
+  displayName: string;
+  avatarUrl: string | null;
+  isPro: boolean;
+  isDeleted: boolean;
+  ratingAvg: number | null;
+  ratingCount: number;
+  tradeCount: number;
+  createdAt: string;
+};
+export type GameId = "magic" | "pokemon" | "yugioh" | "lorcana" | "onepiece";
+export type Currency =
+  | "USD"
+  | "EUR"
+  | "ARS"
+  | "BOB"
+  | "CLP"
+  | "COP"
+  | "CRC"
+  | "CUP"
+  | "DOP"
+  | "GTQ"
+  | "HNL"
+  | "MXN"
+  | "NIO"
+  | "PAB"
+  | "PEN"
+  | "PYG"
+  | "UYU"
+  | "VES";
+export type Latitude = number;
+export type Longitude = number;
+export type RegionInput = {
+  name: string;
+  lat: Latitude;
+  lng: Longitude;
+  radiusKm: number;
+};
+export type Region = RegionInput & {
+  id: string;
+};
+export type LimitCounts = {
+  folders: number;
+  regions: number;
+  listings: number;
+  trades: number;
+};
+export type User = PublicUser & {
+  email: string;
+  isOnboarded: boolean;
+  gameIds: GameId[];
+  currency: Currency;
+  homeRegionId: string | null;
+  regions: Region[];
+  proExpiresAt: string | null;
+  /** The free tier's limits. They do not apply while `isPro`. */
+  limits: LimitCounts;
+  usage: LimitCounts;
+};
+export type DisplayName = string;
+export type GameIds = GameId[];
+export type UserChanges = {
+  displayName?: DisplayName;
+  gameIds?: GameIds;
+  currency?: Currency;
+};
+export type OnboardingRequest = {
+  displayName: DisplayName;
+  gameIds: GameIds;
+  currency: Currency;
+  /** The user accepts the terms, and is an adult or meets only with a responsible adult. */
+  hasAcceptedTerms: boolean;
+  region: RegionInput;
+};
+export type Rating = {
+  id: string;
+  /** Null once the author has deleted their account. */
+  rater: PublicUser | null;
+  rateeId: string;
+  stars: number;
+  comment: string | null;
+  createdAt: string;
+};
+export type RatingPage = {
+  items: Rating[];
+  nextCursor: string | null;
+};
+export type CatalogCardId = string;
+export type Finish = "normal" | "foil";
+export type Amount = string;
+export type ReferencePrice = {
+  catalogCardId: CatalogCardId;
+  finish: Finish;
+  priceUsd: Amount;
+  /** The provider's name, `import` for a catalog file, or `demo`. */
+  source: string;
+  fetchedAt: string;
+};
+export type CatalogCard = {
+  id: CatalogCardId;
+  gameId: GameId;
+  setCode: string;
+  setName: string;
+  number: string;
+  name: string;
+  nameEs: string | null;
+  imageUrl: string | null;
+  rarity: string;
+  prices: ReferencePrice[];
+};
+export type Condition = "M" | "NM" | "LP" | "MP" | "HP" | "DMG";
+export type CardLanguage =
+  | "es"
+  | "en"
+  | "ja"
+  | "fr"
+  | "de"
+  | "it"
+  | "pt"
+  | "ko"
+  | "ru"
+  | "zh-Hans"
+  | "zh-Hant";
+export type ListingMode = "trade" | "sell" | "either";
+export type Money = {
+  amount: Amount;
+  currency: Currency;
+};
+export type ListingState = "active" | "reserved" | "closed";
+export type Listing = {
+  id: string;
+  userId: string;
+  owner: PublicUser;
+  ownedCardId: string;
+  card: CatalogCard;
+  condition: Condition;
+  finish: Finish;
+  language: CardLanguage;
+  mode: ListingMode;
+  quantity: number;
+  reservedQty: number;
+  /** The copies that a new proposal can request. */
+  availableQty: number;
+  /** For one copy. */
+  askPrice: Money | null;
+  note: string;
+  boosted: boolean;
+  state: ListingState;
+  regionLat: Latitude;
+  regionLng: Longitude;
+  /** From the viewer's nearest region, between rounded positions. */
+  distanceKm: number;
+  createdAt: string;
+};
+export type ListingPage = {
+  items: Listing[];
+  nextCursor: string | null;
+};
+export type CatalogCardPage = {
+  items: CatalogCard[];
+  nextCursor: string | null;
+};
+export type CatalogSet = {
+  code: string;
+  name: string;
+  /** Distinct card numbers. */
+  cardCount: number;
+};
+export type CatalogSetPage = {
+  items: CatalogSet[];
+  nextCursor: string | null;
+};
+export type ReferencePricePage = {
+  items: ReferencePrice[];
+  nextCursor: string | null;
+};
+export type FolderName = string;
+export type Folder = {
+  id: string;
+  name: FolderName;
+  sortOrder: number;
+};
+export type Quantity = number;
+export type OwnedCard = {
+  id: string;
+  catalogCardId: CatalogCardId;
+  folderId: string | null;
+  condition: Condition;
+  finish: Finish;
+  language: CardLanguage;
+  quantity: Quantity;
+  estPrice: Money | null;
+  reservedQty: number;
+  createdAt: string;
+};
+export type CollectionVersion = string;
+export type CollectionDelta = {
+  folders: Folder[];
+  cards: OwnedCard[];
+  catalogCards: CatalogCard[];
+  deletedIds: string[];
+  version: CollectionVersion;
+  hasMore: boolean;
+};
+export type ExchangeRate = {
+  currency: Currency;
+  /** A positive decimal. */
+  unitsPerUsd: string;
+  fetchedAt: string;
+};
+export type CollectionPrices = {
+  prices: ReferencePrice[];
+  exchangeRates: ExchangeRate[];
+};
+export type CollectionEditResult = {
+  id: string;
+  status: "applied" | "superseded" | "rejected";
+  code?: ErrorCode;
+};
+export type CollectionEditResults = {
+  results: CollectionEditResult[];
+};
+export type OwnedCardChanges = {
+  id: string;
+  catalogCardId?: CatalogCardId;
+  folderId?: string | null;
+  condition?: Condition;
+  finish?: Finish;
+  language?: CardLanguage;
+  quantity?: Quantity;
+  estPrice?: Money | null;
+};
+export type FolderChanges = {
+  id: string;
+  name?: FolderName;
+  sortOrder?: number;
+};
+export type CollectionEdit = {
+  id: string;
+  editedAt: string;
+  baseVersion?: CollectionVersion;
+  type: "saveCard" | "deleteCard" | "saveFolder" | "deleteFolder";
+  card?: OwnedCardChanges;
+  folder?: FolderChanges;
+};
+export type CollectionEditBatch = {
+  edits: CollectionEdit[];
+};
+export type ListingTerms = {
+  mode: ListingMode;
+  quantity: Quantity;
+  askPrice?: Money | null;
+  note?: string;
+};
+export type NewListing = ListingTerms & {
+  id: string;
+  ownedCardId: string;
+};
+export type SafeZoneCategory = "store" | "mall" | "police" | "library";
+export type SafeZone = {
+  id: string;
+  name: string;
+  placeRef: string;
+  lat: Latitude;
+  lng: Longitude;
+  category: SafeZoneCategory;
+};
+export type NearbySafeZone = SafeZone & {
+  distanceMeters: number;
+  counterpartyDistanceKm?: number;
+};
+export type NearbySafeZonePage = {
+  items: NearbySafeZone[];
+  nextCursor: string | null;
+};
+export type TradeItem = {
+  ownedCardId: string;
+  listingId: string | null;
+  fromUserId: string;
+  quantity: Quantity;
+  card: CatalogCard;
+  condition: Condition;
+  finish: Finish;
+  language: CardLanguage;
+  /** The asking price of one copy when the offer was made. */
+  askPrice: Money | null;
+};
+export type Cash = Money & {
+  payerId: string;
+};
+export type Offer = {
+  revision: number;
+  offerAuthorId: string;
+  items: TradeItem[];
+  cash: Cash | null;
+  safeZoneId: string;
+  safeZone: SafeZone;
+  meetAt: string;
+};
+export type TradeState =
+  | "proposed"
+  | "countered"
+  | "accepted"
+  | "checking_in"
+  | "completed"
+  | "cancelled"
+  | "expired"
+  | "declined";
+export type MessageKind =
+  | "text"
+  | "proposed"
+  | "countered"
+  | "accepted"
+  | "declined"
+  | "cancelled"
+  | "unfulfillable"
+  | "expired"
+  | "checked_in"
+  | "completed";
+export type Message = {
+  id: string;
+  channelId: string;
+  /** Starts at 1 in each channel and has no gaps. */
+  sequence: number;
+  /** Null when the server acted. */
+  senderId: string | null;
+  kind: MessageKind;
+  text: string;
+  /** The text holds a phone number or a link. */
+  isFlagged: boolean;
+  createdAt: string;
+};
+export type Trade = Offer & {
+  id: string;
+  listingId: string | null;
+  proposerId: string;
+  ownerId: string;
+  counterparty: PublicUser;
+  state: TradeState;
+  /** The offer that the current one replaced, while the state is `countered`. */
+  previousOffer: Offer | null;
+  proposerCheckInAt: string | null;
+  ownerCheckInAt: string | null;
+  completedAt: string | null;
+  myRatingStars: number | null;
+  canRate: boolean;
+  chatChannelId: string;
+  lastMessage: Message | null;
+  unreadCount: number;
+  createdAt: string;
+  updatedAt: string;
+};
+export type TradePage = {
+  items: Trade[];
+  nextCursor: string | null;
+};
+export type TradeScope = "open" | "closed";
+export type TradeLine = {
+  listingId?: string;
+  ownedCardId?: string;
+  quantity: Quantity;
+};
+export type TradeTerms = {
+  requestedItems: TradeLine[];
+  offeredItems: TradeLine[];
+  cash?: Cash | null;
+  safeZoneId: string;
+  meetAt: string;
+};
+export type NewTrade = TradeTerms & {
+  id: string;
+  listingId: string;
+};
+export type Acceptance = {
+  /** The revision that the user is answering. */
+  revision: number;
+};
+export type Counteroffer = TradeTerms & Acceptance;
+export type CheckInRequest = {
+  lat: Latitude;
+  lng: Longitude;
+  accuracyMeters: number;
+};
+export type NewRating = {
+  stars: number;
+  comment?: string;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type ReadMarker = {
+  sequence: number;
+};
+export type ChannelReference = {
+  channelId: string;
+};
+export type NewMessage = {
+  id: string;
+  channelId: string;
+  text: string;
+};
+export type TradeStateEvent = {
+  tradeId: string;
+  state: TradeState;
+  revision: number;
+};
+export type SocketAck = {
+  error?: ApiError;
+  message?: Message;
+};
+export type SocketEvents = {
+  join: ChannelReference;
+  typing: ChannelReference;
+  "message:send": NewMessage;
+  "message:new": Message;
+  "trade:state": TradeStateEvent;
+  ack: SocketAck;
+};
+export const {
+  useGetHealthQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useRenewSessionMutation,
+  useSignOutMutation,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useCompleteOnboardingMutation,
+  useSaveRegionMutation,
+  useGetUserQuery,
+  useListUserRatingsQuery,
+  useListUserListingsQuery,
+  useSearchCatalogQuery,
+  useListCatalogSetsQuery,
+  useListCardPrintingsQuery,
+  useListPricesQuery,
+  useGetCollectionQuery,
+  useGetCollectionPricesQuery,
+  useApplyCollectionEditsMutation,
+  useListMyListingsQuery,
+  useCreateListingMutation,
+  useGetListingQuery,
+  useUpdateListingMutation,
+  useCloseListingMutation,
+  useExploreListingsQuery,
+  useListSafeZonesQuery,
+  useListTradesQuery,
+  useProposeTradeMutation,
+  useGetTradeQuery,
+  useCounterTradeMutation,
+  useAcceptTradeMutation,
+  useDeclineTradeMutation,
+  useCancelTradeMutation,
+  useCheckInTradeMutation,
+  useRateTradeMutation,
+  useListMessagesQuery,
+  useMarkChatReadMutation,
+  useOpenSocketQuery,
+} = injectedRtkApi;

@@ -1,0 +1,96 @@
+import type {ComponentType} from 'react';
+import type {ImageStyle, StyleProp} from 'react-native';
+
+export type Unsubscribe = () => void;
+
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  removeToken(): Promise<void>;
+}
+
+/** Android cannot read back a value of about 2 MB or more. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all entries or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface ConnectivityService {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface DeviceLocale {
+  languageCode: string;
+  countryCode: string;
+}
+
+export interface LocaleService {
+  getLocale(): DeviceLocale;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationFix extends Coordinates {
+  accuracyMeters: number;
+  /** Milliseconds since the epoch, by the device's clock. */
+  timestamp: number;
+}
+
+export type LocationResult =
+  | {status: 'located'; fix: LocationFix}
+  | {status: 'denied' | 'unavailable' | 'timeout'};
+
+/** Both methods request the permission that they need. */
+export interface LocationService {
+  getApproximateLocation(): Promise<LocationResult>;
+  watchPreciseLocation(listener: (result: LocationResult) => void): Unsubscribe;
+  openSettings(): Promise<void>;
+}
+
+export interface CachedImageProps {
+  uri: string;
+  style: StyleProp<ImageStyle>;
+  resizeMode: 'contain' | 'cover';
+  onLoad?: () => void;
+  onError?: () => void;
+}
+
+/** Mounted to ask for a date and a time; it then calls exactly one of its callbacks. */
+export interface DateTimePickerProps {
+  initialValue: Date;
+  minimumDate: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+export interface HapticsService {
+  triggerFeedback(type: 'selection' | 'success' | 'warning' | 'error'): void;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+/** Everything that depends on native code. An entry point passes it to `App`. */
+export interface PlatformServices {
+  apiBaseUrl: string;
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  connectivity: ConnectivityService;
+  locale: LocaleService;
+  location: LocationService;
+  haptics: HapticsService;
+  crashReporter: CrashReporter;
+  CachedImage: ComponentType<CachedImageProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

@@ -1,0 +1,31 @@
+import type {PlatformServices} from '../../src/types/platformServices';
+import {createStandInConnectivity} from './connectivity';
+import {createStandInLocationService} from './location';
+import {
+  createMemoryKeyValueStorage,
+  createMemoryTokenStorage,
+} from './memoryStorage';
+import {
+  createRecordingCrashReporter,
+  createRecordingHaptics,
+} from './recorders';
+import StandInCachedImage from './StandInCachedImage';
+import StandInDateTimePicker from './StandInDateTimePicker';
+
+export type StandInServices = ReturnType<typeof createStandInServices>;
+
+/** Simulates a connected Spanish phone in Madrid, with empty storage. */
+export function createStandInServices(apiBaseUrl: string) {
+  return {
+    apiBaseUrl,
+    tokenStorage: createMemoryTokenStorage(),
+    keyValueStorage: createMemoryKeyValueStorage(),
+    connectivity: createStandInConnectivity(),
+    locale: {getLocale: () => ({languageCode: 'es', countryCode: 'ES'})},
+    location: createStandInLocationService(),
+    haptics: createRecordingHaptics(),
+    crashReporter: createRecordingCrashReporter(),
+    CachedImage: StandInCachedImage,
+    DateTimePicker: StandInDateTimePicker,
+  } satisfies PlatformServices;
+}

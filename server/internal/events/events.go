@@ -1,0 +1,59 @@
+// Package events tells every replica about a committed change, through PostgreSQL's NOTIFY.
+// An event carries ids and is only a hint: the database is the truth.
+package events
+
+import (
+	"context"
+	"encoding/json"
+	"log/slog"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"trocarta/server/internal/database"
+)
+
+const channelName = "trocarta_events"
+
+type Kind string
+
+// The comment on each kind names its SubjectID.
+const (
+	KindMessageCreated    Kind = "messageCreated"    // the message
+	KindTyping            Kind = "typing"            // the chat channel
+	KindTradeChanged      Kind = "tradeChanged"      // the trade
+	KindCollectionChanged Kind = "collectionChanged" // none
+	KindSessionRevoked    Kind = "sessionRevoked"    // the session
+	KindUserDisabled      Kind = "userDisabled"      // none
+)
+
+type Event struct {
+	Kind         Kind        `json:"kind"`
+	RecipientIDs []uuid.UUID `json:"recipientIds"`
+	SubjectID    uuid.UUID   `json:"subjectId"`
+}
+
+type Publisher struct {
+	db     *gorm.DB
+	logger *slog.Logger
+}
+
+func NewPublisher(db *gorm.DB, logger *slog.Logger) *Publisher {
+	return &Publisher{db: db, logger: logger}
+}
+
+// Publish logs a failure instead of returning it, because the change has already committed.
+func (p *Publisher) Publish(ctx context.Context, event Event) {
+	payload, err := json.Marshal(event)
+	if err == nil {
+		err = p.db.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", channelName, string(payload)).Error
+	}
+	if err != nil {
+		p.logger.ErrorContext(ctx, "publish event", "kind", event.Kind, "error", err)
+	}
+}
+
+// PublishAfterCommit defers Publish, since NOTIFY inside a transaction serializes commits.
+func (p *Publisher) PublishAfterCommit(tx *database.Tx, event Event) {
+	tx.AfterCommit(func(ctx context.Context) { p.Publish(ctx, event) })
+}

@@ -1,0 +1,132 @@
+import {
+  generatedApi,
+  type CatalogCardPage,
+  type ExploreListingsApiArg,
+  type ListCardPrintingsApiArg,
+  type ListingPage,
+  type ListMyListingsApiArg,
+  type ListTradesApiArg,
+  type ListUserListingsApiArg,
+  type ListUserRatingsApiArg,
+  type RatingPage,
+  type SearchCatalogApiArg,
+  type TradePage,
+} from './generatedApi';
+import type {HttpRequest} from './httpClient';
+
+export interface CursorPage<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type Cursor = string | null;
+type Filters<Arg> = Omit<Arg, 'cursor'>;
+
+const infiniteQueryOptions = {
+  initialPageParam: null,
+  getNextPageParam: (page: CursorPage<unknown>) => page.nextCursor,
+};
+
+function buildPageRequest(
+  url: string,
+  filters: object,
+  cursor: Cursor,
+): HttpRequest {
+  return {url, params: {...filters, cursor: cursor ?? undefined}};
+}
+
+/** The cursor lists as infinite queries. Pass a hook's result to `usePagedList`. */
+export const pagedApi = generatedApi.injectEndpoints({
+  endpoints: build => ({
+    catalogSearchPages: build.infiniteQuery<
+      CatalogCardPage,
+      Filters<SearchCatalogApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/catalog/search', queryArg, pageParam),
+    }),
+    cardPrintingPages: build.infiniteQuery<
+      CatalogCardPage,
+      Filters<ListCardPrintingsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {id, ...filters}, pageParam}) =>
+        buildPageRequest(
+          `/catalog/cards/${encodeURIComponent(id)}/printings`,
+          filters,
+          pageParam,
+        ),
+    }),
+    explorePages: build.infiniteQuery<
+      ListingPage,
+      Filters<ExploreListingsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/explore', queryArg, pageParam),
+      providesTags: ['Explore'],
+    }),
+    myListingPages: build.infiniteQuery<
+      ListingPage,
+      Filters<ListMyListingsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/listings', queryArg, pageParam),
+      providesTags: ['Listings'],
+    }),
+    userListingPages: build.infiniteQuery<
+      ListingPage,
+      Filters<ListUserListingsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {id, ...filters}, pageParam}) =>
+        buildPageRequest(
+          `/users/${encodeURIComponent(id)}/listings`,
+          filters,
+          pageParam,
+        ),
+      providesTags: ['Listings'],
+    }),
+    userRatingPages: build.infiniteQuery<
+      RatingPage,
+      Filters<ListUserRatingsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {id, ...filters}, pageParam}) =>
+        buildPageRequest(
+          `/users/${encodeURIComponent(id)}/ratings`,
+          filters,
+          pageParam,
+        ),
+      providesTags: ['Profiles'],
+    }),
+    tradePages: build.infiniteQuery<
+      TradePage,
+      Filters<ListTradesApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/trades', queryArg, pageParam),
+      providesTags: ['Trades'],
+    }),
+  }),
+});
+
+export const {
+  useCatalogSearchPagesInfiniteQuery,
+  useCardPrintingPagesInfiniteQuery,
+  useExplorePagesInfiniteQuery,
+  useMyListingPagesInfiniteQuery,
+  useUserListingPagesInfiniteQuery,
+  useUserRatingPagesInfiniteQuery,
+  useTradePagesInfiniteQuery,
+} = pagedApi;

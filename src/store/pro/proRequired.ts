@@ -1,0 +1,18 @@
+import {createAction, isRejectedWithValue} from '@reduxjs/toolkit';
+import {isProError} from '../../services/apiError';
+import type {LimitName} from '../../services/generatedApi';
+import type {AppStartListening} from '../types';
+
+/** Opens Go Pro. `limit` names the free limit that was reached, if any. */
+export const proRequired = createAction<{limit?: LimitName}>('pro/required');
+
+export function registerProListeners(startListening: AppStartListening) {
+  startListening({
+    matcher: isRejectedWithValue(),
+    effect: (action, {dispatch}) => {
+      if ('payload' in action && isProError(action.payload)) {
+        dispatch(proRequired({limit: action.payload.limit}));
+      }
+    },
+  });
+}

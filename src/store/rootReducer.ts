@@ -1,0 +1,28 @@
+import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
+import {baseApi} from '../services/baseApi';
+import {connectionSlice} from './connection/connectionSlice';
+import {sessionEnded} from './session/sessionActions';
+import {sessionSlice} from './session/sessionSlice';
+import {settingsSlice} from './settings/settingsSlice';
+
+const combinedReducer = combineReducers({
+  api: baseApi.reducer,
+  connection: connectionSlice.reducer,
+  session: sessionSlice.reducer,
+  settings: settingsSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** A slice is per-user, and reset when the session ends, unless it is named here. */
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state !== undefined && sessionEnded.match(action)) {
+    // A session listener resets `api`, since that must also abort its requests.
+    const {api, connection, settings} = state;
+    return combinedReducer({api, connection, settings}, action);
+  }
+  return combinedReducer(state, action);
+}

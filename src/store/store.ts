@@ -1,0 +1,86 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import type {AxiosAdapter} from 'axios';
+import type {AppServices} from '../services/appServices';
+import {baseApi} from '../services/baseApi';
+import {createHttpClient} from '../services/httpClient';
+import {createServerClock} from '../services/serverClock';
+import {
+  createSocketService,
+  type SocketOptions,
+  type SocketService,
+} from '../services/socket';
+import type {PlatformServices} from '../types/platformServices';
+import {registerConnectionListeners} from './connection/connectionListeners';
+import {createSocketHandlers} from './connection/socketActions';
+import {registerProListeners} from './pro/proRequired';
+import {rootReducer} from './rootReducer';
+import {registerSessionListeners} from './session/sessionListeners';
+import {selectCredentials} from './session/sessionSlice';
+import {endSession} from './session/sessionThunks';
+import {registerSettingsListeners} from './settings/settingsStorage';
+import type {AppDispatch, RootState} from './types';
+
+export type {AppDispatch, RootState};
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+/** How a store reaches the server. Both default to the network. */
+export interface Transports {
+  httpAdapter?: AxiosAdapter;
+  createSocket?: (options: SocketOptions) => SocketService;
+}
+
+export function createStore(
+  platform: PlatformServices,
+  {httpAdapter, createSocket = createSocketService}: Transports = {},
+): AppStore {
+  const baseUrl = platform.apiBaseUrl;
+  const getToken = () => selectCredentials(store.getState())?.token ?? null;
+  const serverClock = createServerClock(platform);
+  const services: AppServices = {
+    platform,
+    serverClock,
+    httpClient: createHttpClient({
+      baseUrl,
+      adapter: httpAdapter,
+      serverClock,
+      getToken,
+      onUnauthorized: () => store.dispatch(endSession('unauthorized')),
+    }),
+    socket: createSocket({
+      baseUrl,
+      getToken,
+      handlers: createSocketHandlers(action => store.dispatch(action)),
+    }),
+  };
+
+  const {middleware, startListening} = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    AppServices
+  >({
+    extra: services,
+    onError: error => platform.crashReporter.reportError(error),
+  });
+  registerSessionListeners(startListening);
+  registerSettingsListeners(startListening);
+  registerConnectionListeners(startListening);
+  registerProListeners(startListening);
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        // Both checks walk the whole state, up to 50,000 cards, on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(middleware)
+        .concat(baseApi.middleware),
+  });
+  return store;
+}

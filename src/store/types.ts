@@ -1,0 +1,25 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type {AppServices} from '../services/appServices';
+import type {RootState} from './rootReducer';
+
+export type {RootState};
+
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  AppServices,
+  UnknownAction
+>;
+
+export type AppStartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  AppServices
+>;

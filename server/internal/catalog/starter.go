@@ -1,0 +1,26 @@
+package catalog
+
+import (
+	"bytes"
+	"context"
+	_ "embed" // Required by the go:embed directive.
+	"fmt"
+	"iter"
+)
+
+//go:embed starter.jsonl
+var starterCatalog []byte
+
+// ReadStarterRecords yields the bundled cards. They have no price, image or provider id.
+func ReadStarterRecords() iter.Seq2[Record, error] {
+	return ReadRecords(bytes.NewReader(starterCatalog))
+}
+
+// EnsureStarterCatalog adds the bundled cards that the database lacks, and refreshes the index.
+// It never overwrites what an import or a provider wrote, so it is safe on every start.
+func (service *Service) EnsureStarterCatalog(ctx context.Context) error {
+	if _, err := service.SaveRecords(ctx, ReadStarterRecords(), WriteOptions{KeepsStoredCards: true}); err != nil {
+		return fmt.Errorf("load starter catalog: %w", err)
+	}
+	return nil
+}

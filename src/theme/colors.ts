@@ -1,0 +1,106 @@
+import type {GameId} from '../services/generatedApi';
+
+const fixedColors = {
+  transparent: 'transparent',
+  heroStart: '#0D0D1A',
+  heroEnd: '#1A1A2E',
+  heroGlow: '#24408E',
+  onHero: '#FFFFFF',
+  pro: '#F5C542',
+  onPro: '#1A1A2E',
+  onAvatar: '#FFFFFF',
+  switchThumb: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  page: '#F5F5F5',
+  surface: '#FFFFFF',
+  input: '#ECEFF1',
+  text: '#333333',
+  secondary: '#666666',
+  border: '#E0E0E0',
+  outline: '#8A8F94',
+  skeleton: '#E3E6E8',
+  accent: '#1565C0',
+  onAccent: '#FFFFFF',
+  success: '#2E7D32',
+  warning: '#B45309',
+  error: '#C62828',
+  star: '#C98A00',
+  neutralTint: '#EDEDED',
+  accentTint: '#E3EDF8',
+  successTint: '#EBF4EC',
+  warningTint: '#FBF1E8',
+  errorTint: '#FBEAEA',
+  toast: '#26262E',
+  onToast: '#FFFFFF',
+  toastAction: '#90CAF9',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  ...fixedColors,
+  page: '#121212',
+  surface: '#1E1E1E',
+  input: '#263238',
+  text: '#F5F5F5',
+  secondary: '#BBBBBB',
+  border: '#333333',
+  outline: '#7C8287',
+  skeleton: '#2C2F31',
+  accent: '#2196F3',
+  onAccent: '#121212',
+  success: '#4CAF50',
+  warning: '#FF9800',
+  error: '#EF5350',
+  star: '#F5C542',
+  neutralTint: '#303030',
+  accentTint: '#13263A',
+  successTint: '#1B2C1D',
+  warningTint: '#33260F',
+  errorTint: '#2E1616',
+  toast: '#37474F',
+  onToast: '#FFFFFF',
+  toastAction: '#90CAF9',
+};
+
+/** For content on the hero gradient, in both colour schemes. */
+export const heroColors: Colors = {
+  ...darkColors,
+  text: '#FFFFFF',
+  secondary: '#BDBDC9',
+  input: 'rgba(255, 255, 255, 0.1)',
+  skeleton: 'rgba(255, 255, 255, 0.14)',
+  neutralTint: 'rgba(255, 255, 255, 0.12)',
+  border: 'rgba(255, 255, 255, 0.16)',
+};
+
+export const gameColors: Record<GameId, {light: string; dark: string}> = {
+  magic: {light: '#F08A3C', dark: '#5B1A12'},
+  pokemon: {light: '#F7C531', dark: '#B3301B'},
+  yugioh: {light: '#B07CF0', dark: '#25124F'},
+  lorcana: {light: '#37CDB5', dark: '#0B2F5C'},
+  onepiece: {light: '#FF6B78', dark: '#4A0C2B'},
+};
+
+export const avatarColors = [
+  '#1565C0',
+  '#7B3FB8',
+  '#B45309',
+  '#0B7A6B',
+  '#C62828',
+  '#AD1A72',
+  '#3F51B5',
+] as const;
+
+export const cardFaceColors = {
+  frame: '#0F0D18',
+  highlight: '#FFFFFF',
+  glyphShadow: 'rgba(0, 0, 0, 0.3)',
+  foilCool: '#78DCFF',
+  foilWarm: '#FFA0F0',
+};

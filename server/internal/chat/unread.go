@@ -1,0 +1,60 @@
+package chat
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// MarkRead moves the user's read marker up to sequence. It never moves back or past the newest message.
+func (s *Service) MarkRead(ctx context.Context, userID, channelID uuid.UUID, sequence int) error {
+	db := s.db.WithContext(ctx)
+	channel, err := getMemberChannel(db, userID, channelID)
+	if err != nil {
+		return err
+	}
+	column := "second_read_sequence"
+	if userID == channel.FirstMemberID {
+		column = "first_read_sequence"
+	}
+	return db.Model(channel).Update(column, gorm.Expr("GREATEST("+column+", ?)", min(sequence, channel.LastSequence))).Error
+}
+
+// Summary is what a list of conversations shows of one channel.
+type Summary struct {
+	LastMessage *Message
+	// UnreadCount counts the messages after the user's read marker that the user did not cause.
+	UnreadCount int
+}
+
+// GetSummaries returns the summaries of userID's channels by channel id. An empty channel has none.
+func (s *Service) GetSummaries(db *gorm.DB, userID uuid.UUID, channelIDs []uuid.UUID) (map[uuid.UUID]Summary, error) {
+	var rows []struct {
+		StoredMessage
+		UnreadCount int
+	}
+	err := db.Raw(`
+		SELECT newest.*, (
+			SELECT count(*) FROM chat_messages unread
+			WHERE unread.channel_id = channel.id AND unread.sender_id IS DISTINCT FROM @userID
+				AND unread.sequence > CASE WHEN channel.first_member_id = @userID
+					THEN channel.first_read_sequence ELSE channel.second_read_sequence END
+		) AS unread_count
+		FROM chat_channels channel
+		JOIN chat_messages newest ON newest.channel_id = channel.id AND newest.sequence = channel.last_sequence
+		WHERE channel.id IN @channelIDs`,
+		map[string]any{"userID": userID, "channelIDs": channelIDs}).Scan(&rows).Error
+	if err != nil {
+		return nil, err
+	}
+	summaries := make(map[uuid.UUID]Summary, len(rows))
+	for _, row := range rows {
+		message, err := s.decryptMessage(row.StoredMessage)
+		if err != nil {
+			return nil, err
+		}
+		summaries[row.ChannelID] = Summary{LastMessage: message, UnreadCount: row.UnreadCount}
+	}
+	return summaries, nil
+}

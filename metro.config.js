@@ -1,11 +1,19 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Directories without app code, whose changes Metro need not watch. */
+const IGNORED_DIRECTORIES = ['build', 'screenshots', 'server', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const escapeRegExp = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    blockList: new RegExp(
+      `^${escapeRegExp(__dirname)}[/\\\\](${IGNORED_DIRECTORIES.join('|')})[/\\\\]`,
+    ),
+  },
+  transformer: {
+    // The default is an absolute path, which is part of every cache key.
+    // Without it, all clones on a machine share one transform cache.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
+});

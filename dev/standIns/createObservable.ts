@@ -16,6 +16,9 @@ export function createObservable<Value>(
   return {
     getValue: () => currentValue,
     setValue(value) {
+      if (value === currentValue) {
+        return;
+      }
       currentValue = value;
       [...listeners].forEach(listener => listener(value));
     },

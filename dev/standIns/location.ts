@@ -7,6 +7,7 @@ import {createObservable} from './createObservable';
 
 export const MADRID_CENTER: Coordinates = {lat: 40.4168, lng: -3.7038};
 
+const METERS_PER_LATITUDE_DEGREE = 111_195;
 const DEFAULT_ACCURACY_METERS = 10;
 /** A phone keeps reporting fixes while it is stationary. */
 const FIX_INTERVAL_MS = 5000;
@@ -19,6 +20,13 @@ export type SimulatedLocation =
 export interface StandInLocationService extends LocationService {
   setLocation(location: SimulatedLocation): void;
   getOpenSettingsCount(): number;
+}
+
+export function moveNorth(
+  {lat, lng}: Coordinates,
+  meters: number,
+): Coordinates {
+  return {lat: lat + meters / METERS_PER_LATITUDE_DEGREE, lng};
 }
 
 function createLocationResult(location: SimulatedLocation): LocationResult {

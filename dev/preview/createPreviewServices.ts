@@ -1,0 +1,27 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {PlatformServices} from '../../src/types/platformServices';
+import {createStandInServices} from '../standIns/createStandInServices';
+import {API_BASE_URL} from './apiBaseUrl';
+import {deviceState, updateDeviceState} from './deviceState';
+
+/** Connects the stand-ins to the tab's device state. */
+export function createPreviewServices(): PlatformServices {
+  const standIns = createStandInServices(API_BASE_URL);
+
+  deviceState.subscribe(state => {
+    standIns.connectivity.setConnected(state.isConnected);
+    standIns.location.setLocation(state.location);
+  });
+
+  return {
+    ...standIns,
+    tokenStorage: {
+      getToken: async () => deviceState.getValue().token,
+      setToken: async token => updateDeviceState({token}),
+      removeToken: async () => updateDeviceState({token: null}),
+    },
+    keyValueStorage: createAsyncStorage(deviceState.getValue().storageName),
+    locale: {getLocale: () => deviceState.getValue().locale},
+    crashReporter: {reportError: error => console.error(error)},
+  };
+}

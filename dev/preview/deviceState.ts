@@ -1,0 +1,51 @@
+import type {DeviceLocale} from '../../src/types/platformServices';
+import {createObservable} from '../standIns/createObservable';
+import {MADRID_CENTER, type SimulatedLocation} from '../standIns/location';
+
+/** The simulated phone of one browser tab. It survives a reload. */
+export interface DeviceState {
+  /** Names the IndexedDB database that holds the phone's key-value storage. */
+  storageName: string;
+  token: string | null;
+  isConnected: boolean;
+  location: SimulatedLocation;
+  locale: DeviceLocale;
+}
+
+declare global {
+  interface Window {
+    /** Lets end-to-end tests control the phone. */
+    updateDeviceState: typeof updateDeviceState;
+  }
+}
+
+const STORAGE_KEY = 'deviceState';
+
+export function createStorageName(): string {
+  return `trocarta-${crypto.randomUUID()}`;
+}
+
+function readDeviceState(): DeviceState {
+  return {
+    storageName: createStorageName(),
+    token: null,
+    isConnected: true,
+    location: MADRID_CENTER,
+    locale: {languageCode: 'es', countryCode: 'ES'},
+    ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
+  };
+}
+
+export const deviceState = createObservable(readDeviceState());
+
+export function updateDeviceState(changes: Partial<DeviceState>): void {
+  deviceState.setValue({...deviceState.getValue(), ...changes});
+}
+
+deviceState.subscribe(state =>
+  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(state)),
+);
+
+// The panel and the phone's iframe share the tab's sessionStorage.
+window.addEventListener('storage', () => updateDeviceState(readDeviceState()));
+window.updateDeviceState = updateDeviceState;

@@ -1,0 +1,29 @@
+import ClockSection from './ClockSection';
+import DeviceSection from './DeviceSection';
+import LocationSection from './LocationSection';
+import LoginSection from './LoginSection';
+import SignInCodeSection from './SignInCodeSection';
+import {useDeviceState} from './useDeviceState';
+
+const Workbench = () => {
+  const {storageName, locale} = useDeviceState();
+
+  // A new key restarts the app, which reads both values only at start-up.
+  const phoneKey = `${storageName} ${locale.languageCode} ${locale.countryCode}`;
+
+  return (
+    <main className="workbench" lang="en">
+      <iframe key={phoneKey} title="Phone" src="/" />
+      <aside className="panel">
+        <h1>Trocarta preview</h1>
+        <LoginSection />
+        <SignInCodeSection />
+        <LocationSection />
+        <DeviceSection />
+        <ClockSection />
+      </aside>
+    </main>
+  );
+};
+
+export default Workbench;

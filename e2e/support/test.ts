@@ -1,0 +1,63 @@
+import {test as baseTest, expect} from '@playwright/test';
+import type {BrowserContext, Page} from '@playwright/test';
+import type {DeviceState} from '../../dev/preview/deviceState';
+import {isInterceptedFailure} from './interception';
+import type {TestUser} from './users';
+
+type OpenAppOptions = Partial<DeviceState> & {
+  /** Runs before the app loads, for example to intercept its first requests. */
+  beforeLoad?: (page: Page) => Promise<unknown>;
+};
+
+interface Fixtures {
+  /** Patterns of console errors and warnings that this test expects. */
+  allowedConsoleMessages: RegExp[];
+  /** Opens the app on a new phone, signed in as `user` or else signed out. */
+  openApp: (user?: TestUser, options?: OpenAppOptions) => Promise<Page>;
+}
+
+function collectProblems(page: Page, problems: string[]): void {
+  page.on('pageerror', error => problems.push(error.stack ?? error.message));
+  page.on('console', message => {
+    const {url} = message.location();
+    const isProblem = ['error', 'warning'].includes(message.type());
+    if (isProblem && !isInterceptedFailure(page, url)) {
+      problems.push(`${message.text()} (${url})`);
+    }
+  });
+}
+
+export const test = baseTest.extend<Fixtures>({
+  allowedConsoleMessages: ({}, provide) => provide([]),
+
+  async openApp({browser, allowedConsoleMessages}, provide) {
+    const contexts: BrowserContext[] = [];
+    const problems: string[] = [];
+
+    await provide(async (user, {beforeLoad, ...deviceState} = {}) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await context.addInitScript(
+        state => {
+          if (location.protocol === 'http:') {
+            sessionStorage.deviceState ??= JSON.stringify(state);
+          }
+        },
+        {token: user?.token, ...deviceState},
+      );
+      const page = await context.newPage();
+      collectProblems(page, problems);
+      await beforeLoad?.(page);
+      await page.goto('/');
+      return page;
+    });
+
+    const unexpectedProblems = problems.filter(
+      problem => !allowedConsoleMessages.some(pattern => pattern.test(problem)),
+    );
+    await Promise.all(contexts.map(context => context.close()));
+    expect(unexpectedProblems, 'console errors and warnings').toEqual([]);
+  },
+});
+
+export {expect};

@@ -150,7 +150,7 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', 'dev/**/*.config.js', 'scripts/**/*.js'],
+    files: ['*.config.js', 'dev/preview/*.js', 'scripts/**/*.js'],
     languageOptions: {globals: {__dirname: 'readonly', Buffer: 'readonly'}},
   },
 ];

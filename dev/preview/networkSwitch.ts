@@ -6,6 +6,11 @@ import {deviceState} from './deviceState';
 
 const ABNORMAL_CLOSURE_CODE = 1006;
 
+interface SocketCallbacks {
+  onerror: ((event: Event) => void) | null;
+  onclose: ((event: CloseEvent) => void) | null;
+}
+
 /** For each request or socket in progress, the function that makes it fail. */
 const disconnectCallbacks = new Set<() => void>();
 
@@ -14,11 +19,9 @@ function failRequest(request: XMLHttpRequest): void {
   request.abort();
 }
 
-function failSocket(socket: Pick<WebSocket, 'onclose'>): void {
-  socket.onclose?.call(
-    socket as WebSocket,
-    new CloseEvent('close', {code: ABNORMAL_CLOSURE_CODE}),
-  );
+function failSocket(socket: SocketCallbacks): void {
+  socket.onerror?.(new Event('error'));
+  socket.onclose?.(new CloseEvent('close', {code: ABNORMAL_CLOSURE_CODE}));
 }
 
 window.XMLHttpRequest = class extends XMLHttpRequest {
@@ -39,7 +42,11 @@ window.XMLHttpRequest = class extends XMLHttpRequest {
 window.WebSocket = new Proxy(WebSocket, {
   construct(BrowserWebSocket, [url, protocols]) {
     if (!deviceState.getValue().isConnected) {
-      const refusedSocket = {onclose: null, close: () => undefined};
+      const refusedSocket = {
+        onerror: null,
+        onclose: null,
+        close: () => undefined,
+      };
       setTimeout(() => failSocket(refusedSocket));
       return refusedSocket;
     }

@@ -154,3 +154,8 @@ body,
 .panel [role='alert'] {
   color: #c62828;
 }
+
+/* React Navigation asks for `system-ui`, which a desktop maps to its own font. */
+.phone [style*='system-ui'] {
+  font-family: Roboto, system-ui, sans-serif !important;
+}

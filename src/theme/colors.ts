@@ -100,7 +100,6 @@ export const avatarColors = [
 export const cardFaceColors = {
   frame: '#0F0D18',
   highlight: '#FFFFFF',
-  glyphShadow: 'rgba(0, 0, 0, 0.3)',
   foilCool: '#78DCFF',
   foilWarm: '#FFA0F0',
 };

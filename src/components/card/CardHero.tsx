@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../hooks/useTheme';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {Finish} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import HeroGradient from '../shared/HeroGradient';
+import ScreenHeader from '../shared/ScreenHeader';
+import CardImage, {type CardImageData} from './CardImage';
+
+const MAX_WIDTH_FRACTION = 0.48;
+
+interface CardHeroProps {
+  card: CardImageData;
+  finish?: Finish;
+  /** Header buttons. They get light-on-dark colours. */
+  actions?: ReactNode;
+}
+
+function CardHero({card, finish, actions}: CardHeroProps) {
+  const {gameColors, sizes, spacing} = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const {width: windowWidth} = useWindowDimensions();
+  const cardWidth = Math.min(sizes.card.hero, windowWidth * MAX_WIDTH_FRACTION);
+
+  return (
+    <HeroGradient
+      glowColor={gameColors[card.gameId].light}
+      style={[styles.hero, {paddingTop: insets.top + spacing.xl}]}>
+      <View style={styles.header}>
+        <ScreenHeader tone="hero" actions={actions} />
+      </View>
+      <View style={styles.card}>
+        <CardImage card={card} finish={finish} width={cardWidth} isAnimated />
+      </View>
+    </HeroGradient>
+  );
+}
+
+const createStyles = ({radii, shadows, spacing}: Theme) =>
+  StyleSheet.create({
+    hero: {alignItems: 'center', paddingBottom: spacing.xl},
+    header: {position: 'absolute', top: 0, left: 0, right: 0},
+    card: {borderRadius: radii.row, boxShadow: shadows.floating},
+  });
+
+export default CardHero;

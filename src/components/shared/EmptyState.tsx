@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {Theme} from '../../theme/theme';
+import type {Tone} from '../../theme/tones';
+import AppText from './AppText';
+import Button from './Button';
+import type {IconName} from './Icon';
+import IconTile from './IconTile';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: {label: string; icon?: IconName; onPress: () => unknown};
+}
+
+function EmptyState({icon, title, message, tone, action}: EmptyStateProps) {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} size="large" />
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="secondary" color="secondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const createStyles = ({sizes, spacing}: Theme) =>
+  StyleSheet.create({
+    container: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.lg,
+      padding: spacing.xl,
+    },
+    text: {
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: sizes.dialogWidth,
+      gap: spacing.sm,
+    },
+    action: {maxWidth: '100%', paddingHorizontal: spacing.xl},
+  });
+
+export default EmptyState;

@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {PublicUser} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import {joinDetails} from '../../utils/text';
+import AppText from '../shared/AppText';
+import Icon from '../shared/Icon';
+
+const MIN_RATING_COUNT = 3;
+
+interface RatingSummaryProps {
+  user: Pick<PublicUser, 'ratingAvg' | 'ratingCount'>;
+  /** Text before the rating. It is truncated first when the line is too long. */
+  prefix?: string;
+  details?: readonly string[];
+}
+
+function RatingSummary({user, prefix, details = []}: RatingSummaryProps) {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
+  const styles = useThemedStyles(createStyles);
+  const average =
+    user.ratingAvg !== null && user.ratingCount >= MIN_RATING_COUNT
+      ? formatNumber(user.ratingAvg, 1)
+      : null;
+  const spokenRating =
+    average === null ? t('user.new') : t('user.rating', {average});
+
+  return (
+    <View
+      accessible
+      aria-label={joinDetails([prefix, spokenRating, ...details])}
+      style={styles.row}>
+      {prefix !== undefined && (
+        <>
+          <AppText
+            variant="metadata"
+            color="secondary"
+            numberOfLines={1}
+            style={styles.shrinking}>
+            {prefix}
+          </AppText>
+          <AppText variant="metadata" color="secondary">
+            ·
+          </AppText>
+        </>
+      )}
+      {average !== null && <Icon name="star" size="xs" color="star" />}
+      <AppText
+        variant="metadata"
+        color="secondary"
+        style={prefix === undefined ? styles.shrinking : styles.fixed}>
+        {joinDetails([average ?? t('user.new'), ...details])}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    row: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xxs,
+    },
+    shrinking: {flexShrink: 1},
+    fixed: {flexShrink: 0, maxWidth: '80%'},
+  });
+
+export default RatingSummary;

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {useUserName} from '../../hooks/useUserName';
+import type {PublicUser} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import type {TextVariant} from '../../theme/typography';
+import AppText from '../shared/AppText';
+import Badge from '../shared/Badge';
+
+interface UserNameProps {
+  user: Pick<PublicUser, 'displayName' | 'isPro' | 'isDeleted'>;
+  variant?: TextVariant;
+}
+
+function UserName({user, variant = 'rowTitle'}: UserNameProps) {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const getUserName = useUserName();
+
+  return (
+    <View style={styles.row}>
+      <AppText
+        variant={variant}
+        color={user.isDeleted ? 'secondary' : 'text'}
+        numberOfLines={1}
+        style={styles.name}>
+        {getUserName(user)}
+      </AppText>
+      {user.isPro && <Badge label={t('user.pro')} tone="pro" />}
+    </View>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    row: {
+      maxWidth: '100%',
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    name: {flexShrink: 1},
+  });
+
+export default UserName;

@@ -1,0 +1,77 @@
+import type {
+  CardLanguage,
+  CatalogCard,
+  Condition,
+  Finish,
+  GameId,
+  ReferencePrice,
+} from '../services/generatedApi';
+import type {DateInput} from './dates';
+
+const STALE_PRICE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+export const GAME_IDS = [
+  'magic',
+  'pokemon',
+  'yugioh',
+  'lorcana',
+  'onepiece',
+] as const satisfies GameId[];
+export const CONDITIONS = [
+  'M',
+  'NM',
+  'LP',
+  'MP',
+  'HP',
+  'DMG',
+] as const satisfies Condition[];
+export const FINISHES = ['normal', 'foil'] as const satisfies Finish[];
+export const CARD_LANGUAGES = [
+  'es',
+  'en',
+  'ja',
+  'fr',
+  'de',
+  'it',
+  'pt',
+  'ko',
+  'ru',
+  'zh-Hans',
+  'zh-Hant',
+] as const satisfies CardLanguage[];
+
+export const GAME_ICONS = {
+  magic: 'magic-staff',
+  pokemon: 'lightning-bolt',
+  yugioh: 'pyramid',
+  lorcana: 'water',
+  onepiece: 'anchor',
+} as const satisfies Record<GameId, string>;
+
+/** `language` is the language of the app, not that of a copy. */
+export function getCardName(
+  card: Pick<CatalogCard, 'name' | 'nameEs'>,
+  language: string,
+): string {
+  return (language === 'es' && card.nameEs) || card.name;
+}
+
+export function getLanguageCode(language: CardLanguage): string {
+  return language.slice(0, 2).toUpperCase();
+}
+
+export function findReferencePrice(
+  card: Pick<CatalogCard, 'prices'>,
+  finish: Finish,
+): ReferencePrice | null {
+  return card.prices.find(price => price.finish === finish) ?? null;
+}
+
+export function isPriceStale(
+  price: Pick<ReferencePrice, 'fetchedAt'>,
+  now: DateInput,
+): boolean {
+  return (
+    new Date(now).getTime() - Date.parse(price.fetchedAt) > STALE_PRICE_AGE_MS
+  );
+}

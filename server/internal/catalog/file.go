@@ -124,7 +124,7 @@ func (service *Service) Export(ctx context.Context, writer io.Writer) (int, erro
 	encoder.SetEscapeHTML(false)
 
 	cardCount := 0
-	err := service.visitCards(ctx, func(card *Card, providerID string) error {
+	err := visitCards(service.db.WithContext(ctx), func(card *Card, providerID string) error {
 		cardCount++
 		return encoder.Encode(buildFileLine(card, providerID))
 	}, selectCardsSQL+`ORDER BY card.game_id, card.id COLLATE "C"`)

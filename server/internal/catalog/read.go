@@ -1,9 +1,9 @@
 package catalog
 
 import (
-	"context"
 	"fmt"
-	"time"
+
+	"gorm.io/gorm"
 )
 
 // selectCardsSQL returns one row for each card. A finish without a price has 0 cents.
@@ -18,10 +18,8 @@ LEFT JOIN reference_prices AS foil ON foil.catalog_card_id = card.id AND foil.fi
 `
 
 // visitCards streams the rows of query, which extends selectCardsSQL. Each card is newly allocated.
-func (service *Service) visitCards(
-	ctx context.Context, visit func(card *Card, providerID string) error, query string, arguments ...any,
-) error {
-	rows, err := service.db.WithContext(ctx).Raw(query, arguments...).Rows()
+func visitCards(db *gorm.DB, visit func(card *Card, providerID string) error, query string, arguments ...any) error {
+	rows, err := db.Raw(query, arguments...).Rows()
 	if err != nil {
 		return fmt.Errorf("query catalog cards: %w", err)
 	}
@@ -45,7 +43,7 @@ func (service *Service) visitCards(
 		card := row
 		for _, price := range []ReferencePrice{normal, foil} {
 			if price.PriceUSD > 0 {
-				price.CatalogCardID, price.FetchedAt = card.ID, price.FetchedAt.In(time.UTC)
+				price.CatalogCardID, price.FetchedAt = card.ID, price.FetchedAt.UTC()
 				card.Prices = append(card.Prices, price)
 			}
 		}
@@ -60,10 +58,10 @@ func (service *Service) visitCards(
 }
 
 // readCards returns the cards that satisfy the SQL condition. Equal strings share their memory.
-func (service *Service) readCards(ctx context.Context, condition string, argument any) ([]*Card, error) {
+func readCards(db *gorm.DB, condition string, argument any) ([]*Card, error) {
 	var cards []*Card
 	pool := stringPool{}
-	err := service.visitCards(ctx, func(card *Card, _ string) error {
+	err := visitCards(db, func(card *Card, _ string) error {
 		pool.intern(&card.GameID, &card.SetCode, &card.SetName, &card.Number, &card.Name, &card.NameEs, &card.NameKey, &card.Rarity)
 		for index := range card.Prices {
 			pool.intern(&card.Prices[index].Source)

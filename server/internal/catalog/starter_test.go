@@ -1,0 +1,67 @@
+package catalog_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"trocarta/server/internal/catalog"
+)
+
+func TestStarterCatalogHasAtLeast100CardsOfEachGame(t *testing.T) {
+	t.Parallel()
+	cardCounts := map[string]int{}
+
+	for record, err := range catalog.ReadStarterRecords() {
+		require.NoError(t, err)
+		cardCounts[record.GameID]++
+	}
+
+	assert.Len(t, cardCounts, 5)
+	for gameID, cardCount := range cardCounts {
+		assert.GreaterOrEqual(t, cardCount, 100, gameID)
+	}
+}
+
+func TestStarterCatalogHasNoProviderData(t *testing.T) {
+	t.Parallel()
+	for record, err := range catalog.ReadStarterRecords() {
+		require.NoError(t, err)
+		assert.Empty(t, record.ProviderID+record.ImageURL, record.ID)
+		assert.Zero(t, record.PriceUSD+record.FoilPriceUSD, record.ID)
+	}
+}
+
+func TestEnsureStarterCatalogLoadsWholeBaseSet(t *testing.T) {
+	t.Parallel()
+	service, _ := openService(t)
+
+	require.NoError(t, service.EnsureStarterCatalog(t.Context()))
+
+	assert.Contains(t, service.ListSets(catalog.GamePokemon), catalog.Set{Code: "BS", Name: "Base Set", CardCount: 102})
+}
+
+func TestEnsureStarterCatalogKeepsAdoptedCard(t *testing.T) {
+	t.Parallel()
+	service, db := openService(t)
+	require.NoError(t, service.EnsureStarterCatalog(t.Context()))
+	saveRecords(t, service, buildProviderRecord("1"))
+	expectedVersions := readVersions(t, db)
+
+	require.NoError(t, service.EnsureStarterCatalog(t.Context()))
+
+	assert.Equal(t, "Rare", getCard(t, service, "pokemon-bs-4").Rarity)
+	assert.Equal(t, expectedVersions, readVersions(t, db))
+}
+
+func TestEnsureStarterCatalogDoesNotDuplicateImportedCard(t *testing.T) {
+	t.Parallel()
+	service, _ := openService(t)
+	saveRecords(t, service, buildProviderRecord("1"))
+
+	require.NoError(t, service.EnsureStarterCatalog(t.Context()))
+
+	actual := searchCards(t, service, catalog.SearchQuery{GameID: catalog.GamePokemon, Text: "charizard 4/102"})
+	assert.Equal(t, []string{"pokemon-1"}, listCardIDs(actual))
+}

@@ -4,9 +4,13 @@ package database
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -24,7 +28,14 @@ func GetSystemTime() time.Time { return time.Now().UTC().Truncate(time.Microseco
 
 // Open connects to databaseURL. GORM's logger is discarded because it prints bound values.
 func Open(databaseURL string, maxConnectionCount int, clock Clock) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesInUTC))
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		Logger:                 logger.Discard,
 		NowFunc:                clock,
 		SkipDefaultTransaction: true,
@@ -32,13 +43,14 @@ func Open(databaseURL string, maxConnectionCount int, clock Clock) (*gorm.DB, er
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
-	}
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
 	return db, nil
+}
+
+func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
 }
 
 func Close(db *gorm.DB) error {
@@ -47,6 +59,22 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
+}
+
+// OpenMigrated is Open followed by Migrate.
+func OpenMigrated(ctx context.Context, databaseURL string, maxConnectionCount int, clock Clock) (*gorm.DB, error) {
+	db, err := Open(databaseURL, maxConnectionCount, clock)
+	if err != nil {
+		return nil, err
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	if err := Migrate(ctx, pool); err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
+	return db, nil
 }
 
 // Migrate applies the pending migrations. Replicas that call it together take turns.

@@ -1,0 +1,44 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/urfave/cli/v3"
+
+	"trocarta/server/internal/app"
+	"trocarta/server/internal/database"
+	"trocarta/server/internal/provider/smtp"
+)
+
+type serverConfig struct {
+	Host     string     `env:"HOST"`
+	Port     string     `env:"PORT" envDefault:"8080"`
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	App      app.Config
+	SMTP     smtp.Config
+}
+
+func runServer(ctx context.Context, _ *cli.Command) error {
+	config, err := env.ParseAs[serverConfig]()
+	if err != nil {
+		return err
+	}
+	mailer, err := smtp.NewMailer(config.SMTP)
+	if err != nil {
+		return err
+	}
+	server, err := app.New(ctx, config.App, app.Dependencies{
+		Clock:  database.GetSystemTime,
+		Logger: slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Mailer: mailer,
+	})
+	if err != nil {
+		return err
+	}
+	return errors.Join(server.ListenAndServe(ctx, net.JoinHostPort(config.Host, config.Port)), server.Close())
+}

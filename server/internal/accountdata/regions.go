@@ -1,0 +1,25 @@
+package accountdata
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"trocarta/server/internal/account"
+	"trocarta/server/internal/database"
+)
+
+// SaveRegion creates or replaces a region. The user's listings follow the home region.
+func (s *Service) SaveRegion(ctx context.Context, userID, regionID uuid.UUID, input account.RegionInput) error {
+	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		if err := user.RequireOnboarded(); err != nil {
+			return err
+		}
+		_, err = account.SaveRegion(tx, user, regionID, input, s.clock())
+		return err
+	})
+}

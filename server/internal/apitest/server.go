@@ -1,0 +1,68 @@
+// Package apitest runs the whole server on loopback, on a database of its own, for API tests.
+package apitest
+
+import (
+	"context"
+	"crypto/sha256"
+	"log/slog"
+	"net"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"trocarta/server/dev/standin"
+	"trocarta/server/internal/app"
+	"trocarta/server/internal/database/databasetest"
+)
+
+type Server struct {
+	App    *app.App
+	URL    string
+	Clock  *standin.Clock
+	Mailer *standin.Mailer
+
+	t          testing.TB
+	httpClient *http.Client
+}
+
+// StartServer starts a server that stops when the test ends.
+func StartServer(t testing.TB) *Server {
+	t.Helper()
+	return startServer(t, databasetest.CreateDatabase(t), &standin.Clock{})
+}
+
+// StartReplica starts another server on the same database and clock.
+func (s *Server) StartReplica() *Server {
+	s.t.Helper()
+	return startServer(s.t, s.App.Database.URL, s.Clock)
+}
+
+func startServer(t testing.TB, databaseURL string, clock *standin.Clock) *Server {
+	t.Helper()
+	mailer := standin.NewMailer()
+	application, err := app.New(t.Context(), app.Config{
+		Database:      app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
+		JWTSecret:     sha256.Sum256([]byte("test JWT secret")),
+		EncryptionKey: sha256.Sum256([]byte("test encryption key")),
+	}, app.Dependencies{
+		Clock:  clock.Now,
+		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Mailer: mailer,
+	})
+	require.NoError(t, err)
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+
+	ctx, stop := context.WithCancel(context.Background())
+	serveResult := make(chan error)
+	go func() { serveResult <- application.Serve(ctx, listener) }()
+	httpClient := &http.Client{Transport: &http.Transport{}}
+	t.Cleanup(func() {
+		httpClient.CloseIdleConnections()
+		stop()
+		require.NoError(t, <-serveResult)
+		require.NoError(t, application.Close())
+	})
+	return &Server{App: application, URL: "http://" + listener.Addr().String(), Clock: clock, Mailer: mailer, t: t, httpClient: httpClient}
+}

@@ -1,0 +1,78 @@
+// Package app wires the server together. Both entry points and the tests call New.
+package app
+
+import (
+	"context"
+	"errors"
+
+	"github.com/labstack/echo/v5"
+	"gorm.io/gorm"
+
+	"trocarta/server/internal/account"
+	"trocarta/server/internal/accountdata"
+	"trocarta/server/internal/auth"
+	"trocarta/server/internal/database"
+	"trocarta/server/internal/encryption"
+	"trocarta/server/internal/events"
+	"trocarta/server/internal/httpapi"
+)
+
+type App struct {
+	Config
+	Dependencies
+	DB     *gorm.DB
+	Router *echo.Echo
+
+	Accounts    *account.Service
+	Auth        *auth.Service
+	AccountData *accountdata.Service
+}
+
+// New migrates the database and builds the services. The caller calls Close.
+func New(ctx context.Context, config Config, dependencies Dependencies) (*App, error) {
+	db, err := database.OpenMigrated(ctx, config.Database.URL, config.Database.MaxConnectionCount, dependencies.Clock)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{Config: config, Dependencies: dependencies, DB: db}
+	if err := app.initialize(ctx); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+func (a *App) Close() error { return database.Close(a.DB) }
+
+func (a *App) initialize(ctx context.Context) error {
+	if err := a.wireServices(); err != nil {
+		return err
+	}
+	return a.wireRouter()
+}
+
+func (a *App) wireServices() error {
+	cipher, err := encryption.NewCipher(a.EncryptionKey[:])
+	if err != nil {
+		return err
+	}
+	publisher := events.NewPublisher(a.DB, a.Logger)
+
+	a.Accounts = account.NewService(a.DB, cipher, a.Clock)
+	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
+	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
+	return nil
+}
+
+func (a *App) wireRouter() error {
+	handlers := httpapi.Handlers{
+		HealthHandlers:  httpapi.HealthHandlers{DB: a.DB},
+		AuthHandlers:    httpapi.AuthHandlers{Auth: a.Auth},
+		AccountHandlers: httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
+	}
+	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
+	if err != nil {
+		return err
+	}
+	a.Router = router
+	return nil
+}

@@ -1,0 +1,47 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"net"
+	"net/http"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 15 * time.Second
+)
+
+// Serve answers requests and runs the scheduled jobs until ctx ends, then lets open requests finish.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
+	group, ctx := errgroup.WithContext(ctx)
+
+	group.Go(func() error { return a.runScheduler(ctx) })
+	group.Go(func() error {
+		a.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return err
+		}
+		return nil
+	})
+	group.Go(func() error {
+		<-ctx.Done()
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		return server.Shutdown(shutdownCtx)
+	})
+	return group.Wait()
+}
+
+func (a *App) ListenAndServe(ctx context.Context, address string) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return err
+	}
+	return a.Serve(ctx, listener)
+}

@@ -9,6 +9,7 @@ import (
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
+	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/geo"
@@ -103,4 +104,22 @@ func MoveListings(tx *database.Tx, userID uuid.UUID, center geo.Point) error {
 // selectOpenListings spells the state as a literal, which lets a prepared statement use the partial indexes.
 func selectOpenListings(db *gorm.DB) *gorm.DB {
 	return db.Model(&Listing{}).Where("state <> 'closed'")
+}
+
+func getOwnListing(db *gorm.DB, userID, listingID uuid.UUID) (*Listing, error) {
+	return database.TakeRow[Listing](db.Where("id = ? AND user_id = ?", listingID, userID), "listing")
+}
+
+func (l *Listing) requireOpen() error {
+	if l.State == StateClosed {
+		return apperror.Conflict("listing_unavailable", "listing %s is closed", l.ID)
+	}
+	return nil
+}
+
+func requireAvailable(card *collection.OwnedCard, quantity int) error {
+	if quantity > card.GetAvailableQuantity() {
+		return apperror.Conflict("insufficient_quantity", "quantity %d exceeds the %d available copies", quantity, card.GetAvailableQuantity())
+	}
+	return nil
 }

@@ -1,0 +1,163 @@
+package listing
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"trocarta/server/internal/account"
+	"trocarta/server/internal/apperror"
+	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/collection"
+	"trocarta/server/internal/database"
+	"trocarta/server/internal/money"
+)
+
+type Service struct {
+	db          *gorm.DB
+	catalog     *catalog.Service
+	clock       database.Clock
+	onReduction ReductionHook
+}
+
+func NewService(db *gorm.DB, catalogService *catalog.Service, clock database.Clock, onReduction ReductionHook) *Service {
+	return &Service{db: db, catalog: catalogService, clock: clock, onReduction: onReduction}
+}
+
+// Terms is what the owner sets on a listing.
+type Terms struct {
+	Mode Mode
+	// Quantity includes the reserved copies.
+	Quantity int
+	AskPrice *money.Money
+	Note     string
+}
+
+func (l *Listing) setTerms(terms Terms) {
+	l.Mode, l.Quantity = terms.Mode, terms.Quantity
+	l.AskPrice, l.Note = money.NewColumns(terms.AskPrice), strings.TrimSpace(terms.Note)
+}
+
+// CreateListing publishes copies of one of the user's cards. Repeating listingID returns that listing.
+func (s *Service) CreateListing(ctx context.Context, userID, listingID, ownedCardID uuid.UUID, terms Terms) (*Detail, error) {
+	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		if err := user.RequireOnboarded(); err != nil {
+			return err
+		}
+		existingListings, err := GetListings(tx.DB, []uuid.UUID{listingID})
+		if err != nil {
+			return err
+		}
+		switch existing := existingListings[listingID]; {
+		case existing == nil:
+			return s.insertListing(tx, user, listingID, ownedCardID, terms)
+		case existing.UserID != userID:
+			return apperror.NotFound("listing")
+		default:
+			return nil
+		}
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.GetListing(ctx, userID, listingID)
+}
+
+func (s *Service) insertListing(tx *database.Tx, user *account.User, listingID, ownedCardID uuid.UUID, terms Terms) error {
+	card, err := collection.GetOwnCard(tx.DB, user.ID, ownedCardID)
+	if err != nil {
+		return err
+	}
+	if err := s.requireListable(tx, user, card, terms.Quantity); err != nil {
+		return err
+	}
+	homeRegion, err := account.GetHomeRegion(tx.DB, user.ID)
+	if err != nil {
+		return err
+	}
+	listing := &Listing{ID: listingID, UserID: user.ID, OwnedCardID: card.ID, Position: homeRegion.Center, Cell: getCell(homeRegion.Center)}
+	listing.setTerms(terms)
+	if err := deriveColumns(tx.DB, []*Listing{listing}, map[uuid.UUID]*collection.OwnedCard{card.ID: card}); err != nil {
+		return err
+	}
+	return tx.Create(listing).Error
+}
+
+// requireListable checks the free limit last, so that Pro is offered only when it would help.
+func (s *Service) requireListable(tx *database.Tx, user *account.User, card *collection.OwnedCard, quantity int) error {
+	cardListings, err := listOpenListings(tx.DB, []uuid.UUID{card.ID})
+	if err != nil {
+		return err
+	}
+	if len(cardListings) > 0 && card.GetAvailableQuantity() > 0 {
+		return apperror.Conflict("already_listed", "owned card %s already has an open listing", card.ID)
+	}
+	if err := requireAvailable(card, quantity); err != nil {
+		return err
+	}
+	openListingCount, err := CountOpenListings(tx.DB, user.ID)
+	if err != nil {
+		return err
+	}
+	return user.CheckLimit(account.ListingLimit, openListingCount, s.clock())
+}
+
+// UpdateListing replaces the terms of an open listing.
+func (s *Service) UpdateListing(ctx context.Context, userID, listingID uuid.UUID, terms Terms) (*Detail, error) {
+	return s.editListing(ctx, userID, listingID, func(listing *Listing, card *collection.OwnedCard) error {
+		if err := listing.requireOpen(); err != nil {
+			return err
+		}
+		if terms.Quantity < listing.ReservedQty {
+			return apperror.Conflict("card_reserved", "quantity %d is below the %d reserved copies", terms.Quantity, listing.ReservedQty)
+		}
+		// An unchanged quantity stays valid while a trade holds copies of the card outside this listing.
+		if terms.Quantity > listing.Quantity {
+			if err := requireAvailable(card, terms.Quantity-listing.ReservedQty); err != nil {
+				return err
+			}
+		}
+		listing.setTerms(terms)
+		return nil
+	})
+}
+
+// CloseListing withdraws the unreserved copies. The listing stays reserved while a trade holds the others.
+func (s *Service) CloseListing(ctx context.Context, userID, listingID uuid.UUID) (*Detail, error) {
+	return s.editListing(ctx, userID, listingID, func(listing *Listing, _ *collection.OwnedCard) error {
+		listing.Quantity = listing.ReservedQty
+		return nil
+	})
+}
+
+func (s *Service) editListing(ctx context.Context, userID, listingID uuid.UUID, edit func(*Listing, *collection.OwnedCard) error) (*Detail, error) {
+	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		if _, err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
+		listing, err := getOwnListing(tx.DB, userID, listingID)
+		if err != nil {
+			return err
+		}
+		card, err := collection.GetOwnCard(tx.DB, userID, listing.OwnedCardID)
+		if err != nil {
+			return err
+		}
+		wasClosed := listing.State == StateClosed
+		if err := edit(listing, card); err != nil || wasClosed {
+			return err
+		}
+		tx.AfterCommit(func(ctx context.Context) { s.onReduction(ctx, userID) })
+		return updateListings(tx, []*Listing{listing}, map[uuid.UUID]*collection.OwnedCard{card.ID: card})
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.GetListing(ctx, userID, listingID)
+}

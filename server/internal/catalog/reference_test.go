@@ -2,7 +2,6 @@ package catalog_test
 
 import (
 	"bytes"
-	"compress/gzip"
 	"encoding/json"
 	"io"
 	"os"
@@ -53,12 +52,8 @@ func importReferenceCatalog(t testing.TB, service *catalog.Service, directory st
 
 	var total catalog.WriteSummary
 	for _, path := range paths {
-		content, err := os.ReadFile(path)
+		summary, err := service.ImportFile(t.Context(), path, catalog.WriteOptions{})
 		require.NoError(t, err)
-		reader, err := gzip.NewReader(bytes.NewReader(content))
-		require.NoError(t, err)
-		summary, err := service.Import(t.Context(), reader, catalog.WriteOptions{})
-		require.NoError(t, err, path)
 		total.RecordCount += summary.RecordCount
 		total.CreatedCardCount += summary.CreatedCardCount
 		total.UpdatedCardCount += summary.UpdatedCardCount

@@ -1,0 +1,102 @@
+/** Spanish city names, by GeoNames id. */
+const CITY_NAMES = {
+  2519752: 'Castellón de la Plana',
+  2520600: 'Cádiz',
+  3104499: 'Vitoria-Gasteiz',
+  3515001: 'Tuxtla Gutiérrez',
+  3530589: 'Ciudad Nezahualcóyotl',
+  3530597: 'Ciudad de México',
+  3540680: 'San Cristóbal',
+  3553478: 'La Habana',
+  3598132: 'Ciudad de Guatemala',
+  3703443: 'Ciudad de Panamá',
+  3827406: 'Benito Juárez',
+  4335045: 'Nueva Orleans',
+  4560349: 'Filadelfia',
+  5128581: 'Nueva York',
+  5368361: 'Los Ángeles',
+};
+
+/** Spanish region names, by the English name without its administrative suffix. */
+const REGION_NAMES = {
+  Ahuachapan: 'Ahuachapán',
+  Ancash: 'Áncash',
+  Andalusia: 'Andalucía',
+  Annobon: 'Annobón',
+  Aragon: 'Aragón',
+  Araucania: 'La Araucanía',
+  Asuncion: 'Asunción',
+  'Balearic Islands': 'Islas Baleares',
+  Baoruco: 'Bahoruco',
+  'Basque Country': 'País Vasco',
+  'Bay Islands': 'Islas de la Bahía',
+  Biobio: 'Biobío',
+  'Bogota D.C.': 'Bogotá D. C.',
+  'Buenos Aires F.D.': 'Ciudad de Buenos Aires',
+  Cabanas: 'Cabañas',
+  Canar: 'Cañar',
+  'Canary Islands': 'Canarias',
+  'Castille and León': 'Castilla y León',
+  'Castille-La Mancha': 'Castilla-La Mancha',
+  Catalonia: 'Cataluña',
+  Cordoba: 'Córdoba',
+  Cuscatlan: 'Cuscatlán',
+  Cuzco: 'Cusco',
+  'District of Columbia': 'Distrito de Columbia',
+  'El Seíbo': 'El Seibo',
+  Embera: 'Emberá-Wounaan',
+  'Entre Rios': 'Entre Ríos',
+  Havana: 'La Habana',
+  Hawaii: 'Hawái',
+  Junin: 'Junín',
+  'La Union': 'La Unión',
+  Louisiana: 'Luisiana',
+  Madrid: 'Comunidad de Madrid',
+  'Mexico City': 'Ciudad de México',
+  México: 'Estado de México',
+  Michigan: 'Míchigan',
+  Mississippi: 'Misisipi',
+  Missouri: 'Misuri',
+  Morazan: 'Morazán',
+  Murcia: 'Región de Murcia',
+  Nacional: 'Distrito Nacional',
+  Navarre: 'Navarra',
+  Neuquen: 'Neuquén',
+  'New Hampshire': 'Nuevo Hampshire',
+  'New Jersey': 'Nueva Jersey',
+  'New Mexico': 'Nuevo México',
+  'New York': 'Nueva York',
+  'North Caribbean Coast': 'Costa Caribe Norte',
+  'North Carolina': 'Carolina del Norte',
+  'North Dakota': 'Dakota del Norte',
+  Oregon: 'Oregón',
+  Pennsylvania: 'Pensilvania',
+  'Region of Magallanes': 'Magallanes',
+  'Rio Negro': 'Río Negro',
+  'San Andres y Providencia': 'San Andrés y Providencia',
+  'Santiago Metropolitan': 'Región Metropolitana',
+  'South Caribbean Coast': 'Costa Caribe Sur',
+  'South Carolina': 'Carolina del Sur',
+  'South Dakota': 'Dakota del Sur',
+  Suchitepeque: 'Suchitepéquez',
+  Tucuman: 'Tucumán',
+  Usulutan: 'Usulután',
+  Valencia: 'Comunidad Valenciana',
+  Valparaiso: 'Valparaíso',
+  Vargas: 'La Guaira',
+  'West Virginia': 'Virginia Occidental',
+};
+
+function translateCityName(geonamesId, name) {
+  return CITY_NAMES[geonamesId] ?? name;
+}
+
+function translateRegionName(englishName) {
+  const name = englishName.replace(
+    / (Department|Province|Region|Comarca)$/i,
+    '',
+  );
+  return REGION_NAMES[name] ?? name;
+}
+
+module.exports = {translateCityName, translateRegionName};

@@ -25,7 +25,7 @@ import {registerSettingsListeners} from './settings/settingsStorage';
 import type {AppDispatch, RootState} from './types';
 
 export type {AppDispatch, RootState};
-export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+export type AppStore = {dispatch: AppDispatch} & Store<RootState>;
 
 /** How a store reaches the server. Both default to the network. */
 export interface Transports {

@@ -1,15 +1,23 @@
 import type {
+  Action,
   ThunkAction,
   ThunkDispatch,
   TypedStartListening,
   UnknownAction,
+  UnsubscribeListener,
 } from '@reduxjs/toolkit';
 import type {AppServices} from '../services/appServices';
 import type {RootState} from './rootReducer';
 
 export type {RootState};
 
-export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+/** Dispatching `addListener` returns the function that removes the listener. */
+type ListenerDispatch = (
+  action: Action<'listenerMiddleware/add'>,
+) => UnsubscribeListener;
+
+export type AppDispatch = ListenerDispatch &
+  ThunkDispatch<RootState, AppServices, UnknownAction>;
 
 export type AppThunk<Result = void> = ThunkAction<
   Result,

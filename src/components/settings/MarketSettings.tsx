@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useToast} from '../../hooks/useToast';
+import {useUpdateMeMutation, type Currency} from '../../services/generatedApi';
+import {CURRENCIES} from '../../utils/currencies';
+import {findHomeRegion} from '../../utils/region';
+import RegionSheet from '../region/RegionSheet';
+import ListRow from '../shared/ListRow';
+import Panel from '../shared/Panel';
+import PickerRow from './PickerRow';
+
+/** The settings that the server stores: home region and currency. */
+function MarketSettings() {
+  const {t} = useTranslation('settings');
+  const {showToast} = useToast();
+  const getErrorMessage = useErrorMessage();
+  const user = useCurrentUser();
+  const homeRegion = findHomeRegion(user);
+  const [updateMe, {isLoading}] = useUpdateMeMutation();
+  const [isRegionVisible, setIsRegionVisible] = useState(false);
+
+  async function saveCurrency(currency: Currency) {
+    const {error} = await updateMe({userChanges: {currency}});
+    if (error !== undefined) {
+      showToast({message: getErrorMessage(error), tone: 'error'});
+    }
+  }
+
+  return (
+    <Panel padding="none">
+      {homeRegion && (
+        <>
+          <ListRow
+            hasDivider
+            icon="map-marker-radius-outline"
+            title={t('region.title')}
+            value={t('region.summary', {
+              name: homeRegion.name,
+              radiusKm: homeRegion.radiusKm,
+            })}
+            onPress={() => setIsRegionVisible(true)}
+          />
+          <RegionSheet
+            region={homeRegion}
+            isVisible={isRegionVisible}
+            onClose={() => setIsRegionVisible(false)}
+          />
+        </>
+      )}
+      <PickerRow
+        icon="cash-multiple"
+        title={t('currency.title')}
+        searchPlaceholder={t('currency.search')}
+        options={CURRENCIES.map(currency => ({
+          value: currency,
+          label: t(`currency.names.${currency}`),
+          description: currency,
+        }))}
+        value={user.currency}
+        isDisabled={isLoading}
+        onSelect={saveCurrency}
+      />
+    </Panel>
+  );
+}
+
+export default MarketSettings;

@@ -1,0 +1,56 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {addListener} from '@reduxjs/toolkit';
+import {useEffect, useMemo} from 'react';
+import {useAppDispatch} from '../hooks/useAppDispatch';
+import {useAppSelector} from '../hooks/useAppSelector';
+import {useTheme} from '../hooks/useTheme';
+import {proRequired} from '../store/pro/proRequired';
+import {selectSessionStatus} from '../store/session/sessionSlice';
+import {
+  renderAccountScreens,
+  renderOnboardingScreens,
+  renderSignInScreens,
+} from './accountScreens';
+import {createNavigationTheme} from './navigationTheme';
+import {RootStack} from './RootStack';
+import type {RootStackParamList} from './routes';
+import TabNavigator from './TabNavigator';
+
+function RootNavigator() {
+  const dispatch = useAppDispatch();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const status = useAppSelector(selectSessionStatus);
+
+  useEffect(
+    () =>
+      dispatch(
+        addListener({
+          actionCreator: proRequired,
+          effect: ({payload}) => navigationRef.navigate('GoPro', payload),
+        }),
+      ),
+    [dispatch, navigationRef],
+  );
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <RootStack.Navigator screenOptions={{headerShown: false}}>
+        {status === 'signedOut' && renderSignInScreens()}
+        {status === 'onboarding' && renderOnboardingScreens()}
+        {status === 'signedIn' && (
+          <>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {renderAccountScreens()}
+          </>
+        )}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default RootNavigator;

@@ -1,0 +1,93 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Icon, {type IconName} from '../components/shared/Icon';
+import {useTheme} from '../hooks/useTheme';
+import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
+import type {TabParamList} from './routes';
+
+const MAX_BADGE_COUNT = 99;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(
+  title: string,
+  icon: IconName,
+  focusedIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({focused}) => (
+      <Icon
+        name={focused ? focusedIcon : icon}
+        color={focused ? 'accent' : 'secondary'}
+      />
+    ),
+  };
+}
+
+function TabNavigator() {
+  const {t} = useTranslation('auth');
+  const {colors, sizes, typography} = useTheme();
+  const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadMessageCount();
+  const unreadOptions = unreadCount > 0 && {
+    tabBarBadge:
+      unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: t('tabs.tradesWithUnread', {count: unreadCount}),
+  };
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.metadataStrong,
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: {
+          color: colors.onAccent,
+          fontWeight: typography.badge.fontWeight,
+        },
+        tabBarStyle: {height: sizes.tabBar + insets.bottom},
+      }}>
+      <Tab.Screen
+        name="Collection"
+        component={View}
+        options={createTabOptions(
+          t('tabs.collection'),
+          'cards-outline',
+          'cards',
+        )}
+      />
+      <Tab.Screen
+        name="Explore"
+        component={View}
+        options={createTabOptions(
+          t('tabs.explore'),
+          'compass-outline',
+          'compass',
+        )}
+      />
+      <Tab.Screen
+        name="Trades"
+        component={View}
+        options={{
+          ...createTabOptions(
+            t('tabs.trades'),
+            'swap-horizontal-circle-outline',
+            'swap-horizontal-circle',
+          ),
+          ...unreadOptions,
+        }}
+      />
+    </Tab.Navigator>
+  );
+}
+
+export default TabNavigator;

@@ -1,0 +1,34 @@
+import OnboardingScreen from '../screens/auth/OnboardingScreen';
+import SignInCodeScreen from '../screens/auth/SignInCodeScreen';
+import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import GoProScreen from '../screens/pro/GoProScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import {RootStack} from './RootStack';
+
+export function renderSignInScreens() {
+  return (
+    <RootStack.Group>
+      <RootStack.Screen name="Welcome" component={WelcomeScreen} />
+      <RootStack.Screen name="SignInCode" component={SignInCodeScreen} />
+    </RootStack.Group>
+  );
+}
+
+export function renderOnboardingScreens() {
+  return <RootStack.Screen name="Onboarding" component={OnboardingScreen} />;
+}
+
+export function renderAccountScreens() {
+  return (
+    <RootStack.Group>
+      <RootStack.Screen name="Profile" component={ProfileScreen} />
+      <RootStack.Screen name="Settings" component={SettingsScreen} />
+      <RootStack.Screen
+        name="GoPro"
+        component={GoProScreen}
+        options={{animation: 'slide_from_bottom'}}
+      />
+    </RootStack.Group>
+  );
+}

@@ -1,0 +1,107 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import GameSelector from '../../components/auth/GameSelector';
+import TermsField from '../../components/auth/TermsField';
+import RegionEditor from '../../components/region/RegionEditor';
+import ActionBar from '../../components/shared/ActionBar';
+import AppText from '../../components/shared/AppText';
+import Banner from '../../components/shared/Banner';
+import Button from '../../components/shared/Button';
+import FormField from '../../components/shared/FormField';
+import HeroGradient from '../../components/shared/HeroGradient';
+import Panel from '../../components/shared/Panel';
+import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
+import ScreenScroll from '../../components/shared/ScreenScroll';
+import TextField from '../../components/shared/TextField';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useOnboardingForm} from '../../hooks/useOnboardingForm';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {signOut} from '../../store/session/sessionThunks';
+import type {Theme} from '../../theme/theme';
+
+function OnboardingScreen() {
+  const {t} = useTranslation('auth');
+  const styles = useThemedStyles(createStyles);
+  const dispatch = useAppDispatch();
+  const {values, formError, isSubmitting, getFieldError, setField, submitForm} =
+    useOnboardingForm();
+
+  return (
+    <Screen tone="hero">
+      <HeroGradient>
+        <ScreenHeader variant="large" tone="hero" title={t('onboarding.title')}>
+          <AppText
+            variant="secondary"
+            color="secondary"
+            style={styles.subtitle}>
+            {t('onboarding.subtitle')}
+          </AppText>
+        </ScreenHeader>
+      </HeroGradient>
+      <ScreenScroll>
+        <Panel style={styles.panel}>
+          <TextField
+            label={t('onboarding.name')}
+            hint={t('onboarding.nameHint')}
+            placeholder={t('onboarding.namePlaceholder')}
+            icon="account-outline"
+            autoComplete="nickname"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+            value={values.displayName}
+            error={getFieldError('displayName')}
+            onChangeText={text => setField('displayName', text)}
+          />
+          <FormField
+            label={t('onboarding.games')}
+            hint={t('onboarding.gamesHint')}
+            error={getFieldError('gameIds')}>
+            <GameSelector
+              value={values.gameIds}
+              onChange={gameIds => setField('gameIds', gameIds)}
+            />
+          </FormField>
+        </Panel>
+        <Panel style={styles.panel}>
+          <RegionEditor
+            placeName={values.place?.name}
+            radiusKm={values.radiusKm}
+            error={getFieldError('place')}
+            onPlaceChange={place => setField('place', place)}
+            onRadiusChange={radiusKm => setField('radiusKm', radiusKm)}
+          />
+        </Panel>
+        <Panel style={styles.panel}>
+          <TermsField
+            isAccepted={values.hasAcceptedTerms}
+            error={getFieldError('hasAcceptedTerms')}
+            onChange={isAccepted => setField('hasAcceptedTerms', isAccepted)}
+          />
+        </Panel>
+        <Button
+          variant="text"
+          label={t('onboarding.switchAccount')}
+          onPress={() => dispatch(signOut())}
+        />
+      </ScreenScroll>
+      <ActionBar>
+        {formError !== undefined && <Banner tone="error" message={formError} />}
+        <Button
+          label={t('onboarding.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    subtitle: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+    panel: {gap: spacing.lg, padding: spacing.lg},
+  });
+
+export default OnboardingScreen;

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import DeviceSettings from '../../components/settings/DeviceSettings';
+import MarketSettings from '../../components/settings/MarketSettings';
+import SignOutButton from '../../components/settings/SignOutButton';
+import AppText from '../../components/shared/AppText';
+import ListRow from '../../components/shared/ListRow';
+import Panel from '../../components/shared/Panel';
+import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
+import ScreenScroll from '../../components/shared/ScreenScroll';
+import SectionLabel from '../../components/shared/SectionLabel';
+import Avatar from '../../components/user/Avatar';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import type {RootScreenProps} from '../../navigation/routes';
+
+function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
+  const {t} = useTranslation('settings');
+  const user = useCurrentUser();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} />
+      <ScreenScroll hasBottomInset>
+        <SectionLabel label={t('sections.account')} />
+        <Panel padding="none">
+          <ListRow
+            hasDivider
+            leading={<Avatar user={user} size="md" />}
+            title={user.displayName}
+            subtitle={user.email}
+          />
+          <ListRow
+            icon="crown-outline"
+            title={t('plan.title')}
+            value={t(user.isPro ? 'plan.pro' : 'plan.free')}
+            onPress={
+              user.isPro ? undefined : () => navigation.navigate('GoPro', {})
+            }
+          />
+        </Panel>
+        <SectionLabel label={t('sections.market')} />
+        <MarketSettings />
+        <SectionLabel label={t('sections.app')} />
+        <DeviceSettings />
+        <Panel padding="none">
+          <SignOutButton />
+        </Panel>
+        <AppText variant="metadata" color="secondary" align="center">
+          {t('disclaimer')}
+        </AppText>
+        <AppText variant="metadata" color="secondary" align="center">
+          {t('city.credit')}
+        </AppText>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+export default SettingsScreen;

@@ -1,0 +1,45 @@
+import type {
+  CatalogCard,
+  CollectionEdit,
+  ExchangeRate,
+  Folder,
+  OwnedCard,
+} from '../generatedApi';
+
+/** Rows by id. */
+export type Table<Row> = Record<string, Row>;
+
+/** The server's rows at one `version`, which is null before the first sync. */
+export interface CollectionSnapshot {
+  version: string | null;
+  folders: Table<Folder>;
+  cards: Table<OwnedCard>;
+  catalogCards: Table<CatalogCard>;
+  exchangeRates: ExchangeRate[];
+  /** Server time in milliseconds since the epoch. */
+  pricesFetchedAt: number | null;
+}
+
+export interface QueuedEdit {
+  edit: CollectionEdit;
+  /** The version whose quantity the user saw. Unlike `edit.baseVersion`, a new row has one too. */
+  viewedVersion: string | null;
+  /** Set for a new card, which the snapshot cannot describe yet. */
+  catalogCard: CatalogCard | null;
+  /** The server accepted the edit. It stays queued until a delta contains its effect. */
+  isAcknowledged: boolean;
+}
+
+/** Everything that is persisted for one user. */
+export interface LocalCollection {
+  snapshot: CollectionSnapshot;
+  /** Ordered by `editedAt`. */
+  queue: QueuedEdit[];
+}
+
+/** An owned card as the user sees it: the server's row with the queued edits applied. */
+export interface CollectionItem extends OwnedCard {
+  card: CatalogCard;
+  /** The server has not yet accepted an edit of this row. */
+  isPending: boolean;
+}

@@ -1,0 +1,113 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {filterByFolder} from '../../services/collection/browsing';
+import {
+  getViewedVersion,
+  overlayCards,
+  overlayFolders,
+} from '../../services/collection/overlay';
+import {summarizeItems} from '../../services/collection/summary';
+import type {CollectionItem} from '../../services/collection/types';
+import {createPricing} from '../../utils/pricing';
+import {selectCurrentUser} from '../session/sessionSlice';
+import type {RootState} from '../types';
+
+const selectQueue = (state: RootState) => state.collection.queue;
+const selectSnapshot = (state: RootState) => state.collection.snapshot;
+
+export const selectSyncError = (state: RootState) => state.collection.syncError;
+export const selectFailureCount = (state: RootState) =>
+  state.collection.failureCount;
+export const selectSyncNotice = (state: RootState) => state.collection.notice;
+
+/** `ready` once there is something to show, even if later syncs fail. */
+export function selectCollectionStatus(state: RootState) {
+  const {snapshot, queue, syncError} = state.collection;
+  if (snapshot.version !== null || queue.length > 0) {
+    return 'ready';
+  }
+  return syncError === null ? 'loading' : 'error';
+}
+
+export const selectUnsentEdits = createSelector([selectQueue], queue =>
+  queue.filter(entry => !entry.isAcknowledged).map(entry => entry.edit),
+);
+
+export const selectUnsentEditCount = (state: RootState) =>
+  selectUnsentEdits(state).length;
+
+export const selectFoldersById = createSelector(
+  [(state: RootState) => selectSnapshot(state).folders, selectQueue],
+  overlayFolders,
+);
+
+export const selectFolders = createSelector([selectFoldersById], folders =>
+  Object.values(folders).sort(
+    (first, second) =>
+      first.sortOrder - second.sortOrder || first.id.localeCompare(second.id),
+  ),
+);
+
+export function selectIsFolderLimitReached(state: RootState): boolean {
+  const user = selectCurrentUser(state);
+  return (
+    user !== null &&
+    !user.isPro &&
+    selectFolders(state).length >= user.limits.folders
+  );
+}
+
+/** Every owned card, in no particular order. */
+export const selectItems = createSelector(
+  [
+    (state: RootState) => selectSnapshot(state).cards,
+    (state: RootState) => selectSnapshot(state).catalogCards,
+    selectFoldersById,
+    selectQueue,
+  ],
+  (cards, catalogCards, folders, queue) =>
+    overlayCards({cards, catalogCards}, folders, queue),
+);
+
+export const selectItemsById = createSelector(
+  [selectItems],
+  items => new Map(items.map(item => [item.id, item])),
+);
+
+export function selectItem(
+  state: RootState,
+  ownedCardId: string,
+): CollectionItem | undefined {
+  return selectItemsById(state).get(ownedCardId);
+}
+
+/** The number of owned copies by catalog card id. */
+export const selectOwnedCounts = createSelector([selectItems], items => {
+  const counts = new Map<string, number>();
+  for (const {catalogCardId, quantity} of items) {
+    counts.set(catalogCardId, (counts.get(catalogCardId) ?? 0) + quantity);
+  }
+  return counts;
+});
+
+export function selectViewedVersion(state: RootState, ownedCardId: string) {
+  const {snapshot, queue} = state.collection;
+  return getViewedVersion(snapshot.version, queue, ownedCardId);
+}
+
+export const selectPricing = createSelector(
+  [
+    (state: RootState) => selectCurrentUser(state)?.currency ?? 'USD',
+    (state: RootState) => selectSnapshot(state).exchangeRates,
+  ],
+  createPricing,
+);
+
+export const selectFolderItems = createSelector(
+  [selectItems, (_state: RootState, folderKey: string) => folderKey],
+  filterByFolder,
+);
+
+export const selectFolderSummary = createSelector(
+  [selectFolderItems, selectPricing],
+  summarizeItems,
+);

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#2196F3</color>
+</resources>

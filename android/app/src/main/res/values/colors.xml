@@ -1,0 +1,4 @@
+<resources>
+    <color name="hero">#0D0D1A</color>
+    <color name="accent">#1565C0</color>
+</resources>

@@ -1,0 +1,32 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
+import type {PlatformServices} from '../types/platformServices';
+import AndroidDateTimePicker from './AndroidDateTimePicker';
+import CachedImage from './CachedImage';
+import {createConnectivityService} from './connectivity';
+import IosDateTimePicker from './IosDateTimePicker';
+import {hapticsService} from './haptics';
+import {localeService} from './locale';
+import {createLocationService} from './location';
+import {tokenStorage} from './tokenStorage';
+
+const STORAGE_DATABASE_NAME = 'trocarta';
+
+export function createNativeServices({
+  apiBaseUrl,
+  crashReporter,
+}: Pick<PlatformServices, 'apiBaseUrl' | 'crashReporter'>): PlatformServices {
+  return {
+    apiBaseUrl,
+    tokenStorage,
+    keyValueStorage: createAsyncStorage(STORAGE_DATABASE_NAME),
+    connectivity: createConnectivityService(apiBaseUrl),
+    locale: localeService,
+    location: createLocationService(),
+    haptics: hapticsService,
+    crashReporter,
+    CachedImage,
+    DateTimePicker:
+      Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  };
+}

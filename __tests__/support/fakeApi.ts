@@ -1,8 +1,14 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
-import type {IncomingHttpHeaders, IncomingMessage} from 'node:http';
+import type {
+  IncomingHttpHeaders,
+  IncomingMessage,
+  RequestListener,
+  Server,
+} from 'node:http';
 import {text} from 'node:stream/consumers';
 import type {ApiError, ErrorCode} from '../../src/services/generatedApi';
+import {attachFakeSocket, type FakeSocket} from './fakeSocket';
 
 export interface RecordedRequest {
   method: string;
@@ -61,7 +67,10 @@ export function setUpFakeApi() {
   let routes: {route: string; handler: RouteHandler}[] = [];
   let requests: RecordedRequest[] = [];
 
-  const server = createServer(async (message, response) => {
+  let server: Server;
+  let socket: FakeSocket;
+
+  const handleRequest: RequestListener = async (message, response) => {
     const request = await readRequest(message);
     requests.push(request);
     const match = routes.find(({route}) => matchesRoute(route, request));
@@ -77,17 +86,19 @@ export function setUpFakeApi() {
       ...headers,
     });
     response.end(JSON.stringify(body));
-  });
+  };
 
   // Each test gets a new port, so a late request cannot reach the next test.
   beforeEach(async () => {
     routes = [];
     requests = [];
+    server = createServer(handleRequest);
+    socket = attachFakeSocket(server);
     await once(server.listen(0, '127.0.0.1'), 'listening');
   });
 
   afterEach(() => {
-    server.close();
+    socket.close();
     server.closeAllConnections();
   });
 
@@ -98,6 +109,9 @@ export function setUpFakeApi() {
   return {
     get baseUrl() {
       return `http://127.0.0.1:${server.address().port}`;
+    },
+    get socket() {
+      return socket;
     },
     handle,
     /** Responds to `route` with 200 and `body`, or with 204 without `body`. */

@@ -8,3 +8,25 @@ jest.mock(
 
 // Screens wait for real loopback requests, which are slow on a loaded machine.
 configure({asyncUtilTimeout: 15_000});
+
+// A store outlives its test through cache-expiry and retry timers, which would
+// fire during later tests and keep Jest from exiting.
+const timers = new Set<NodeJS.Timeout>();
+
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  global[name] = new Proxy(global[name], {
+    apply(startTimer, receiver, timerArguments) {
+      const timer = Reflect.apply(startTimer, receiver, timerArguments);
+      timers.add(timer);
+      return timer;
+    },
+  });
+}
+
+function clearTimers() {
+  timers.forEach(timer => timer.close());
+  timers.clear();
+}
+
+afterEach(clearTimers);
+afterAll(clearTimers);

@@ -7,6 +7,7 @@ const fixedColors = {
   heroGlow: '#24408E',
   onHero: '#FFFFFF',
   pro: '#F5C542',
+  proGlow: '#66531A',
   onPro: '#1A1A2E',
   onAvatar: '#FFFFFF',
   switchThumb: '#FFFFFF',

@@ -4,11 +4,10 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {PublicUser} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
+import {getPublicAverage} from '../../utils/rating';
 import {joinDetails} from '../../utils/text';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
-
-const MIN_RATING_COUNT = 3;
 
 interface RatingSummaryProps {
   user: Pick<PublicUser, 'ratingAvg' | 'ratingCount'>;
@@ -21,10 +20,9 @@ function RatingSummary({user, prefix, details = []}: RatingSummaryProps) {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const styles = useThemedStyles(createStyles);
+  const publicAverage = getPublicAverage(user);
   const average =
-    user.ratingAvg !== null && user.ratingCount >= MIN_RATING_COUNT
-      ? formatNumber(user.ratingAvg, 1)
-      : null;
+    publicAverage === null ? null : formatNumber(publicAverage, 1);
   const spokenRating =
     average === null ? t('user.new') : t('user.rating', {average});
 

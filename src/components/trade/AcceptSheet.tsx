@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {usePlatform} from '../../hooks/usePlatform';
+import {isProError} from '../../services/apiError';
+import {
+  useAcceptTradeMutation,
+  type Offer,
+  type Trade,
+} from '../../services/generatedApi';
+import Banner from '../shared/Banner';
+import BottomSheet from '../shared/BottomSheet';
+import Button from '../shared/Button';
+import OfferDetails from './OfferDetails';
+
+interface AcceptSheetProps {
+  isVisible: boolean;
+  trade: Trade;
+  /** The offer on display. Only its revision can be accepted. */
+  reviewedOffer: Offer;
+  onReviewLatest: () => void;
+  onClose: () => void;
+}
+
+function AcceptSheet({
+  isVisible,
+  trade,
+  reviewedOffer,
+  onReviewLatest,
+  onClose,
+}: AcceptSheetProps) {
+  const {t} = useTranslation('trade');
+  const {haptics} = usePlatform();
+  const getErrorMessage = useErrorMessage();
+  const [acceptTrade, {error, reset}] = useAcceptTradeMutation();
+  const isOutdated = trade.revision !== reviewedOffer.revision;
+
+  function closeSheet() {
+    reset();
+    onClose();
+  }
+
+  function reviewLatestOffer() {
+    reset();
+    onReviewLatest();
+  }
+
+  async function acceptReviewedOffer() {
+    const result = await acceptTrade({
+      id: trade.id,
+      acceptance: {revision: reviewedOffer.revision},
+    });
+    if (result.error === undefined) {
+      haptics.triggerFeedback('success');
+    }
+    // The sheet would cover Go Pro, which a limit error opens.
+    if (result.error === undefined || isProError(result.error)) {
+      closeSheet();
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      title={t('accept.title')}
+      footer={
+        <>
+          {isOutdated && (
+            <Banner
+              message={t('accept.changed')}
+              action={{label: t('accept.review'), onPress: reviewLatestOffer}}
+            />
+          )}
+          {!isOutdated && error !== undefined && (
+            <Banner tone="error" message={getErrorMessage(error)} />
+          )}
+          <Button
+            label={t('accept.confirm')}
+            icon="check"
+            isDisabled={isOutdated}
+            onPress={acceptReviewedOffer}
+          />
+        </>
+      }>
+      <Banner
+        tone="accent"
+        icon="lock-outline"
+        message={t('accept.reservation')}
+      />
+      <OfferDetails offer={reviewedOffer} />
+    </BottomSheet>
+  );
+}
+
+export default AcceptSheet;

@@ -1,0 +1,93 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useOfferPricing} from '../../hooks/useOfferPricing';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {useUserName} from '../../hooks/useUserName';
+import type {Trade} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import {
+  getTradeActions,
+  hasMeetingTimePassed,
+  isUsersTurn,
+  type TradeAction,
+} from '../../utils/tradeRules';
+import Banner from '../shared/Banner';
+import Button from '../shared/Button';
+import IconButton from '../shared/IconButton';
+import OfferBalance from './OfferBalance';
+
+interface NegotiationControlsProps {
+  trade: Trade;
+  serverTime: number;
+  onAction: (action: TradeAction) => void;
+}
+
+function NegotiationControls({
+  trade,
+  serverTime,
+  onAction,
+}: NegotiationControlsProps) {
+  const {t} = useTranslation('trade');
+  const styles = useThemedStyles(createStyles);
+  const {id: userId} = useCurrentUser();
+  const getUserName = useUserName();
+  const value = useOfferPricing().getOfferValue(trade);
+  const actions = getTradeActions(trade, userId, serverTime);
+  const closingAction = actions.includes('decline') ? 'decline' : 'cancel';
+  const isOverdue = hasMeetingTimePassed(trade, serverTime);
+  const counterButton = {
+    label: t(isUsersTurn(trade, userId) ? 'actions.counter' : 'actions.revise'),
+    onPress: () => onAction('counter'),
+  };
+
+  return (
+    <>
+      <OfferBalance value={value} />
+      {actions.includes('accept') ? (
+        <View style={styles.buttons}>
+          <IconButton
+            icon="close"
+            variant="tinted"
+            color="error"
+            label={t(`actions.${closingAction}`)}
+            onPress={() => onAction(closingAction)}
+          />
+          <Button
+            {...counterButton}
+            variant="secondary"
+            size="compact"
+            style={styles.button}
+          />
+          <Button
+            label={t('actions.accept')}
+            size="compact"
+            style={styles.button}
+            onPress={() => onAction('accept')}
+          />
+        </View>
+      ) : (
+        <Banner
+          tone={isOverdue ? 'warning' : 'neutral'}
+          icon="clock-outline"
+          message={
+            isOverdue
+              ? t('room.meetingTimePassed')
+              : t('room.awaitingAnswer', {
+                  name: getUserName(trade.counterparty),
+                })
+          }
+          action={counterButton}
+        />
+      )}
+    </>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    button: {flexGrow: 1},
+  });
+
+export default NegotiationControls;

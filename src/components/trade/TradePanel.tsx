@@ -1,0 +1,93 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {useTradeText} from '../../hooks/useTradeText';
+import type {Trade} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import {joinDetails} from '../../utils/text';
+import {getCurrentStep} from '../../utils/tradeRules';
+import Icon from '../shared/Icon';
+import Touchable from '../shared/Touchable';
+import MeetupSummary from './MeetupSummary';
+import OfferPreview from './OfferPreview';
+import TradeStateBadge from './TradeStateBadge';
+import TradeSteps from './TradeSteps';
+
+interface TradePanelProps {
+  trade: Trade;
+  serverTime: number;
+  onOpenOffer: () => void;
+  /** The controls for the trade's state. */
+  children: ReactNode;
+}
+
+/** Collapses to one line while the keyboard is open, to leave room for the chat. */
+function TradePanel({
+  trade,
+  serverTime,
+  onOpenOffer,
+  children,
+}: TradePanelProps) {
+  const {t} = useTranslation('trade');
+  const styles = useThemedStyles(createStyles);
+  const {describeOffer} = useTradeText();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const step = getCurrentStep(trade.state);
+  const summaryProps = {
+    'aria-label': joinDetails([t('room.viewOffer'), describeOffer(trade)]),
+    onPress: onOpenOffer,
+  };
+
+  if (isKeyboardVisible) {
+    return (
+      <Touchable {...summaryProps} style={[styles.panel, styles.collapsed]}>
+        <TradeStateBadge state={trade.state} />
+        <MeetupSummary offer={trade} serverTime={serverTime} />
+        <Icon name="chevron-right" size="md" color="secondary" />
+      </Touchable>
+    );
+  }
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.panel}
+      contentContainerStyle={styles.content}>
+      {step !== null && <TradeSteps currentStep={step} />}
+      <Touchable {...summaryProps} style={styles.summary}>
+        <OfferPreview offer={trade}>
+          <MeetupSummary offer={trade} serverTime={serverTime} />
+          <Icon name="chevron-right" size="sm" color="secondary" />
+        </OfferPreview>
+      </Touchable>
+      {children}
+    </ScrollView>
+  );
+}
+
+const createStyles = ({colors, sizes, spacing}: Theme) =>
+  StyleSheet.create({
+    panel: {
+      maxHeight: '50%',
+      flexGrow: 0,
+      backgroundColor: colors.surface,
+      borderBottomColor: colors.border,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+    },
+    collapsed: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+    },
+    content: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
+    summary: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  });
+
+export default TradePanel;

@@ -1,7 +1,7 @@
 import {test as baseTest, expect} from '@playwright/test';
 import type {BrowserContext, Page} from '@playwright/test';
 import type {DeviceState} from '../../dev/preview/deviceState';
-import {isInterceptedFailure} from './interception';
+import {collectProblems} from './consoleProblems';
 import type {TestUser} from './users';
 
 type OpenAppOptions = Partial<DeviceState> & {
@@ -14,17 +14,6 @@ interface Fixtures {
   allowedConsoleMessages: RegExp[];
   /** Opens the app on a new phone, signed in as `user` or else signed out. */
   openApp: (user?: TestUser, options?: OpenAppOptions) => Promise<Page>;
-}
-
-function collectProblems(page: Page, problems: string[]): void {
-  page.on('pageerror', error => problems.push(error.stack ?? error.message));
-  page.on('console', message => {
-    const {url} = message.location();
-    const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !isInterceptedFailure(page, url)) {
-      problems.push(`${message.text()} (${url})`);
-    }
-  });
 }
 
 export const test = baseTest.extend<Fixtures>({

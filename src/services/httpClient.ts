@@ -1,9 +1,4 @@
-import axios, {
-  AxiosError,
-  type AxiosAdapter,
-  type AxiosInstance,
-  type AxiosResponse,
-} from 'axios';
+import axios, {AxiosError, type AxiosResponse} from 'axios';
 import {isRequestError, type RequestError} from './apiError';
 import type {ServerClock} from './serverClock';
 
@@ -25,7 +20,6 @@ export interface HttpClient {
 
 interface HttpClientOptions {
   baseUrl: string;
-  adapter?: AxiosAdapter;
   serverClock: ServerClock;
   getToken: () => string | null;
   /** Called when the server answers 401 to the token that is still current. */
@@ -50,10 +44,9 @@ function convertResponse({status, data}: AxiosResponse<unknown>): HttpResult {
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
-  const {baseUrl, adapter, serverClock, getToken, onUnauthorized} = options;
-  const instance: AxiosInstance = axios.create({
+  const {baseUrl, serverClock, getToken, onUnauthorized} = options;
+  const instance = axios.create({
     baseURL: baseUrl,
-    adapter,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: {clarifyTimeoutError: true},
     validateStatus: () => true,

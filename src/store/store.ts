@@ -3,16 +3,11 @@ import {
   createListenerMiddleware,
   type Store,
 } from '@reduxjs/toolkit';
-import type {AxiosAdapter} from 'axios';
 import type {AppServices} from '../services/appServices';
 import {baseApi} from '../services/baseApi';
 import {createHttpClient} from '../services/httpClient';
 import {createServerClock} from '../services/serverClock';
-import {
-  createSocketService,
-  type SocketOptions,
-  type SocketService,
-} from '../services/socket';
+import {createSocketService} from '../services/socket';
 import type {PlatformServices} from '../types/platformServices';
 import {registerConnectionListeners} from './connection/connectionListeners';
 import {createSocketHandlers} from './connection/socketActions';
@@ -22,21 +17,12 @@ import {registerSessionListeners} from './session/sessionListeners';
 import {selectCredentials} from './session/sessionSlice';
 import {endSession} from './session/sessionThunks';
 import {registerSettingsListeners} from './settings/settingsStorage';
-import type {AppDispatch, RootState} from './types';
+import type {AppDispatch, AppThunkDispatch, RootState} from './types';
 
 export type {AppDispatch, RootState};
 export type AppStore = {dispatch: AppDispatch} & Store<RootState>;
 
-/** How a store reaches the server. Both default to the network. */
-export interface Transports {
-  httpAdapter?: AxiosAdapter;
-  createSocket?: (options: SocketOptions) => SocketService;
-}
-
-export function createStore(
-  platform: PlatformServices,
-  {httpAdapter, createSocket = createSocketService}: Transports = {},
-): AppStore {
+export function createStore(platform: PlatformServices): AppStore {
   const baseUrl = platform.apiBaseUrl;
   const getToken = () => selectCredentials(store.getState())?.token ?? null;
   const serverClock = createServerClock(platform);
@@ -45,12 +31,11 @@ export function createStore(
     serverClock,
     httpClient: createHttpClient({
       baseUrl,
-      adapter: httpAdapter,
       serverClock,
       getToken,
       onUnauthorized: () => store.dispatch(endSession('unauthorized')),
     }),
-    socket: createSocket({
+    socket: createSocketService({
       baseUrl,
       getToken,
       handlers: createSocketHandlers(action => store.dispatch(action)),
@@ -59,7 +44,7 @@ export function createStore(
 
   const {middleware, startListening} = createListenerMiddleware<
     RootState,
-    AppDispatch,
+    AppThunkDispatch,
     AppServices
   >({
     extra: services,

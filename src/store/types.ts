@@ -16,8 +16,13 @@ type ListenerDispatch = (
   action: Action<'listenerMiddleware/add'>,
 ) => UnsubscribeListener;
 
-export type AppDispatch = ListenerDispatch &
-  ThunkDispatch<RootState, AppServices, UnknownAction>;
+export type AppThunkDispatch = ThunkDispatch<
+  RootState,
+  AppServices,
+  UnknownAction
+>;
+
+export type AppDispatch = ListenerDispatch & AppThunkDispatch;
 
 export type AppThunk<Result = void> = ThunkAction<
   Result,
@@ -28,6 +33,6 @@ export type AppThunk<Result = void> = ThunkAction<
 
 export type AppStartListening = TypedStartListening<
   RootState,
-  AppDispatch,
+  AppThunkDispatch,
   AppServices
 >;

@@ -27,6 +27,10 @@ export interface CityEntry {
   wordsKey: string;
 }
 
+function buildSearchKey(text: string): string {
+  return normalizeSearchText(text.replace(/[\s,.'’/()-]+/g, ' '));
+}
+
 /** Returns the cities by descending population. The file is evaluated on the first call. */
 export function loadCities(): City[] {
   const {divisions, cities}: CityFile = require('../data/cities.json');
@@ -52,13 +56,13 @@ export function buildCityIndex(
 ): CityEntry[] {
   const divisionNames = [...new Set(cities.map(city => city.divisionName))];
   const divisionKeys = new Map(
-    divisionNames.map(name => [name, normalizeSearchText(name)]),
+    divisionNames.map(name => [name, buildSearchKey(name)]),
   );
   return [
     ...cities.filter(city => city.countryCode === countryCode),
     ...cities.filter(city => city.countryCode !== countryCode),
   ].map(city => {
-    const nameKey = normalizeSearchText(city.name);
+    const nameKey = buildSearchKey(city.name);
     return {
       city,
       nameKey,
@@ -69,7 +73,7 @@ export function buildCityIndex(
 
 /** Ranks exact names, then name prefixes, then word prefixes of the name and the division. */
 export function searchCities(index: CityEntry[], query: string): City[] {
-  const queryKey = normalizeSearchText(query);
+  const queryKey = buildSearchKey(query);
   const wordPrefixes = queryKey.split(' ').map(word => ` ${word}`);
   const matches = index.filter(({wordsKey}) =>
     wordPrefixes.every(prefix => wordsKey.includes(prefix)),

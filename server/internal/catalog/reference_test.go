@@ -94,7 +94,8 @@ func TestReferenceCatalog(t *testing.T) {
 
 		require.NoError(t, err)
 		assert.Equal(t, expectedUnadoptedIDs, actualUnadoptedIDs)
-		assert.Equal(t, referenceCardCount+len(expectedUnadoptedIDs), len(listStoredIDs(t, db)))
+		actualCardCount := len(listStoredIDs(t, db))
+		assert.Equal(t, referenceCardCount+len(expectedUnadoptedIDs), actualCardCount)
 	})
 
 	t.Run("ranks the expected card in the top 5 for 99 percent of the queries", func(t *testing.T) {

@@ -3,6 +3,7 @@ package catalog
 import (
 	"context"
 	"fmt"
+	"runtime/debug"
 	"sync"
 	"sync/atomic"
 
@@ -10,6 +11,9 @@ import (
 
 	"trocarta/server/internal/database"
 )
+
+// largeIndexCardCount is the size from which a rebuild leaves enough garbage to justify a collection.
+const largeIndexCardCount = 10_000
 
 // Service reads and writes the catalog. Its methods are safe for concurrent use.
 type Service struct {
@@ -56,6 +60,10 @@ func (service *Service) Refresh(ctx context.Context) error {
 			return fmt.Errorf("index game %s: %w", stored.GameID, err)
 		}
 		index.Store(buildGameIndex(stored.Version, cards))
+		if len(cards) >= largeIndexCardCount {
+			// An idle process would keep the old index and the build's garbage resident for minutes.
+			debug.FreeOSMemory()
+		}
 	}
 	return nil
 }

@@ -3,6 +3,7 @@ import AppProviders from './src/components/app/AppProviders';
 import ErrorBoundary from './src/components/app/ErrorBoundary';
 import OfflineBanner from './src/components/app/OfflineBanner';
 import StartupGate from './src/components/app/StartupGate';
+import CollectionSyncHost from './src/components/collection/CollectionSyncHost';
 import ToastHost from './src/components/shared/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
 import {createStore} from './src/store/store';
@@ -22,6 +23,7 @@ function App({platformServices}: AppProps) {
           <RootNavigator />
           <OfflineBanner />
         </StartupGate>
+        <CollectionSyncHost />
         <ToastHost />
       </ErrorBoundary>
     </AppProviders>

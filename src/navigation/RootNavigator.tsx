@@ -18,6 +18,7 @@ import {createNavigationTheme} from './navigationTheme';
 import {RootStack} from './RootStack';
 import type {RootStackParamList} from './routes';
 import TabNavigator from './TabNavigator';
+import {renderTradeScreens} from './tradeScreens';
 
 function RootNavigator() {
   const dispatch = useAppDispatch();
@@ -45,6 +46,7 @@ function RootNavigator() {
         {status === 'signedIn' && (
           <>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {renderTradeScreens()}
             {renderAccountScreens()}
           </>
         )}

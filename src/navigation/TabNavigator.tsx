@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon, {type IconName} from '../components/shared/Icon';
 import {useTheme} from '../hooks/useTheme';
 import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
+import TradesScreen from '../screens/trade/TradesScreen';
 import type {TabParamList} from './routes';
 
 const MAX_BADGE_COUNT = 99;
@@ -76,7 +77,7 @@ function TabNavigator() {
       />
       <Tab.Screen
         name="Trades"
-        component={View}
+        component={TradesScreen}
         options={{
           ...createTabOptions(
             t('tabs.trades'),

@@ -1,4 +1,5 @@
 import type {PlatformServices} from '../types/platformServices';
+import type {CollectionServices} from './collection/collectionServices';
 import type {HttpClient} from './httpClient';
 import type {ServerClock} from './serverClock';
 import type {SocketService} from './socket';
@@ -9,4 +10,5 @@ export interface AppServices {
   httpClient: HttpClient;
   serverClock: ServerClock;
   socket: SocketService;
+  collection: CollectionServices;
 }

@@ -1,5 +1,7 @@
 import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
 import {baseApi} from '../services/baseApi';
+import {chatSlice} from './chat/chatSlice';
+import {collectionSlice} from './collection/collectionSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {sessionEnded} from './session/sessionActions';
 import {sessionSlice} from './session/sessionSlice';
@@ -7,6 +9,8 @@ import {settingsSlice} from './settings/settingsSlice';
 
 const combinedReducer = combineReducers({
   api: baseApi.reducer,
+  chat: chatSlice.reducer,
+  collection: collectionSlice.reducer,
   connection: connectionSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,

@@ -5,10 +5,13 @@ import {
 } from '@reduxjs/toolkit';
 import type {AppServices} from '../services/appServices';
 import {baseApi} from '../services/baseApi';
+import {createCollectionServices} from '../services/collection/collectionServices';
 import {createHttpClient} from '../services/httpClient';
 import {createServerClock} from '../services/serverClock';
 import {createSocketService} from '../services/socket';
 import type {PlatformServices} from '../types/platformServices';
+import {registerChatListeners} from './chat/chatListeners';
+import {registerCollectionListeners} from './collection/collectionListeners';
 import {registerConnectionListeners} from './connection/connectionListeners';
 import {createSocketHandlers} from './connection/socketActions';
 import {registerProListeners} from './pro/proRequired';
@@ -29,6 +32,7 @@ export function createStore(platform: PlatformServices): AppStore {
   const services: AppServices = {
     platform,
     serverClock,
+    collection: createCollectionServices(platform.keyValueStorage),
     httpClient: createHttpClient({
       baseUrl,
       serverClock,
@@ -54,6 +58,8 @@ export function createStore(platform: PlatformServices): AppStore {
   registerSettingsListeners(startListening);
   registerConnectionListeners(startListening);
   registerProListeners(startListening);
+  registerCollectionListeners(startListening);
+  registerChatListeners(startListening);
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
-import type {CatalogCard, GameId} from '../../services/generatedApi';
+import type {GameId} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import CardFan from '../card/CardFan';
 import AppText from '../shared/AppText';
@@ -12,17 +12,13 @@ import HeroGradient from '../shared/HeroGradient';
 
 const ILLUSTRATED_GAME_IDS: GameId[] = ['pokemon', 'yugioh', 'lorcana'];
 
-const ILLUSTRATION_CARDS = ILLUSTRATED_GAME_IDS.map((gameId): CatalogCard => ({
-  id: gameId,
+const ILLUSTRATION_CARDS = ILLUSTRATED_GAME_IDS.map(gameId => ({
   gameId,
   name: gameId,
   nameEs: null,
   setCode: '',
-  setName: '',
   number: '',
-  rarity: '',
   imageUrl: null,
-  prices: [],
 }));
 
 /** Fills the space above the form. The cards shrink, then hide, as the keyboard takes it. */

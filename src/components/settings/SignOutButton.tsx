@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {selectUnsentEditCount} from '../../store/collection/selectors';
 import {signOut} from '../../store/session/sessionThunks';
 import Button from '../shared/Button';
 import ConfirmDialog from '../shared/ConfirmDialog';
@@ -10,7 +11,7 @@ import ConfirmDialog from '../shared/ConfirmDialog';
 function SignOutButton() {
   const {t} = useTranslation('settings');
   const dispatch = useAppDispatch();
-  const unsentEditCount = useAppSelector(() => 0);
+  const unsentEditCount = useAppSelector(selectUnsentEditCount);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const confirmSignOut = () => dispatch(signOut());

@@ -28,6 +28,7 @@ func newRootCommand() *cli.Command {
 		Commands: []*cli.Command{
 			{Name: "serve", Usage: "apply pending migrations and serve the API", Action: runServer},
 			{Name: "migrate", Usage: "apply pending migrations", Action: runMigrations},
+			newCatalogCommand(),
 		},
 	}
 }

@@ -11,6 +11,7 @@ import (
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/accountdata"
 	"trocarta/server/internal/auth"
+	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
 	"trocarta/server/internal/events"
@@ -26,6 +27,7 @@ type App struct {
 	Accounts    *account.Service
 	Auth        *auth.Service
 	AccountData *accountdata.Service
+	Catalog     *catalog.Service
 }
 
 // New migrates the database and builds the services. The caller calls Close.
@@ -47,6 +49,9 @@ func (a *App) initialize(ctx context.Context) error {
 	if err := a.wireServices(); err != nil {
 		return err
 	}
+	if err := a.Catalog.EnsureStarterCatalog(ctx); err != nil {
+		return err
+	}
 	return a.wireRouter()
 }
 
@@ -58,6 +63,7 @@ func (a *App) wireServices() error {
 	publisher := events.NewPublisher(a.DB, a.Logger)
 
 	a.Accounts = account.NewService(a.DB, cipher, a.Clock)
+	a.Catalog = catalog.NewService(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
 	return nil
@@ -66,6 +72,7 @@ func (a *App) wireServices() error {
 func (a *App) wireRouter() error {
 	handlers := httpapi.Handlers{
 		HealthHandlers:  httpapi.HealthHandlers{DB: a.DB},
+		CatalogHandlers: httpapi.CatalogHandlers{Catalog: a.Catalog},
 		AuthHandlers:    httpapi.AuthHandlers{Auth: a.Auth},
 		AccountHandlers: httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
 	}

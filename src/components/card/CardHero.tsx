@@ -7,12 +7,14 @@ import type {Finish} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import HeroGradient from '../shared/HeroGradient';
 import ScreenHeader from '../shared/ScreenHeader';
+import Skeleton from '../shared/Skeleton';
 import CardImage, {type CardImageData} from './CardImage';
 
 const MAX_WIDTH_FRACTION = 0.48;
 
 interface CardHeroProps {
-  card: CardImageData;
+  /** Null while the card loads. */
+  card: CardImageData | null;
   finish?: Finish;
   /** Header buttons. They get light-on-dark colours. */
   actions?: ReactNode;
@@ -27,13 +29,21 @@ function CardHero({card, finish, actions}: CardHeroProps) {
 
   return (
     <HeroGradient
-      glowColor={gameColors[card.gameId].light}
+      glowColor={card ? gameColors[card.gameId].light : undefined}
       style={[styles.hero, {paddingTop: insets.top + spacing.xl}]}>
       <View style={styles.header}>
         <ScreenHeader tone="hero" actions={actions} />
       </View>
       <View style={styles.card}>
-        <CardImage card={card} finish={finish} width={cardWidth} isAnimated />
+        {card ? (
+          <CardImage card={card} finish={finish} width={cardWidth} isAnimated />
+        ) : (
+          <Skeleton
+            width={cardWidth}
+            height={cardWidth / sizes.cardAspectRatio}
+            radius="row"
+          />
+        )}
       </View>
     </HeroGradient>
   );

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
@@ -13,9 +14,18 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: {label: string; icon?: IconName; onPress: () => unknown};
+  /** Buttons, for a state with more than one action. */
+  children?: ReactNode;
 }
 
-function EmptyState({icon, title, message, tone, action}: EmptyStateProps) {
+function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps) {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -32,6 +42,7 @@ function EmptyState({icon, title, message, tone, action}: EmptyStateProps) {
         )}
       </View>
       {action && <Button {...action} style={styles.action} />}
+      {children !== undefined && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -51,6 +62,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
       maxWidth: sizes.dialogWidth,
       gap: spacing.sm,
     },
+    buttons: {maxWidth: '100%', gap: spacing.xs},
     action: {maxWidth: '100%', paddingHorizontal: spacing.xl},
   });
 

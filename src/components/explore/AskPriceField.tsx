@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatLocale} from '../../hooks/useFormatLocale';
+import {usePricing} from '../../hooks/usePricing';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {CollectionItem} from '../../services/collection/types';
+import type {Currency} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import {formatAmountInput, parseAmount} from '../../utils/money';
+import PriceLabel from '../card/PriceLabel';
+import AmountField from '../shared/AmountField';
+import Button from '../shared/Button';
+import FormField from '../shared/FormField';
+import Panel from '../shared/Panel';
+import PriceComparison from './PriceComparison';
+
+interface AskPriceFieldProps {
+  item: CollectionItem;
+  currency: Currency;
+  value: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+}
+
+function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
+  const {currency, value, onChangeText} = fieldProps;
+  const {t} = useTranslation('market');
+  const styles = useThemedStyles(createStyles);
+  const locale = useFormatLocale();
+  const price = usePricing().getReferencePrice(item.card, item.finish);
+  const referenceMoney = price.money;
+  const parsedAsk = parseAmount(value, currency);
+  const ask =
+    parsedAsk.status === 'valid' ? {amount: parsedAsk.amount, currency} : null;
+
+  return (
+    <Panel>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <AmountField
+            label={t('publish.askPrice')}
+            placeholder={t('publish.askPlaceholder')}
+            {...fieldProps}
+          />
+        </View>
+        <View style={styles.column}>
+          <FormField label={t('detail.reference')}>
+            <PriceLabel {...price} variant="heading" hasSource />
+          </FormField>
+        </View>
+      </View>
+      {referenceMoney?.currency === currency && (
+        <View style={styles.footer}>
+          {ask === null ? (
+            <Button
+              label={t('publish.useReference')}
+              variant="text"
+              size="compact"
+              onPress={() =>
+                onChangeText(formatAmountInput(referenceMoney.amount, locale))
+              }
+            />
+          ) : (
+            <PriceComparison ask={ask} reference={referenceMoney} />
+          )}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const createStyles = ({sizes, spacing}: Theme) =>
+  StyleSheet.create({
+    row: {flexDirection: 'row', gap: spacing.lg},
+    column: {flex: 1},
+    footer: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginBottom: -spacing.sm,
+    },
+  });
+
+export default AskPriceField;

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {GameId} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import GameChips from '../card/GameChips';
+import IconButton from '../shared/IconButton';
+import ScreenHeader from '../shared/ScreenHeader';
+import SearchField from '../shared/SearchField';
+import RegionChip from './RegionChip';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface ExploreHeaderProps {
+  searchText: string;
+  onChangeSearchText: (text: string) => void;
+  gameId: GameId | null;
+  onChangeGameId: (gameId: GameId | null) => void;
+  onOpenMyListings: () => void;
+}
+
+function ExploreHeader({
+  searchText,
+  onChangeSearchText,
+  gameId,
+  onChangeGameId,
+  onOpenMyListings,
+}: ExploreHeaderProps) {
+  const {t} = useTranslation('market');
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <ScreenHeader
+      variant="large"
+      title={t('explore.title')}
+      actions={<RegionChip />}>
+      <View style={styles.searchRow}>
+        <SearchField
+          placeholder={t('explore.search')}
+          value={searchText}
+          onChangeText={onChangeSearchText}
+          maxLength={MAX_QUERY_LENGTH}
+          style={styles.search}
+        />
+        <IconButton
+          icon="tag-multiple-outline"
+          variant="tinted"
+          label={t('mine.title')}
+          onPress={onOpenMyListings}
+        />
+      </View>
+      <View style={styles.games}>
+        <GameChips
+          allLabel={t('explore.allGames')}
+          value={gameId}
+          onChange={onChangeGameId}
+        />
+      </View>
+    </ScreenHeader>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    searchRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+    },
+    search: {flex: 1},
+    games: {paddingVertical: spacing.xs + spacing.xxs},
+  });
+
+export default ExploreHeader;

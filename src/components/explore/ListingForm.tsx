@@ -1,0 +1,117 @@
+import {useTranslation} from 'react-i18next';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useListingForm} from '../../hooks/useListingForm';
+import type {CollectionItem} from '../../services/collection/types';
+import type {Listing} from '../../services/generatedApi';
+import {LISTING_MODES, MAX_NOTE_LENGTH} from '../../utils/listingForm';
+import {countCodePoints} from '../../utils/validation';
+import ActionBar from '../shared/ActionBar';
+import Banner from '../shared/Banner';
+import Button from '../shared/Button';
+import ConfirmDialog from '../shared/ConfirmDialog';
+import FormField from '../shared/FormField';
+import ListRow from '../shared/ListRow';
+import Panel from '../shared/Panel';
+import ScreenScroll from '../shared/ScreenScroll';
+import SegmentedControl from '../shared/SegmentedControl';
+import Stepper from '../shared/Stepper';
+import TextField from '../shared/TextField';
+import AskPriceField from './AskPriceField';
+import Footnote from './Footnote';
+import ListingCardPanel from './ListingCardPanel';
+
+interface ListingFormProps {
+  item: CollectionItem;
+  /** The open listing of `item`, if it has one. */
+  listing: Listing | undefined;
+  onSaved: (listing: Listing) => void;
+}
+
+function ListingForm({item, listing, onSaved}: ListingFormProps) {
+  const {t} = useTranslation(['market', 'common', 'card', 'errors']);
+  const {form, currency, quantityRange, errorCode} = useListingForm(
+    item,
+    listing,
+    savedListing => {
+      allowLeaving();
+      onSaved(savedListing);
+    },
+  );
+  const {dialogProps, allowLeaving} = useDiscardGuard(form.dirty);
+  const {values, errors, touched, setFieldValue, setFieldTouched} = form;
+
+  return (
+    <>
+      <ScreenScroll>
+        <ListingCardPanel item={item} />
+        <FormField
+          label={t('publish.mode')}
+          hint={t(`publish.modeHints.${values.mode}`)}>
+          <SegmentedControl
+            label={t('publish.mode')}
+            options={LISTING_MODES.map(mode => ({
+              value: mode,
+              label: t(`publish.modes.${mode}`),
+            }))}
+            value={values.mode}
+            onChange={mode => setFieldValue('mode', mode)}
+          />
+        </FormField>
+        <Panel padding="none">
+          <ListRow
+            title={t('card:fields.quantity')}
+            subtitle={t('detail.available', {count: quantityRange.max})}
+            trailing={
+              <Stepper
+                label={t('card:fields.quantity')}
+                value={values.quantity}
+                {...quantityRange}
+                onChange={quantity => setFieldValue('quantity', quantity)}
+              />
+            }
+          />
+        </Panel>
+        {errors.quantity !== undefined && (
+          <Banner tone="error" message={errors.quantity} />
+        )}
+        <AskPriceField
+          item={item}
+          currency={currency}
+          value={values.askPrice}
+          error={touched.askPrice ? errors.askPrice : undefined}
+          onChangeText={text => setFieldValue('askPrice', text)}
+          onBlur={() => setFieldTouched('askPrice')}
+        />
+        <TextField
+          label={t('publish.note')}
+          hint={
+            values.note === ''
+              ? t('common:optional')
+              : `${countCodePoints(values.note)}/${MAX_NOTE_LENGTH}`
+          }
+          placeholder={t('publish.notePlaceholder')}
+          multiline
+          value={values.note}
+          error={errors.note}
+          onChangeText={text => setFieldValue('note', text)}
+        />
+        <Footnote icon="shield-lock" text={t('publish.privacy')} />
+      </ScreenScroll>
+      <ActionBar>
+        {errorCode !== null && (
+          <Banner tone="error" message={t(`errors:${errorCode}`)} />
+        )}
+        {form.submitCount > 0 && !form.isValid && (
+          <Banner tone="error" message={t('publish.invalid')} />
+        )}
+        <Button
+          label={t(listing ? 'publish.save' : 'publish.submit')}
+          onPress={form.submitForm}
+        />
+      </ActionBar>
+      <ConfirmDialog {...dialogProps} />
+    </>
+  );
+}
+
+export default ListingForm;

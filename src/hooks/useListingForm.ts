@@ -1,0 +1,85 @@
+import {useFormik} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import * as v from 'valibot';
+import {
+  getErrorCode,
+  isProError,
+  type RequestErrorCode,
+} from '../services/apiError';
+import type {CollectionItem} from '../services/collection/types';
+import {
+  type Listing,
+  type ListingTerms,
+  useCreateListingMutation,
+  useUpdateListingMutation,
+} from '../services/generatedApi';
+import {syncCollection} from '../store/collection/syncCollection';
+import {
+  createListingSchema,
+  getInitialListingValues,
+  getListingQuantityRange,
+} from '../utils/listingForm';
+import {getAvailableQuantity} from '../utils/ownedCardRules';
+import {createFormValidator} from '../utils/validation';
+import {useAppDispatch} from './useAppDispatch';
+import {useCurrentUser} from './useCurrentUser';
+import {useFormatLocale} from './useFormatLocale';
+
+/** Updates `listing` if `item` already has one, and otherwise creates it. */
+export function useListingForm(
+  item: CollectionItem,
+  listing: Listing | undefined,
+  onSaved: (listing: Listing) => void,
+) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const locale = useFormatLocale();
+  const [createListing] = useCreateListingMutation();
+  const [updateListing] = useUpdateListingMutation();
+  // One id for every attempt, so that a retry after a timeout creates no duplicate.
+  const [newListingId] = useState(() => createUuid());
+  const [initialValues] = useState(() =>
+    getInitialListingValues(listing, locale),
+  );
+  const [currency] = useState(listing?.askPrice?.currency ?? user.currency);
+  const [errorCode, setErrorCode] = useState<RequestErrorCode | null>(null);
+  const quantityRange = getListingQuantityRange(
+    getAvailableQuantity(item),
+    listing,
+  );
+  const schema = createListingSchema(currency, quantityRange, t);
+
+  async function saveTerms(
+    terms: ListingTerms,
+  ): Promise<{data?: Listing; error?: unknown}> {
+    // The card, or its latest quantity, may exist only in the edit queue.
+    const {error} = await dispatch(syncCollection());
+    if (error !== null) {
+      return {error};
+    }
+    return listing
+      ? updateListing({id: listing.id, listingTerms: terms})
+      : createListing({
+          newListing: {...terms, id: newListingId, ownedCardId: item.id},
+        });
+  }
+
+  const form = useFormik({
+    initialValues,
+    validate: createFormValidator(schema),
+    async onSubmit(values) {
+      setErrorCode(null);
+      const {data, error} = await saveTerms(v.parse(schema, values));
+      if (data !== undefined) {
+        onSaved(data);
+      } else if (!isProError(error)) {
+        setErrorCode(getErrorCode(error));
+      }
+    },
+  });
+
+  return {form, currency, quantityRange, errorCode};
+}

@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import CardHero from '../../components/card/CardHero';
+import ListingDetailSkeleton from '../../components/explore/ListingDetailSkeleton';
+import ListingSummary from '../../components/explore/ListingSummary';
+import OwnListingActions from '../../components/explore/OwnListingActions';
+import ActionBar from '../../components/shared/ActionBar';
+import Button from '../../components/shared/Button';
+import EmptyState from '../../components/shared/EmptyState';
+import ErrorState from '../../components/shared/ErrorState';
+import HeroScroll from '../../components/shared/HeroScroll';
+import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {RootScreenProps} from '../../navigation/routes';
+import {getErrorCode} from '../../services/apiError';
+import {useGetListingQuery} from '../../services/generatedApi';
+
+function ListingDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ListingDetail'>) {
+  const {listingId} = route.params;
+  const {t} = useTranslation(['market', 'common']);
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const {
+    currentData: listing,
+    error,
+    isFetching,
+    refetch,
+  } = useGetListingQuery({id: listingId}, {refetchOnMountOrArgChange: true});
+  const errorCode =
+    error === undefined || isFetching ? null : getErrorCode(error);
+
+  if (
+    errorCode === 'not_found' ||
+    (errorCode !== null && listing === undefined)
+  ) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('detail.title')} />
+        {errorCode === 'not_found' ? (
+          <EmptyState
+            icon="tag-off-outline"
+            tone="neutral"
+            title={t('detail.missingTitle')}
+            message={t('detail.missingMessage')}
+            action={{
+              label: t('explore.title'),
+              onPress: () => navigation.popTo('Tabs', {screen: 'Explore'}),
+            }}
+          />
+        ) : (
+          <ErrorState code={errorCode} onRetry={refetch} />
+        )}
+      </Screen>
+    );
+  }
+  if (listing === undefined) {
+    return (
+      <Screen tone="hero">
+        <ListingDetailSkeleton />
+      </Screen>
+    );
+  }
+
+  const isOwn = listing.userId === user.id;
+  const hasOwnActions =
+    isOwn &&
+    listing.state !== 'closed' &&
+    listing.quantity > listing.reservedQty;
+  return (
+    <Screen tone="hero">
+      <HeroScroll>
+        <CardHero card={listing.card} finish={listing.finish} />
+        <ListingSummary listing={listing} isOwn={isOwn} />
+      </HeroScroll>
+      {hasOwnActions && <OwnListingActions listing={listing} />}
+      {!isOwn && (
+        <ActionBar>
+          <Button
+            label={t('detail.propose')}
+            icon="swap-horizontal"
+            isDisabled={listing.state !== 'active' || !isOnline}
+            onPress={() => navigation.navigate('Propose', {listingId})}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
+
+export default ListingDetailScreen;

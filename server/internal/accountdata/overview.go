@@ -8,7 +8,9 @@ import (
 	"gorm.io/gorm"
 
 	"trocarta/server/internal/account"
+	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/listing"
 )
 
 type Service struct {
@@ -42,6 +44,12 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (*Overview,
 		return nil, err
 	}
 	if overview.Regions, err = account.ListRegions(db, userID); err != nil {
+		return nil, err
+	}
+	if overview.FolderCount, err = collection.CountFolders(db, userID); err != nil {
+		return nil, err
+	}
+	if overview.ListingCount, err = listing.CountOpenListings(db, userID); err != nil {
 		return nil, err
 	}
 	return &overview, nil

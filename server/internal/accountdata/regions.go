@@ -7,6 +7,7 @@ import (
 
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/listing"
 )
 
 // SaveRegion creates or replaces a region. The user's listings follow the home region.
@@ -19,7 +20,10 @@ func (s *Service) SaveRegion(ctx context.Context, userID, regionID uuid.UUID, in
 		if err := user.RequireOnboarded(); err != nil {
 			return err
 		}
-		_, err = account.SaveRegion(tx, user, regionID, input, s.clock())
-		return err
+		region, err := account.SaveRegion(tx, user, regionID, input, s.clock())
+		if err != nil || !region.IsHome {
+			return err
+		}
+		return listing.MoveListings(tx, userID, region.Center)
 	})
 }

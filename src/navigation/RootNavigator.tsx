@@ -14,6 +14,7 @@ import {
   renderOnboardingScreens,
   renderSignInScreens,
 } from './accountScreens';
+import {renderMarketScreens} from './marketScreens';
 import {createNavigationTheme} from './navigationTheme';
 import {RootStack} from './RootStack';
 import type {RootStackParamList} from './routes';
@@ -46,6 +47,7 @@ function RootNavigator() {
         {status === 'signedIn' && (
           <>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {renderMarketScreens()}
             {renderTradeScreens()}
             {renderAccountScreens()}
           </>

@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon, {type IconName} from '../components/shared/Icon';
 import {useTheme} from '../hooks/useTheme';
 import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
+import ExploreScreen from '../screens/explore/ExploreScreen';
 import TradesScreen from '../screens/trade/TradesScreen';
 import type {TabParamList} from './routes';
 
@@ -68,7 +69,7 @@ function TabNavigator() {
       />
       <Tab.Screen
         name="Explore"
-        component={View}
+        component={ExploreScreen}
         options={createTabOptions(
           t('tabs.explore'),
           'compass-outline',

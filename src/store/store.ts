@@ -20,6 +20,7 @@ import {registerSessionListeners} from './session/sessionListeners';
 import {selectCredentials} from './session/sessionSlice';
 import {endSession} from './session/sessionThunks';
 import {registerSettingsListeners} from './settings/settingsStorage';
+import {registerTradeListeners} from './trade/tradeListeners';
 import type {AppDispatch, AppThunkDispatch, RootState} from './types';
 
 export type {AppDispatch, RootState};
@@ -59,6 +60,7 @@ export function createStore(platform: PlatformServices): AppStore {
   registerConnectionListeners(startListening);
   registerProListeners(startListening);
   registerCollectionListeners(startListening);
+  registerTradeListeners(startListening);
   registerChatListeners(startListening);
 
   const store: AppStore = configureStore({

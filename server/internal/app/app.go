@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 
+	"github.com/google/uuid"
 	"github.com/labstack/echo/v5"
 	"gorm.io/gorm"
 
@@ -12,10 +13,12 @@ import (
 	"trocarta/server/internal/accountdata"
 	"trocarta/server/internal/auth"
 	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/collectionsync"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
 	"trocarta/server/internal/events"
 	"trocarta/server/internal/httpapi"
+	"trocarta/server/internal/listing"
 )
 
 type App struct {
@@ -24,10 +27,13 @@ type App struct {
 	DB     *gorm.DB
 	Router *echo.Echo
 
-	Accounts    *account.Service
-	Auth        *auth.Service
-	AccountData *accountdata.Service
-	Catalog     *catalog.Service
+	Accounts       *account.Service
+	Auth           *auth.Service
+	Inventory      *listing.Inventory
+	Listings       *listing.Service
+	CollectionSync *collectionsync.Service
+	AccountData    *accountdata.Service
+	Catalog        *catalog.Service
 }
 
 // New migrates the database and builds the services. The caller calls Close.
@@ -65,16 +71,22 @@ func (a *App) wireServices() error {
 	a.Accounts = account.NewService(a.DB, cipher, a.Clock)
 	a.Catalog = catalog.NewService(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
+	a.Inventory = listing.NewInventory(publisher, a.Clock)
+	onReduction := func(context.Context, uuid.UUID) {}
+	a.Listings = listing.NewService(a.DB, a.Catalog, a.Clock, onReduction)
+	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, onReduction)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
 	return nil
 }
 
 func (a *App) wireRouter() error {
 	handlers := httpapi.Handlers{
-		HealthHandlers:  httpapi.HealthHandlers{DB: a.DB},
-		CatalogHandlers: httpapi.CatalogHandlers{Catalog: a.Catalog},
-		AuthHandlers:    httpapi.AuthHandlers{Auth: a.Auth},
-		AccountHandlers: httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
+		HealthHandlers:     httpapi.HealthHandlers{DB: a.DB},
+		CatalogHandlers:    httpapi.CatalogHandlers{Catalog: a.Catalog},
+		AuthHandlers:       httpapi.AuthHandlers{Auth: a.Auth},
+		CollectionHandlers: httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
+		ListingHandlers:    httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
+		AccountHandlers:    httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
 	}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {

@@ -28,6 +28,8 @@ type Handlers struct {
 	HealthHandlers
 	AuthHandlers
 	AccountHandlers
+	CollectionHandlers
+	ListingHandlers
 	CatalogHandlers
 }
 

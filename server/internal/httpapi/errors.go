@@ -24,27 +24,34 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindUnavailable:     http.StatusServiceUnavailable,
 }
 
-// writeError is the one place that maps an error to HTTP. An unexpected error's cause stays private.
+// writeError is the one place that maps an error to HTTP.
 func writeError(c *echo.Context, err error) {
 	if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
 		return
 	}
 	status := http.StatusInternalServerError
-	body := api.APIError{Code: api.ErrorCodeInternalError, Message: "internal error"}
 	if appErr := toAppError(err); appErr != nil {
 		status = statusByKind[appErr.Kind]
-		body = api.APIError{
-			Code:    api.ErrorCode(appErr.Code),
-			Message: appErr.Message,
-			Field:   lo.EmptyableToPtr(appErr.Field),
-			Limit:   lo.EmptyableToPtr(api.LimitName(appErr.Limit)),
-		}
 		if appErr.RetryAfter > 0 {
 			c.Response().Header().Set(echo.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appErr.RetryAfter.Seconds()))))
 		}
 	}
 	// The write fails only when the client has gone.
-	_ = c.JSON(status, body)
+	_ = c.JSON(status, EncodeError(err))
+}
+
+// EncodeError also serves the socket's acks. An unexpected error's cause stays private.
+func EncodeError(err error) api.APIError {
+	appErr := toAppError(err)
+	if appErr == nil {
+		return api.APIError{Code: api.ErrorCodeInternalError, Message: "internal error"}
+	}
+	return api.APIError{
+		Code:    api.ErrorCode(appErr.Code),
+		Message: appErr.Message,
+		Field:   lo.EmptyableToPtr(appErr.Field),
+		Limit:   lo.EmptyableToPtr(api.LimitName(appErr.Limit)),
+	}
 }
 
 // toAppError also translates Echo's own errors. It returns nil for an unexpected error.

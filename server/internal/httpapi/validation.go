@@ -15,14 +15,22 @@ import (
 	"trocarta/server/internal/apperror"
 )
 
+var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateUUID))
+
+// ValidateValue checks a decoded JSON value that did not arrive by HTTP, such as a socket payload.
+func ValidateValue(schema *openapi3.Schema, jsonValue any) error {
+	if err := schema.VisitJSON(jsonValue, uuidFormatOption); err != nil {
+		return describeValidationError(err)
+	}
+	return nil
+}
+
 // validateRequests checks each request against its operation in openapi.yaml.
 func validateRequests(operations operationTable) echo.MiddlewareFunc {
 	options := &openapi3filter.Options{
-		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
-		KeepValidatedValue: true,
-		SchemaValidationOptions: []openapi3.SchemaValidationOption{
-			openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateUUID)),
-		},
+		AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+		KeepValidatedValue:      true,
+		SchemaValidationOptions: []openapi3.SchemaValidationOption{uuidFormatOption},
 	}
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import type {CursorPage} from '../services/pagedApi';
 
 interface InfiniteQueryResult<Item> {
@@ -42,21 +42,33 @@ export function usePagedList<Item extends {id: string}>(
   query: InfiniteQueryResult<Item>,
 ): PagedList<Item> {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isMoreRequested, setIsMoreRequested] = useState(false);
+  const {hasNextPage, isFetching, fetchNextPage} = query;
   const pages = query.currentData?.pages;
   const items = useMemo(() => flattenPages(pages ?? []), [pages]);
-  const hasFailed = query.isError && !query.isFetching;
+  const hasFailed = query.isError && !isFetching;
   const statusWithoutPages = hasFailed ? 'error' : 'loading';
+
+  // A list reports its end only once, so a request made during a refetch waits for it.
+  useEffect(() => {
+    if (isMoreRequested && !isFetching) {
+      setIsMoreRequested(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [isMoreRequested, isFetching, hasNextPage, fetchNextPage]);
 
   return {
     status: pages?.length ? 'ready' : statusWithoutPages,
     items,
     error: hasFailed ? query.error : undefined,
-    hasMore: query.hasNextPage,
+    hasMore: hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     isRefreshing,
     loadMore() {
-      if (query.hasNextPage && !query.isFetching) {
-        query.fetchNextPage();
+      if (hasNextPage && !query.isFetchingNextPage) {
+        setIsMoreRequested(true);
       }
     },
     async refresh() {

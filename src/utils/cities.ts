@@ -31,6 +31,11 @@ function buildSearchKey(text: string): string {
   return normalizeSearchText(text.replace(/[\s,.'’/()-]+/g, ' '));
 }
 
+/** Makes `habana` an exact match for La Habana. */
+function removeArticle(searchKey: string): string {
+  return searchKey.replace(/^(a|el|la|las|los) /, '');
+}
+
 /** Returns the cities by descending population. The file is evaluated on the first call. */
 export function loadCities(): City[] {
   const {divisions, cities}: CityFile = require('../data/cities.json');
@@ -62,11 +67,11 @@ export function buildCityIndex(
     ...cities.filter(city => city.countryCode === countryCode),
     ...cities.filter(city => city.countryCode !== countryCode),
   ].map(city => {
-    const nameKey = buildSearchKey(city.name);
+    const searchKey = buildSearchKey(city.name);
     return {
       city,
-      nameKey,
-      wordsKey: ` ${nameKey} ${divisionKeys.get(city.divisionName)}`,
+      nameKey: removeArticle(searchKey),
+      wordsKey: ` ${searchKey} ${divisionKeys.get(city.divisionName)}`,
     };
   });
 }
@@ -74,13 +79,14 @@ export function buildCityIndex(
 /** Ranks exact names, then name prefixes, then word prefixes of the name and the division. */
 export function searchCities(index: CityEntry[], query: string): City[] {
   const queryKey = buildSearchKey(query);
+  const queryNameKey = removeArticle(queryKey);
   const wordPrefixes = queryKey.split(' ').map(word => ` ${word}`);
   const matches = index.filter(({wordsKey}) =>
     wordPrefixes.every(prefix => wordsKey.includes(prefix)),
   );
   const rankedMatches = new Set([
-    ...matches.filter(({nameKey}) => nameKey === queryKey),
-    ...matches.filter(({nameKey}) => nameKey.startsWith(queryKey)),
+    ...matches.filter(({nameKey}) => nameKey === queryNameKey),
+    ...matches.filter(({nameKey}) => nameKey.startsWith(queryNameKey)),
     ...matches,
   ]);
   return [...rankedMatches].slice(0, MAX_RESULT_COUNT).map(({city}) => city);

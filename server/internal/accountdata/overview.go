@@ -11,6 +11,7 @@ import (
 	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/listing"
+	"trocarta/server/internal/trade"
 )
 
 type Service struct {
@@ -50,6 +51,9 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (*Overview,
 		return nil, err
 	}
 	if overview.ListingCount, err = listing.CountOpenListings(db, userID); err != nil {
+		return nil, err
+	}
+	if overview.OpenTradeCount, err = trade.CountOpenTrades(db, userID, s.clock()); err != nil {
 		return nil, err
 	}
 	return &overview, nil

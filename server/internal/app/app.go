@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 
-	"github.com/google/uuid"
 	"github.com/labstack/echo/v5"
 	"gorm.io/gorm"
 
@@ -13,19 +12,25 @@ import (
 	"trocarta/server/internal/accountdata"
 	"trocarta/server/internal/auth"
 	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/chat"
 	"trocarta/server/internal/collectionsync"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
 	"trocarta/server/internal/events"
 	"trocarta/server/internal/httpapi"
 	"trocarta/server/internal/listing"
+	"trocarta/server/internal/rating"
+	"trocarta/server/internal/realtime"
+	"trocarta/server/internal/safezone"
+	"trocarta/server/internal/trade"
 )
 
 type App struct {
 	Config
 	Dependencies
-	DB     *gorm.DB
-	Router *echo.Echo
+	DB       *gorm.DB
+	Router   *echo.Echo
+	Realtime *realtime.Server
 
 	Accounts       *account.Service
 	Auth           *auth.Service
@@ -34,6 +39,10 @@ type App struct {
 	CollectionSync *collectionsync.Service
 	AccountData    *accountdata.Service
 	Catalog        *catalog.Service
+	SafeZones      *safezone.Service
+	Chat           *chat.Service
+	Trades         *trade.Service
+	Ratings        *rating.Service
 }
 
 // New migrates the database and builds the services. The caller calls Close.
@@ -72,9 +81,12 @@ func (a *App) wireServices() error {
 	a.Catalog = catalog.NewService(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
 	a.Inventory = listing.NewInventory(publisher, a.Clock)
-	onReduction := func(context.Context, uuid.UUID) {}
-	a.Listings = listing.NewService(a.DB, a.Catalog, a.Clock, onReduction)
-	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, onReduction)
+	a.SafeZones = safezone.NewService(a.DB)
+	a.Chat = chat.NewService(a.DB, cipher, publisher)
+	a.Trades = trade.NewService(a.DB, a.Inventory, a.Chat, publisher, a.Clock, a.Logger)
+	a.Ratings = rating.NewService(a.DB, a.Clock)
+	a.Listings = listing.NewService(a.DB, a.Catalog, a.Clock, a.Trades.SweepUserTrades)
+	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
 	return nil
 }
@@ -87,11 +99,22 @@ func (a *App) wireRouter() error {
 		CollectionHandlers: httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
 		ListingHandlers:    httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
 		AccountHandlers:    httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
+		SafeZoneHandlers:   httpapi.SafeZoneHandlers{SafeZones: a.SafeZones},
+		TradeHandlers:      httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},
+		ChatHandlers:       httpapi.ChatHandlers{Chats: a.Chat},
+		RatingHandlers:     httpapi.RatingHandlers{Ratings: a.Ratings, Clock: a.Clock},
 	}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {
 		return err
 	}
+	a.Realtime, err = realtime.NewServer(realtime.Config{
+		Auth: a.Auth, Chats: a.Chat, Trades: a.Trades, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed,
+	})
+	if err != nil {
+		return err
+	}
+	router.GET("/socket.io/*", echo.WrapHandler(a.Realtime))
 	a.Router = router
 	return nil
 }

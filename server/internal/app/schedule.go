@@ -20,6 +20,7 @@ type scheduledJob struct {
 func (a *App) listJobs() []scheduledJob {
 	return []scheduledJob{
 		{name: "delete expired sign-in rows", schedule: "@hourly", run: a.Auth.DeleteExpiredRows},
+		{name: "sweep trades", schedule: "* * * * *", run: a.Trades.Sweep},
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},
 	}

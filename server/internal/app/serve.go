@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"golang.org/x/sync/errgroup"
+
+	"trocarta/server/internal/events"
 )
 
 const (
@@ -23,6 +25,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 
 	group.Go(func() error { return a.runScheduler(ctx) })
 	group.Go(func() error {
+		events.Listen(ctx, a.Database.URL, a.Realtime, a.Logger)
+		return nil
+	})
+	group.Go(func() error {
 		a.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return err
@@ -33,6 +39,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		<-ctx.Done()
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
+		defer a.Realtime.Close()
 		return server.Shutdown(shutdownCtx)
 	})
 	return group.Wait()

@@ -20,17 +20,18 @@ const (
 	serverTimeLayout = "2006-01-02T15:04:05.000Z07:00"
 )
 
-type pendingHandlers struct{ api.StrictServerInterface }
-
 // Handlers implements every operation, through one struct for each area.
 type Handlers struct {
-	pendingHandlers
 	HealthHandlers
 	AuthHandlers
 	AccountHandlers
 	CollectionHandlers
 	ListingHandlers
 	CatalogHandlers
+	SafeZoneHandlers
+	TradeHandlers
+	ChatHandlers
+	RatingHandlers
 }
 
 type RouterConfig struct {

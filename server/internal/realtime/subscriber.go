@@ -1,0 +1,76 @@
+package realtime
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"github.com/zishang520/socket.io/servers/socket/v3"
+
+	"trocarta/server/internal/api"
+	"trocarta/server/internal/events"
+	"trocarta/server/internal/httpapi"
+)
+
+// SetListening drops every socket when events stop arriving. Clients refetch once they reconnect.
+func (s *Server) SetListening(isListening bool) {
+	s.isListening.Store(isListening)
+	if !isListening {
+		for _, client := range s.io.Sockets().Sockets().Values() {
+			dropConnection(client.Conn())
+		}
+	}
+}
+
+// HandleEvent reads the database only when a recipient has a socket on this replica. When delivery fails,
+// it drops the recipients' sockets, which makes them refetch.
+func (s *Server) HandleEvent(ctx context.Context, event events.Event) {
+	userRooms := lo.Map(event.RecipientIDs, func(userID uuid.UUID, _ int) socket.Room { return getUserRoom(userID) })
+	if !slices.ContainsFunc(userRooms, s.hasRoom) {
+		return
+	}
+	operationCtx, cancel := context.WithTimeout(ctx, operationTimeout)
+	defer cancel()
+	if err := s.deliverEvent(operationCtx, event, s.io.To(userRooms...)); err != nil && ctx.Err() == nil {
+		s.config.Logger.ErrorContext(ctx, "deliver event", "kind", event.Kind, "error", err)
+		for _, client := range s.io.Sockets().Sockets().Values() {
+			if slices.ContainsFunc(userRooms, client.Rooms().Has) {
+				dropConnection(client.Conn())
+			}
+		}
+	}
+}
+
+func (s *Server) deliverEvent(ctx context.Context, event events.Event, recipients *socket.BroadcastOperator) error {
+	switch event.Kind {
+	case events.KindMessageCreated:
+		message, err := s.config.Chats.GetMessage(ctx, event.SubjectID)
+		if err != nil {
+			return err
+		}
+		return recipients.Emit(eventMessageNew, httpapi.EncodeMessage(message))
+	case events.KindTradeChanged:
+		trade, err := s.config.Trades.GetStoredTrade(ctx, event.SubjectID)
+		if err != nil {
+			return err
+		}
+		return recipients.Emit(eventTradeState, api.TradeStateEvent{TradeID: trade.ID, State: api.TradeState(trade.State), Revision: trade.Revision})
+	case events.KindTyping:
+		memberRooms := lo.Map(event.RecipientIDs, func(userID uuid.UUID, _ int) socket.Room { return getMemberRoom(event.SubjectID, userID) })
+		return s.io.To(memberRooms...).Emit(eventTyping, api.ChannelReference{ChannelID: event.SubjectID})
+	case events.KindCollectionChanged:
+		return recipients.Emit(eventCollectionChanged)
+	case events.KindSessionRevoked:
+		// With true, the library closes the transport and most clients reconnect.
+		s.io.To(getSessionRoom(event.SubjectID)).DisconnectSockets(false)
+	case events.KindUserDisabled:
+		recipients.DisconnectSockets(false)
+	}
+	return nil
+}
+
+func (s *Server) hasRoom(room socket.Room) bool {
+	_, isOccupied := s.io.Sockets().Adapter().Rooms().Load(room)
+	return isOccupied
+}

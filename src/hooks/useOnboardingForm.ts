@@ -53,7 +53,8 @@ export function useOnboardingForm() {
     values: form.values,
     isSubmitting: form.isSubmitting,
     submitForm: form.submitForm,
-    /** Why the last submission failed. The invalid field can be scrolled out of view. */
+    validateForm: form.validateForm,
+    /** Why the last submission failed. */
     formError:
       wasSubmitted && !form.isValid
         ? t('onboarding.incomplete')

@@ -68,7 +68,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
     },
     fanArea: {
       flexGrow: 1,
-      maxHeight: sizes.card.xl / sizes.cardAspectRatio + spacing.xxxl,
+      maxHeight: sizes.card.xl / sizes.cardAspectRatio + spacing.xxxl * 2,
     },
     fan: {
       position: 'absolute',

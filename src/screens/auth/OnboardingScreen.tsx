@@ -1,5 +1,6 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import GameSelector from '../../components/auth/GameSelector';
 import TermsField from '../../components/auth/TermsField';
 import RegionEditor from '../../components/region/RegionEditor';
@@ -24,8 +25,29 @@ function OnboardingScreen() {
   const {t} = useTranslation('auth');
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
-  const {values, formError, isSubmitting, getFieldError, setField, submitForm} =
-    useOnboardingForm();
+  const {
+    values,
+    formError,
+    isSubmitting,
+    getFieldError,
+    setField,
+    submitForm,
+    validateForm,
+  } = useOnboardingForm();
+  const scrollRef = useRef<ScrollView>(null);
+  const regionOffsetRef = useRef(0);
+
+  async function submitAndScrollToError() {
+    const errors = await validateForm();
+    if (errors.displayName || errors.gameIds) {
+      scrollRef.current?.scrollTo({y: 0});
+    } else if (errors.place) {
+      scrollRef.current?.scrollTo({y: regionOffsetRef.current});
+    } else if (errors.hasAcceptedTerms) {
+      scrollRef.current?.scrollToEnd();
+    }
+    await submitForm();
+  }
 
   return (
     <Screen tone="hero">
@@ -39,7 +61,7 @@ function OnboardingScreen() {
           </AppText>
         </ScreenHeader>
       </HeroGradient>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <Panel style={styles.panel}>
           <TextField
             label={t('onboarding.name')}
@@ -64,15 +86,20 @@ function OnboardingScreen() {
             />
           </FormField>
         </Panel>
-        <Panel style={styles.panel}>
-          <RegionEditor
-            placeName={values.place?.name}
-            radiusKm={values.radiusKm}
-            error={getFieldError('place')}
-            onPlaceChange={place => setField('place', place)}
-            onRadiusChange={radiusKm => setField('radiusKm', radiusKm)}
-          />
-        </Panel>
+        <View
+          onLayout={event => {
+            regionOffsetRef.current = event.nativeEvent.layout.y;
+          }}>
+          <Panel style={styles.panel}>
+            <RegionEditor
+              placeName={values.place?.name}
+              radiusKm={values.radiusKm}
+              error={getFieldError('place')}
+              onPlaceChange={place => setField('place', place)}
+              onRadiusChange={radiusKm => setField('radiusKm', radiusKm)}
+            />
+          </Panel>
+        </View>
         <Panel style={styles.panel}>
           <TermsField
             isAccepted={values.hasAcceptedTerms}
@@ -91,7 +118,7 @@ function OnboardingScreen() {
         <Button
           label={t('onboarding.submit')}
           isLoading={isSubmitting}
-          onPress={submitForm}
+          onPress={submitAndScrollToError}
         />
       </ActionBar>
     </Screen>

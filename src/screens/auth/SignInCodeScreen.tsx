@@ -7,6 +7,7 @@ import ActionBar from '../../components/shared/ActionBar';
 import AppText from '../../components/shared/AppText';
 import Button from '../../components/shared/Button';
 import FormField from '../../components/shared/FormField';
+import IconTile from '../../components/shared/IconTile';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import ScreenScroll from '../../components/shared/ScreenScroll';
@@ -60,9 +61,14 @@ function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
     <Screen background="surface">
       <ScreenHeader title={t('code.title')} />
       <ScreenScroll contentContainerStyle={styles.content}>
-        <View style={styles.group}>
-          <AppText color="secondary">{t('code.sentTo')}</AppText>
-          <AppText variant="heading">{email}</AppText>
+        <View style={styles.recipient}>
+          <IconTile icon="email-fast-outline" />
+          <View style={styles.recipientText}>
+            <AppText variant="secondary" color="secondary">
+              {t('code.sentTo')}
+            </AppText>
+            <AppText variant="bodyStrong">{email}</AppText>
+          </View>
         </View>
         <FormField
           label={t('code.label')}
@@ -96,6 +102,8 @@ function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     content: {gap: spacing.xl, paddingTop: spacing.xl},
+    recipient: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    recipientText: {flex: 1},
     group: {gap: spacing.xs},
   });
 

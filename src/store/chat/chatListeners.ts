@@ -41,10 +41,12 @@ function startSerialWorker<Item>(
   findItem: (state: RootState) => Item | undefined,
   processItem: (item: Item) => AppThunk<Promise<void>>,
 ) {
+  // `unsubscribe()` would not do: an outer dispatch still runs its snapshot of the listeners.
+  let isRunning = false;
   startListening({
-    predicate: (_action, state) => findItem(state) !== undefined,
-    effect: async (_action, {dispatch, getState, subscribe, unsubscribe}) => {
-      unsubscribe();
+    predicate: (_action, state) => !isRunning && findItem(state) !== undefined,
+    effect: async (_action, {dispatch, getState}) => {
+      isRunning = true;
       try {
         for (
           let item = findItem(getState());
@@ -54,7 +56,7 @@ function startSerialWorker<Item>(
           await dispatch(processItem(item));
         }
       } finally {
-        subscribe();
+        isRunning = false;
       }
     },
   });

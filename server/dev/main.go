@@ -19,6 +19,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"trocarta/server/dev/demo"
 	"trocarta/server/dev/standin"
 	"trocarta/server/internal/app"
 )
@@ -93,9 +94,24 @@ func runServer(ctx context.Context, config devConfig) error {
 	if err != nil {
 		return err
 	}
+	if err := loadData(ctx, server, clock, config); err != nil {
+		return errors.Join(err, server.Close())
+	}
 	devRoutes{server: server, clock: clock, mailer: mailer}.registerRoutes()
 
 	address := net.JoinHostPort(config.Host, config.Port)
 	fmt.Printf("Trocarta dev server: http://%s\n", address)
 	return errors.Join(server.ListenAndServe(ctx, address), server.Close())
+}
+
+func loadData(ctx context.Context, server *app.App, clock *standin.Clock, config devConfig) error {
+	if config.ReferenceDataDirectory != "" {
+		if err := loadReferenceCatalog(ctx, server, config.ReferenceDataDirectory); err != nil {
+			return err
+		}
+	}
+	if err := demo.SavePrices(ctx, server); err != nil {
+		return err
+	}
+	return demo.Seed(ctx, server, clock)
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/labstack/echo/v5"
 
+	"trocarta/server/dev/demo"
 	"trocarta/server/dev/standin"
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/apperror"
@@ -31,6 +32,7 @@ type clockState struct {
 
 func (r devRoutes) registerRoutes() {
 	router := r.server.Router
+	router.GET("/dev/logins", r.listLogins)
 	router.GET("/dev/sign-in-code", r.getSignInCode)
 	router.POST("/dev/session", r.createSession)
 	router.POST("/dev/pro", r.setPro)
@@ -44,6 +46,10 @@ func bindAccountRequest(c *echo.Context) (request accountRequest, err error) {
 	}
 	request.Email, err = auth.NormalizeEmail(request.Email)
 	return request, err
+}
+
+func (devRoutes) listLogins(c *echo.Context) error {
+	return c.JSON(http.StatusOK, map[string][]demo.Login{"items": demo.Logins})
 }
 
 func (r devRoutes) getSignInCode(c *echo.Context) error {

@@ -1,0 +1,76 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {I18nextProvider} from 'react-i18next';
+import {View} from 'react-native';
+import {RadialGradient} from 'react-native-svg';
+import CardImage from '../../../src/components/card/CardImage';
+import {PlatformContext} from '../../../src/context/PlatformContext';
+import {createI18n} from '../../../src/i18n/createI18n';
+import {buildCatalogCard} from '../../support/factories';
+
+const HIDDEN = {includeHiddenElements: true};
+const i18n = createI18n('es');
+const platformServices = {
+  CachedImage: props => <View testID="image" {...props} />,
+};
+
+function wrapper({children}) {
+  return (
+    <PlatformContext value={platformServices}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </PlatformContext>
+  );
+}
+
+function buildImage(name, width = 120) {
+  return (
+    <CardImage
+      card={buildCatalogCard({name, imageUrl: `https://images.test/${name}`})}
+      width={width}
+    />
+  );
+}
+
+test('the image replaces the generated face once it loads', () => {
+  render(buildImage('Mew'), {wrapper});
+
+  fireEvent(screen.getByTestId('image', HIDDEN), 'load');
+
+  expect(screen.queryByText('Mew', HIDDEN)).toBeNull();
+});
+
+test('the generated face stays when the image fails', () => {
+  render(buildImage('Mew'), {wrapper});
+
+  fireEvent(screen.getByTestId('image', HIDDEN), 'error');
+
+  expect(screen.getByText('Mew', HIDDEN)).toBeOnTheScreen();
+});
+
+test('a recycled instance shows the face until the new image loads', () => {
+  render(buildImage('Mew'), {wrapper});
+  fireEvent(screen.getByTestId('image', HIDDEN), 'load');
+
+  screen.rerender(buildImage('Gengar'));
+
+  expect(screen.getByText('Gengar', HIDDEN)).toBeOnTheScreen();
+});
+
+test('a face narrower than 84 points has no caption', () => {
+  render(buildImage('Mew', 83), {wrapper});
+
+  expect(screen.queryByText('Mew', HIDDEN)).toBeNull();
+});
+
+test('two faces of one card have distinct gradient ids', () => {
+  render(
+    <>
+      {buildImage('Mew')}
+      {buildImage('Mew')}
+    </>,
+    {wrapper},
+  );
+
+  const [first, second] = screen.UNSAFE_getAllByType(RadialGradient);
+
+  expect(first.props.id).not.toBe(second.props.id);
+});

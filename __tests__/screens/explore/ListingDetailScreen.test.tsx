@@ -1,0 +1,116 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import ListingDetailScreen from '../../../src/screens/explore/ListingDetailScreen';
+import {
+  buildListing,
+  buildPublicUser,
+  COUNTERPARTY_ID,
+  USER_ID,
+} from '../../support/factories';
+import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
+import {renderScreen} from '../../support/render';
+
+const api = setUpFakeApi();
+const LISTING_ID = '00000000-0000-4000-8000-0000000000aa';
+const OWN_LISTING = {owner: buildPublicUser({id: USER_ID})};
+
+function renderDetail() {
+  return renderScreen(ListingDetailScreen, {
+    api,
+    params: {listingId: LISTING_ID},
+  });
+}
+
+function renderListing(overrides = {}) {
+  api.respond(
+    'GET /listings/:id',
+    buildListing({id: LISTING_ID, ...overrides}),
+  );
+  return renderDetail();
+}
+
+test.each([
+  ['8.10', '10 % bajo la referencia'],
+  ['9.00', 'Igual que la referencia'],
+  ['13.50', '50 % sobre la referencia'],
+])(
+  'an ask of %s euros against a reference of 9 reads "%s"',
+  async (amount, expected) => {
+    await renderListing({askPrice: {amount, currency: 'EUR'}});
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
+test('an ask without an exchange rate keeps its currency and is not compared', async () => {
+  await renderListing({askPrice: {amount: '200.00', currency: 'MXN'}});
+
+  await screen.findByText('9,00 €');
+
+  expect(screen.getByText('200,00 MXN')).toBeOnTheScreen();
+  expect(screen.queryByText(/la referencia/)).toBeNull();
+});
+
+test('Propose opens the proposal for the listing', async () => {
+  const {navigationRequests} = await renderListing();
+
+  fireEvent.press(await screen.findByText('Proponer'));
+
+  expect(navigationRequests).toEqual([
+    {name: 'Propose', params: {listingId: LISTING_ID}},
+  ]);
+});
+
+test('the seller row opens the profile', async () => {
+  const {navigationRequests} = await renderListing();
+
+  fireEvent.press(await screen.findByText('Diego'));
+
+  expect(navigationRequests).toEqual([
+    {name: 'Profile', params: {userId: COUNTERPARTY_ID}},
+  ]);
+});
+
+test.each(['reserved', 'closed'])(
+  'a %s listing takes no proposal',
+  async state => {
+    await renderListing({state, availableQty: 0});
+
+    expect(
+      await screen.findByRole('button', {name: 'Proponer'}),
+    ).toBeDisabled();
+  },
+);
+
+test('an own listing has no Propose button', async () => {
+  await renderListing(OWN_LISTING);
+
+  await screen.findByText('Cerrar anuncio');
+
+  expect(screen.queryByText('Proponer')).toBeNull();
+});
+
+test('the owner closes the listing after confirming', async () => {
+  const closedListing = buildListing({...OWN_LISTING, state: 'closed'});
+  api.handle('POST /listings/:id/close', () => {
+    api.respond('GET /listings/:id', closedListing);
+    return {body: closedListing};
+  });
+  await renderListing(OWN_LISTING);
+
+  fireEvent.press(await screen.findByText('Cerrar anuncio'));
+  fireEvent.press(await screen.findByText('Sí, cerrar'));
+
+  expect(
+    await screen.findByText('Este anuncio está cerrado.'),
+  ).toBeOnTheScreen();
+});
+
+test('a missing listing is explained', async () => {
+  api.handle('GET /listings/:id', () => buildErrorResponse(404, 'not_found'));
+
+  await renderDetail();
+
+  expect(
+    await screen.findByText('Este anuncio ya no existe'),
+  ).toBeOnTheScreen();
+});

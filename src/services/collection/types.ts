@@ -43,3 +43,9 @@ export interface CollectionItem extends OwnedCard {
   /** The server has not yet accepted an edit of this row. */
   isPending: boolean;
 }
+
+/** The fields of an owned card that the user edits. */
+export type CardFields = Pick<
+  OwnedCard,
+  'folderId' | 'condition' | 'finish' | 'language' | 'quantity' | 'estPrice'
+>;

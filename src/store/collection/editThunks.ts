@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import type {QueuedEdit} from '../../services/collection/types';
+import type {CardFields, QueuedEdit} from '../../services/collection/types';
 import type {
   CatalogCard,
   CollectionEdit,
@@ -9,12 +9,6 @@ import {MAX_QUANTITY} from '../../utils/ownedCardRules';
 import type {AppThunk} from '../types';
 import {editsQueued} from './collectionSlice';
 import {selectFolders, selectItems, selectViewedVersion} from './selectors';
-
-/** The fields of an owned card that the user edits. */
-export type CardFields = Pick<
-  OwnedCard,
-  'folderId' | 'condition' | 'finish' | 'language' | 'quantity' | 'estPrice'
->;
 
 interface EditDraft extends Pick<CollectionEdit, 'type' | 'card' | 'folder'> {
   viewedVersion: string | null;

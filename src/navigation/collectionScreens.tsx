@@ -1,0 +1,28 @@
+import AddCardScreen from '../screens/catalog/AddCardScreen';
+import CatalogSearchScreen from '../screens/catalog/CatalogSearchScreen';
+import CardDetailScreen from '../screens/collection/CardDetailScreen';
+import EditCardScreen from '../screens/collection/EditCardScreen';
+import FolderScreen from '../screens/collection/FolderScreen';
+import {RootStack} from './RootStack';
+
+const FORM_OPTIONS = {animation: 'slide_from_bottom'} as const;
+
+export function renderCollectionScreens() {
+  return (
+    <RootStack.Group>
+      <RootStack.Screen name="Folder" component={FolderScreen} />
+      <RootStack.Screen name="CatalogSearch" component={CatalogSearchScreen} />
+      <RootStack.Screen name="CardDetail" component={CardDetailScreen} />
+      <RootStack.Screen
+        name="AddCard"
+        component={AddCardScreen}
+        options={FORM_OPTIONS}
+      />
+      <RootStack.Screen
+        name="EditCard"
+        component={EditCardScreen}
+        options={FORM_OPTIONS}
+      />
+    </RootStack.Group>
+  );
+}

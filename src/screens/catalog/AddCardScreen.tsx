@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import CardForm from '../../components/collection/CardForm';
+import CollectionGate from '../../components/collection/CollectionGate';
+import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useFolderName} from '../../hooks/useFolderName';
+import {useReturnToFolder} from '../../hooks/useReturnToFolder';
+import {useToast} from '../../hooks/useToast';
+import type {RootScreenProps} from '../../navigation/routes';
+import {getFolderKey} from '../../services/collection/browsing';
+import {getDefaultFinish} from '../../services/collection/cardForm';
+import type {CardFields} from '../../services/collection/types';
+import {addCard} from '../../store/collection/editThunks';
+
+function AddCardScreen({route}: RootScreenProps<'AddCard'>) {
+  const {card, folderId} = route.params;
+  const {t, i18n} = useTranslation('collection');
+  const dispatch = useAppDispatch();
+  const getFolderName = useFolderName();
+  const returnToFolder = useReturnToFolder();
+  const {showToast} = useToast();
+
+  function handleSave(fields: CardFields) {
+    const folderKey = getFolderKey(fields.folderId);
+    dispatch(addCard(card, fields));
+    returnToFolder(folderKey);
+    showToast({
+      message: t('form.added', {folder: getFolderName(folderKey)}),
+      tone: 'success',
+    });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('addCard')} leading="close" />
+      <CollectionGate>
+        <CardForm
+          card={card}
+          initialFields={{
+            folderId,
+            condition: 'NM',
+            finish: getDefaultFinish(card),
+            language: i18n.language === 'es' ? 'es' : 'en',
+            quantity: 1,
+            estPrice: null,
+          }}
+          onSave={handleSave}
+        />
+      </CollectionGate>
+    </Screen>
+  );
+}
+
+export default AddCardScreen;

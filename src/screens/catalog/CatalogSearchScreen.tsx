@@ -1,0 +1,95 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet} from 'react-native';
+import GameChips from '../../components/card/GameChips';
+import CatalogResults from '../../components/catalog/CatalogResults';
+import SearchIntro from '../../components/catalog/SearchIntro';
+import SetFilter from '../../components/catalog/SetFilter';
+import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
+import SearchField from '../../components/shared/SearchField';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {RootScreenProps} from '../../navigation/routes';
+import type {
+  CatalogCard,
+  CatalogSet,
+  GameId,
+} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import {GAME_IDS} from '../../utils/cardAttributes';
+
+const MAX_QUERY_LENGTH = 200;
+
+function CatalogSearchScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CatalogSearch'>) {
+  const {folderId} = route.params;
+  const {t} = useTranslation('catalog');
+  const styles = useThemedStyles(createStyles);
+  const userGameIds = useCurrentUser().gameIds;
+  const [gameId, setGameId] = useState<GameId>(userGameIds[0] ?? GAME_IDS[0]);
+  const [catalogSet, setCatalogSet] = useState<CatalogSet | null>(null);
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+
+  function changeGame(nextGameId: GameId | null) {
+    if (nextGameId !== null && nextGameId !== gameId) {
+      setGameId(nextGameId);
+      setCatalogSet(null);
+    }
+  }
+
+  const openCard = useCallback(
+    (card: CatalogCard) => {
+      Keyboard.dismiss();
+      navigation.navigate('AddCard', {card, folderId});
+    },
+    [navigation, folderId],
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')}>
+        <SearchField
+          placeholder={t('placeholder')}
+          autoFocus
+          maxLength={MAX_QUERY_LENGTH}
+          value={text}
+          onChangeText={setText}
+          style={styles.search}
+        />
+        <GameChips
+          gameIds={[...new Set([...userGameIds, ...GAME_IDS])]}
+          value={gameId}
+          onChange={changeGame}
+        />
+        <SetFilter
+          gameId={gameId}
+          value={catalogSet}
+          onChange={setCatalogSet}
+        />
+      </ScreenHeader>
+      {query === '' ? (
+        <SearchIntro gameId={gameId} onSelectExample={setText} />
+      ) : (
+        <CatalogResults
+          gameId={gameId}
+          query={query}
+          set={catalogSet}
+          onSelect={openCard}
+          onClearSet={() => setCatalogSet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    search: {marginHorizontal: spacing.lg, marginBottom: spacing.xs},
+  });
+
+export default CatalogSearchScreen;

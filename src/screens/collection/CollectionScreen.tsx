@@ -1,0 +1,148 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
+import CollectionGate from '../../components/collection/CollectionGate';
+import CollectionHero from '../../components/collection/CollectionHero';
+import FolderNameSheet from '../../components/collection/FolderNameSheet';
+import FolderRow from '../../components/collection/FolderRow';
+import SyncBanner from '../../components/collection/SyncBanner';
+import EmptyState from '../../components/shared/EmptyState';
+import FloatingButton from '../../components/shared/FloatingButton';
+import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
+import SectionLabel from '../../components/shared/SectionLabel';
+import Touchable from '../../components/shared/Touchable';
+import Avatar from '../../components/user/Avatar';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useCollectionRefresh} from '../../hooks/useCollectionRefresh';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useTheme} from '../../hooks/useTheme';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {ALL_CARDS_KEY, UNFILED_KEY} from '../../services/collection/browsing';
+import {createFolder} from '../../store/collection/editThunks';
+import {
+  selectFolders,
+  selectIsFolderLimitReached,
+  selectItems,
+} from '../../store/collection/selectors';
+import type {Theme} from '../../theme/theme';
+
+function CollectionScreen() {
+  const {t} = useTranslation('collection');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {colors} = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const user = useCurrentUser();
+  const refreshProps = useCollectionRefresh();
+  const folderIds = useAppSelector(selectFolders).map(({id}) => id);
+  const hasCards = useAppSelector(state => selectItems(state).length > 0);
+  const isFolderLimitReached = useAppSelector(selectIsFolderLimitReached);
+  const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
+
+  const addAction = {
+    label: t('addCard'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('CatalogSearch', {folderId: null}),
+  } as const;
+
+  function startNewFolder() {
+    if (isFolderLimitReached) {
+      navigation.navigate('GoPro', {limit: 'folders'});
+    } else {
+      setIsNameSheetVisible(true);
+    }
+  }
+
+  const listHeader = (
+    <>
+      <CollectionHero />
+      <CollectionGate>
+        <SyncBanner />
+        {!hasCards && (
+          <EmptyState
+            icon="cards-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={addAction}
+          />
+        )}
+        <View style={styles.section}>
+          <SectionLabel
+            label={t('folders.title')}
+            action={{
+              label: t('folders.new'),
+              icon: 'folder-plus-outline',
+              onPress: startNewFolder,
+            }}
+          />
+        </View>
+      </CollectionGate>
+    </>
+  );
+
+  return (
+    <Screen tone="hero">
+      <View style={styles.backdrop} />
+      <ScreenHeader
+        variant="large"
+        tone="hero"
+        title={t('title')}
+        actions={
+          <Touchable
+            aria-label={t('openProfile')}
+            onPress={() => navigation.navigate('Profile', {userId: user.id})}
+            style={styles.avatar}>
+            <Avatar user={user} />
+          </Touchable>
+        }
+      />
+      <FlatList
+        data={hasCards ? [ALL_CARDS_KEY, ...folderIds, UNFILED_KEY] : folderIds}
+        keyExtractor={folderKey => folderKey}
+        renderItem={({item}) => <FolderRow folderKey={item} />}
+        ListHeaderComponent={listHeader}
+        refreshControl={
+          <RefreshControl {...refreshProps} tintColor={colors.onHero} />
+        }
+        contentContainerStyle={styles.list}
+      />
+      {hasCards && <FloatingButton {...addAction} />}
+      <FolderNameSheet
+        isVisible={isNameSheetVisible}
+        onSave={name => dispatch(createFolder(name))}
+        onClose={() => setIsNameSheetVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+const createStyles = ({colors, sizes, spacing}: Theme) =>
+  StyleSheet.create({
+    // Shows behind the header, and above the hero while the list is pulled down.
+    backdrop: {
+      ...StyleSheet.absoluteFill,
+      bottom: '50%',
+      backgroundColor: colors.heroStart,
+    },
+    avatar: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'flex-end',
+      justifyContent: 'center',
+    },
+    list: {
+      flexGrow: 1,
+      paddingBottom: sizes.floatingClearance,
+      backgroundColor: colors.page,
+    },
+    section: {
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+      paddingVertical: spacing.xxs,
+    },
+  });
+
+export default CollectionScreen;

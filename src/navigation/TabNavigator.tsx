@@ -3,12 +3,15 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon, {type IconName} from '../components/shared/Icon';
 import {useTheme} from '../hooks/useTheme';
 import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
+<<<<<<< Updated upstream
 import ExploreScreen from '../screens/explore/ExploreScreen';
+=======
+import CollectionScreen from '../screens/collection/CollectionScreen';
+>>>>>>> Stashed changes
 import TradesScreen from '../screens/trade/TradesScreen';
 import type {TabParamList} from './routes';
 
@@ -60,7 +63,7 @@ function TabNavigator() {
       }}>
       <Tab.Screen
         name="Collection"
-        component={View}
+        component={CollectionScreen}
         options={createTabOptions(
           t('tabs.collection'),
           'cards-outline',

@@ -21,8 +21,8 @@ export const cardFace = {
 
 const RAY_COUNT = 14;
 const RIDGE_SEGMENT_COUNT = 6;
-const MIN_HUE_SHIFT = -22;
-const MAX_HUE_SHIFT = 10;
+const MIN_HUE_SHIFT = -24;
+const MAX_HUE_SHIFT = 14;
 
 type RandomRange = (min: number, max: number) => number;
 

@@ -33,13 +33,13 @@ export const sizes = {
   header: 52,
   row: 52,
   tabBar: 56,
-  amountField: 132,
+
   multilineInput: 96,
   illustration: 88,
   floatingClearance: 88,
   sheetHandle: 36,
   dialogWidth: 400,
-  icon: {xs: 13, sm: 16, md: 20, lg: 24, xl: 32, xxl: 44},
+  icon: {xs: 13, sm: 16, md: 20, lg: 24, xl: 30, xxl: 44},
   avatar: {xs: 22, sm: 28, md: 36, lg: 44, xl: 88},
   /** Card widths. */
   card: {xs: 30, sm: 40, md: 56, lg: 92, xl: 128, hero: 184},

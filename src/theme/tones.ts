@@ -4,9 +4,9 @@ import type {ColorName} from './colors';
 export const tones = {
   neutral: {foreground: 'secondary', background: 'neutralTint'},
   accent: {foreground: 'accent', background: 'accentTint'},
-  success: {foreground: 'success', background: 'successTint'},
-  warning: {foreground: 'warning', background: 'warningTint'},
-  error: {foreground: 'error', background: 'errorTint'},
+  success: {foreground: 'onSuccessTint', background: 'successTint'},
+  warning: {foreground: 'onWarningTint', background: 'warningTint'},
+  error: {foreground: 'onErrorTint', background: 'errorTint'},
   pro: {foreground: 'onPro', background: 'pro'},
   solid: {foreground: 'onAccent', background: 'accent'},
 } satisfies Record<string, {foreground: ColorName; background: ColorName}>;

@@ -24,7 +24,7 @@ test('a demo price is labelled as demo data', async () => {
     {api},
   );
 
-  expect(screen.getByText(/^Datos de demostración/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Datos de demo/)).toBeOnTheScreen();
 });
 
 test('a stale price is grey and dated', async () => {

@@ -25,11 +25,13 @@ function CardHero({card, finish, actions}: CardHeroProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const {width: windowWidth} = useWindowDimensions();
+  const glowColors = card && gameColors[card.gameId];
   const cardWidth = Math.min(sizes.card.hero, windowWidth * MAX_WIDTH_FRACTION);
 
   return (
     <HeroGradient
-      glowColor={card ? gameColors[card.gameId].light : undefined}
+      glowColor={glowColors?.light}
+      glowEdgeColor={glowColors?.dark}
       style={[styles.hero, {paddingTop: insets.top + spacing.xl}]}>
       <View style={styles.header}>
         <ScreenHeader tone="hero" actions={actions} />

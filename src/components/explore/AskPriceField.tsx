@@ -25,7 +25,7 @@ interface AskPriceFieldProps {
 
 function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
   const {currency, value, onChangeText} = fieldProps;
-  const {t} = useTranslation('market');
+  const {t} = useTranslation(['market', 'common']);
   const styles = useThemedStyles(createStyles);
   const locale = useFormatLocale();
   const price = usePricing().getReferencePrice(item.card, item.finish);
@@ -40,7 +40,7 @@ function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
         <View style={styles.column}>
           <AmountField
             label={t('publish.askPrice')}
-            placeholder={t('publish.askPlaceholder')}
+            placeholder={t('common:optional')}
             {...fieldProps}
           />
         </View>

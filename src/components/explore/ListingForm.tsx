@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useListingForm} from '../../hooks/useListingForm';
+import {useTheme} from '../../hooks/useTheme';
 import type {CollectionItem} from '../../services/collection/types';
 import type {Listing} from '../../services/generatedApi';
 import {LISTING_MODES, MAX_NOTE_LENGTH} from '../../utils/listingForm';
@@ -29,6 +30,7 @@ interface ListingFormProps {
 
 function ListingForm({item, listing, onSaved}: ListingFormProps) {
   const {t} = useTranslation(['market', 'common', 'card', 'errors']);
+  const {spacing} = useTheme();
   const {form, currency, quantityRange, errorCode} = useListingForm(
     item,
     listing,
@@ -42,7 +44,7 @@ function ListingForm({item, listing, onSaved}: ListingFormProps) {
 
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll contentContainerStyle={{gap: spacing.lg}}>
         <ListingCardPanel item={item} />
         <FormField
           label={t('publish.mode')}

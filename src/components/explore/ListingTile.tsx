@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
 import {useListingText} from '../../hooks/useListingText';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -42,13 +42,11 @@ function ListingTile({listing, cardWidth}: ListingTileProps) {
         {listing.mode === 'trade' && listing.askPrice !== null && (
           <Badge label={t('modes.trade')} tone="accent" />
         )}
-        {listing.boosted && (
-          <Badge label={t('boosted')} tone="pro" icon="rocket-launch" />
-        )}
       </CardBadges>
-      <AppText variant="price" style={styles.price}>
-        {describeAsk(listing)}
-      </AppText>
+      <View style={styles.priceRow}>
+        <AppText variant="price">{describeAsk(listing)}</AppText>
+        {listing.boosted && <Badge label={t('boosted')} tone="pro" />}
+      </View>
       <RatingSummary
         user={owner}
         prefix={owner.displayName}
@@ -62,7 +60,14 @@ const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     tile: {flexGrow: 1, gap: spacing.xs, padding: spacing.sm},
     name: {marginTop: spacing.xxs},
-    price: {marginTop: 'auto'},
+    priceRow: {
+      marginTop: 'auto',
+      flexDirection: 'row',
+      flexWrap: 'wrap-reverse',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+    },
   });
 
 export default memo(ListingTile);

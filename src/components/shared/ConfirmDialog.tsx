@@ -69,6 +69,8 @@ const createStyles = ({colors, radii, sizes, spacing}: Theme) =>
       padding: spacing.xl,
       paddingBottom: spacing.md,
       borderRadius: radii.sheet,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     text: {gap: spacing.sm, paddingBottom: spacing.lg},

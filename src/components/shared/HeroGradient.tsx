@@ -14,11 +14,18 @@ import HeroTheme from './HeroTheme';
 interface HeroGradientProps {
   /** A theme colour value for a radial glow behind the content. */
   glowColor?: string;
+  /** The outer colour of the glow. Defaults to `glowColor`. */
+  glowEdgeColor?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-function HeroGradient({glowColor, style, children}: HeroGradientProps) {
+function HeroGradient({
+  glowColor,
+  glowEdgeColor = glowColor,
+  style,
+  children,
+}: HeroGradientProps) {
   const {colors} = useTheme();
   const gradientId = useSvgId();
 
@@ -39,8 +46,13 @@ function HeroGradient({glowColor, style, children}: HeroGradientProps) {
             ) : (
               <RadialGradient id={gradientId} cx="50%" cy="52%" r="56%">
                 <Stop offset={0} stopColor={glowColor} stopOpacity={0.85} />
-                <Stop offset={0.55} stopColor={glowColor} stopOpacity={0.3} />
-                <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
+                <Stop offset={0.38} stopColor={glowColor} stopOpacity={0.55} />
+                <Stop
+                  offset={0.66}
+                  stopColor={glowEdgeColor}
+                  stopOpacity={0.26}
+                />
+                <Stop offset={1} stopColor={glowEdgeColor} stopOpacity={0} />
               </RadialGradient>
             )}
           </Defs>

@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
+
+const SCROLL_THROTTLE_MS = 32;
 
 interface HeroScrollProps {
   /** Starts with a hero. */
@@ -12,18 +14,24 @@ interface HeroScrollProps {
 /** Keeps the light status bar on a dark ground when the hero scrolls away or overscrolls. */
 function HeroScroll({children}: HeroScrollProps) {
   const styles = useThemedStyles(createStyles);
+  const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
 
   return (
     <View style={styles.container}>
-      <ScrollView contentContainerStyle={{paddingBottom: insets.bottom}}>
+      <ScrollView
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({nativeEvent}) =>
+          setIsScrolled(nativeEvent.contentOffset.y > insets.top)
+        }
+        contentContainerStyle={{paddingBottom: insets.bottom}}>
         <View
           style={[styles.backdrop, {top: -windowHeight, height: windowHeight}]}
         />
         {children}
       </ScrollView>
-      <View style={[styles.backdrop, {height: insets.top}]} />
+      {isScrolled && <View style={[styles.backdrop, {height: insets.top}]} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {ColorName} from '../../theme/colors';
 import type {Theme} from '../../theme/theme';
-import Icon, {type IconName} from './Icon';
+import Icon, {type IconName, type IconSize} from './Icon';
 import Touchable from './Touchable';
 
 interface IconButtonProps {
@@ -11,6 +11,7 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: 'plain' | 'tinted' | 'filled';
   color?: ColorName;
+  iconSize?: IconSize;
   isDisabled?: boolean;
 }
 
@@ -20,6 +21,7 @@ function IconButton({
   onPress,
   variant = 'plain',
   color = 'accent',
+  iconSize,
   isDisabled = false,
 }: IconButtonProps) {
   const styles = useThemedStyles(createStyles);
@@ -30,7 +32,11 @@ function IconButton({
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}>
-      <Icon name={icon} color={variant === 'filled' ? 'onAccent' : color} />
+      <Icon
+        name={icon}
+        size={iconSize}
+        color={variant === 'filled' ? 'onAccent' : color}
+      />
     </Touchable>
   );
 }

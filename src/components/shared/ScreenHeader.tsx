@@ -51,6 +51,7 @@ function ScreenHeader({
             {leading !== 'none' && (
               <IconButton
                 icon={LEADING_ICONS[leading]}
+                iconSize={leading === 'back' ? 'xl' : 'lg'}
                 label={t(`actions.${leading}`)}
                 color={isHero ? 'onHero' : 'accent'}
                 onPress={onLeadingPress ?? (() => navigation.goBack())}

@@ -40,6 +40,7 @@ function Stepper({label, value, min = 1, max, onChange}: StepperProps) {
     <View style={styles.stepper}>
       <IconButton
         icon="minus-circle-outline"
+        iconSize="xl"
         label={t('stepper.decrease', {label})}
         isDisabled={value <= min}
         onPress={() => commitValue(value - 1)}
@@ -55,6 +56,7 @@ function Stepper({label, value, min = 1, max, onChange}: StepperProps) {
       />
       <IconButton
         icon="plus-circle"
+        iconSize="xl"
         label={t('stepper.increase', {label})}
         isDisabled={value >= max}
         onPress={() => commitValue(value + 1)}

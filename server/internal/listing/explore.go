@@ -29,10 +29,11 @@ SELECT listings.* FROM (
 ) AS page JOIN listings USING (id)
 ORDER BY page.boosted DESC, page.created_at DESC, id DESC`
 
-	// isInAreaSQL tests the bounding box before the haversine distance, which costs more.
-	isInAreaSQL = `cell = area.cell AND lat BETWEEN area.south AND area.north AND lng BETWEEN area.west AND area.east
-	AND 2 * asin(sqrt(sind((lat - center_lat) / 2) ^ 2 + cosd(lat) * cosd(center_lat) * sind((lng - center_lng) / 2) ^ 2))
-		<= radius_meters / ?`
+	// isInAreaSQL tests the bounding box before the haversine distance, which costs more. CASE also hides
+	// the ranges from the planner, which would expect almost no match and sort the whole cell.
+	isInAreaSQL = `cell = area.cell AND CASE WHEN lat BETWEEN south AND north AND lng BETWEEN west AND east THEN
+	2 * asin(sqrt(sind((lat - center_lat) / 2) ^ 2 + cosd(lat) * cosd(center_lat) * sind((lng - center_lng) / 2) ^ 2))
+		<= radius_meters / ? END`
 )
 
 // ExploreQuery selects listings. An empty field does not filter.

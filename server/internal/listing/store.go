@@ -1,6 +1,8 @@
 package listing
 
 import (
+	"context"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
@@ -59,4 +61,14 @@ func deriveColumns(db *gorm.DB, listings []*Listing, cards map[uuid.UUID]*collec
 		listing.CatalogColumns = rowsByID[listing.CatalogCardID].CatalogColumns
 	}
 	return nil
+}
+
+// RefreshCatalogColumns copies a set code or a name that a catalog update changed to the open listings.
+// Like RefreshBoosts, it skips the rows that another transaction holds.
+func (s *Service) RefreshCatalogColumns(ctx context.Context) error {
+	return s.db.WithContext(ctx).Exec(`UPDATE listings SET set_code = stale.set_code, name_key = stale.name_key FROM (
+		SELECT listings.id, card.set_code, card.name_key FROM listings JOIN catalog_cards AS card ON card.id = listings.catalog_card_id
+		WHERE state <> 'closed' AND (listings.set_code, listings.name_key) <> (card.set_code, card.name_key)
+		FOR NO KEY UPDATE OF listings SKIP LOCKED
+	) AS stale WHERE listings.id = stale.id`).Error
 }

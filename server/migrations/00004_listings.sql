@@ -42,9 +42,11 @@ CREATE INDEX listings_owned_card_id ON listings (owned_card_id);
 CREATE INDEX listings_user_id ON listings (user_id, created_at DESC, id DESC);
 CREATE INDEX listings_boost_requested ON listings (user_id) WHERE boost_requested AND state <> 'closed';
 
--- Explore reads each grid cell in its final order. A set or a name is too rare to filter while scanning.
+-- Explore reads each grid cell in its final order. A filter that can be rare has an index that leads with it.
 CREATE INDEX listings_explore ON listings (cell, boosted DESC, created_at DESC, id DESC)
-    INCLUDE (lat, lng, user_id, game_id, condition, finish) WHERE state = 'active';
+    INCLUDE (lat, lng, user_id, game_id, condition, finish, name_key) WHERE state = 'active';
+CREATE INDEX listings_explore_condition ON listings (condition, cell, boosted DESC, created_at DESC, id DESC)
+    INCLUDE (lat, lng, user_id, game_id, finish) WHERE state = 'active';
 CREATE INDEX listings_explore_set ON listings (set_code, cell, boosted DESC, created_at DESC, id DESC)
-    WHERE state = 'active';
+    INCLUDE (lat, lng, user_id, game_id, condition, finish) WHERE state = 'active';
 CREATE INDEX listings_explore_name ON listings (name_key, cell) WHERE state = 'active';

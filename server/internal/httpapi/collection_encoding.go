@@ -36,7 +36,7 @@ func encodeOwnedCard(card *collection.OwnedCard) api.OwnedCard {
 		Quantity:      card.Quantity,
 		EstPrice:      encodeMoney(card.EstPrice.GetMoney()),
 		ReservedQty:   card.ReservedQty,
-		CreatedAt:     card.CreatedAt.UTC(),
+		CreatedAt:     card.CreatedAt,
 	}
 }
 

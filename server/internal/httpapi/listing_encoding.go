@@ -32,7 +32,7 @@ func encodeListing(detail *listing.Detail, now time.Time) api.Listing {
 		RegionLat:    detail.Position.Lat,
 		RegionLng:    detail.Position.Lng,
 		DistanceKm:   int(math.Round(detail.DistanceMeters / 1000)),
-		CreatedAt:    detail.CreatedAt.UTC(),
+		CreatedAt:    detail.CreatedAt,
 	}
 }
 

@@ -29,7 +29,9 @@ func TestDecryptReturnsEncryptedText(t *testing.T) {
 func TestEqualTextsHaveDifferentCiphertexts(t *testing.T) {
 	cipher := createCipher(t, 1)
 
-	assert.NotEqual(t, cipher.EncryptText("hola"), cipher.EncryptText("hola"))
+	first, second := cipher.EncryptText("hola"), cipher.EncryptText("hola")
+
+	assert.NotEqual(t, first, second)
 }
 
 func TestDecryptRejectsAnotherKeysCiphertext(t *testing.T) {

@@ -22,6 +22,7 @@ func (a *App) listJobs() []scheduledJob {
 		{name: "delete expired sign-in rows", schedule: "@hourly", run: a.Auth.DeleteExpiredRows},
 		{name: "sweep trades", schedule: "* * * * *", run: a.Trades.Sweep},
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
+		{name: "refresh catalog columns of listings", schedule: "@hourly", run: a.Listings.RefreshCatalogColumns},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},
 	}
 }

@@ -32,6 +32,8 @@ func Open(databaseURL string, maxConnectionCount int, clock Clock) (*gorm.DB, er
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	// JIT compilation adds 50 to 400 ms to an Explore query that runs in a few.
+	config.RuntimeParams["jit"] = "off"
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesInUTC))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)

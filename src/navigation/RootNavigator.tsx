@@ -14,11 +14,8 @@ import {
   renderOnboardingScreens,
   renderSignInScreens,
 } from './accountScreens';
-<<<<<<< Updated upstream
 import {renderMarketScreens} from './marketScreens';
-=======
 import {renderCollectionScreens} from './collectionScreens';
->>>>>>> Stashed changes
 import {createNavigationTheme} from './navigationTheme';
 import {RootStack} from './RootStack';
 import type {RootStackParamList} from './routes';
@@ -51,11 +48,8 @@ function RootNavigator() {
         {status === 'signedIn' && (
           <>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
-<<<<<<< Updated upstream
             {renderMarketScreens()}
-=======
             {renderCollectionScreens()}
->>>>>>> Stashed changes
             {renderTradeScreens()}
             {renderAccountScreens()}
           </>

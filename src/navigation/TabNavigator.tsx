@@ -7,11 +7,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon, {type IconName} from '../components/shared/Icon';
 import {useTheme} from '../hooks/useTheme';
 import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
-<<<<<<< Updated upstream
 import ExploreScreen from '../screens/explore/ExploreScreen';
-=======
 import CollectionScreen from '../screens/collection/CollectionScreen';
->>>>>>> Stashed changes
 import TradesScreen from '../screens/trade/TradesScreen';
 import type {TabParamList} from './routes';
 

@@ -81,7 +81,7 @@ func TestTransferMergesIntoUnfiledRowFirst(t *testing.T) {
 	addCardToFolder(user, user.AddFolder("Cambios"))
 	unfiledCardID := user.AddCard(apitest.CharizardID, 1)
 
-	receiveCopies(user, apitest.CharizardID, 2)
+	receiveCharizards(user, 2)
 
 	assert.Equal(t, 3, user.GetOwnedCard(unfiledCardID).Quantity)
 }
@@ -93,7 +93,7 @@ func TestTransferMergesIntoOldestRowWhenNoneIsUnfiled(t *testing.T) {
 	oldestCardID := addCardToFolder(user, folderID)
 	addCardToFolder(user, folderID)
 
-	receiveCopies(user, apitest.CharizardID, 2)
+	receiveCharizards(user, 2)
 
 	assert.Equal(t, 3, user.GetOwnedCard(oldestCardID).Quantity)
 }
@@ -103,7 +103,7 @@ func TestTransferPutsExcessOver999InNewRow(t *testing.T) {
 	user := apitest.StartServer(t).CreateUser()
 	user.AddCard(apitest.CharizardID, 998)
 
-	receiveCopies(user, apitest.CharizardID, 3)
+	receiveCharizards(user, 3)
 
 	assert.ElementsMatch(t, []int{999, 2}, listCardQuantities(user))
 }

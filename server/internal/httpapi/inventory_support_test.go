@@ -55,10 +55,10 @@ func transferLines(first, second *apitest.User, lines ...listing.Line) {
 	}, lines, first, second))
 }
 
-// receiveCopies gives receiver copies of apitest.NewCard's variant, from a new user.
-func receiveCopies(receiver *apitest.User, catalogCardID string, quantity int) {
+// receiveCharizards gives receiver copies of apitest.NewCard's variant, from a new user.
+func receiveCharizards(receiver *apitest.User, quantity int) {
 	sender := receiver.Server.CreateUser()
-	transferLines(sender, receiver, newCardLine(sender.AddCard(catalogCardID, quantity), quantity))
+	transferLines(sender, receiver, newCardLine(sender.AddCard(apitest.CharizardID, quantity), quantity))
 }
 
 func sendCopies(sender *apitest.User, ownedCardID uuid.UUID, quantity int) {

@@ -22,12 +22,12 @@ function OfflineBanner() {
   }
   return (
     <View style={[styles.banner, {marginTop: -bottom, paddingBottom: bottom}]}>
-      <Icon name="cloud-off-outline" size="sm" color="warning" />
+      <Icon name="cloud-off-outline" size="sm" color="onWarningTint" />
       <AppText
         role="alert"
         aria-live="polite"
         variant="chip"
-        color="warning"
+        color="onWarningTint"
         style={styles.message}>
         {t('offline')}
       </AppText>

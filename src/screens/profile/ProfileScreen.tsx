@@ -14,6 +14,7 @@ import ListFooter from '../../components/shared/ListFooter';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SectionLabel from '../../components/shared/SectionLabel';
+import ThemedRefreshControl from '../../components/shared/ThemedRefreshControl';
 import {useProfile} from '../../hooks/useProfile';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -58,8 +59,12 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
             <ReviewRow rating={item} onRaterPress={openProfile} />
           )}
           contentContainerStyle={{paddingBottom: insets.bottom}}
-          refreshing={ratings.isRefreshing}
-          onRefresh={ratings.refresh}
+          refreshControl={
+            <ThemedRefreshControl
+              refreshing={ratings.isRefreshing}
+              onRefresh={ratings.refresh}
+            />
+          }
           onEndReached={ratings.loadMore}
           ListHeaderComponent={
             <>

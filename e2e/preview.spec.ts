@@ -53,3 +53,26 @@ test('the browser reaches no host name, not even the API under another name', as
   const actual = (await failedRequest).failure().errorText;
   expect(actual).toBe('net::ERR_NAME_NOT_RESOLVED');
 });
+
+test('disconnecting the phone closes its socket', async ({openApp}) => {
+  const sockets = [];
+  const page = await openApp(await createUser(), {
+    beforeLoad: async newPage =>
+      newPage.on('websocket', socket => sockets.push(socket)),
+  });
+  await expect.poll(() => sockets.length).toBe(1);
+
+  await setConnected(page, false);
+
+  await expect.poll(() => sockets[0].isClosed()).toBe(true);
+});
+
+test('the panel signs the phone in as a test login', async ({openApp}) => {
+  const page = await openApp(undefined, {
+    beforeLoad: newPage => newPage.setViewportSize({width: 1280, height: 920}),
+  });
+
+  await page.getByLabel('Test login').selectOption('marta@trocarta.test');
+
+  await expect(page.frameLocator('iframe').getByRole('tablist')).toBeVisible();
+});

@@ -22,12 +22,10 @@ beforeEach(() => {
   jest.resetAllMocks();
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
-  jest
-    .spyOn(PermissionsAndroid, 'requestMultiple')
-    .mockResolvedValue({
-      [COARSE_LOCATION]: 'granted',
-      [FINE_LOCATION]: 'granted',
-    });
+  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({
+    [COARSE_LOCATION]: 'granted',
+    [FINE_LOCATION]: 'granted',
+  });
   Geolocation.watchPosition.mockReturnValue(WATCH_ID);
 });
 

@@ -16,6 +16,18 @@ interface Fixtures {
   openApp: (user?: TestUser, options?: OpenAppOptions) => Promise<Page>;
 }
 
+/** Fails at once, with Metro's message, when the app does not compile. */
+async function loadApp(page: Page): Promise<void> {
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse(/index\.bundle/, {timeout: 0}),
+    page.goto('/'),
+  ]);
+  if (!bundleResponse.ok()) {
+    const {message} = await (await fetch(bundleResponse.url())).json();
+    throw new Error(`the preview bundle failed: ${message}`);
+  }
+}
+
 export const test = baseTest.extend<Fixtures>({
   allowedConsoleMessages: ({}, provide) => provide([]),
 
@@ -37,7 +49,7 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       collectProblems(page, problems);
       await beforeLoad?.(page);
-      await page.goto('/');
+      await loadApp(page);
       return page;
     });
 

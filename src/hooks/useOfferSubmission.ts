@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getErrorCode, isProError} from '../services/apiError';
+import type {Trade, TradeTerms} from '../services/generatedApi';
+import {syncCollection} from '../store/collection/syncCollection';
+import {
+  buildTradeTerms,
+  hasSameTerms,
+  type OfferDraft,
+} from '../utils/offerDraft';
+import {MAX_LINES_PER_SIDE} from '../utils/offerRules';
+import {useAppDispatch} from './useAppDispatch';
+import {useCurrentUser} from './useCurrentUser';
+import type {OfferForm} from './useOfferForm';
+
+export type OfferSender = (
+  terms: TradeTerms,
+) => Promise<{data?: Trade; error?: unknown}>;
+
+export function useOfferSubmission(
+  {draft, problem}: OfferForm,
+  sendOffer: OfferSender,
+  onSent: (trade: Trade) => void,
+) {
+  const {t} = useTranslation(['offer', 'errors']);
+  const dispatch = useAppDispatch();
+  const {id: userId} = useCurrentUser();
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const [isSending, setIsSending] = useState(false);
+  const [failure, setFailure] = useState<{
+    error: unknown;
+    draft: OfferDraft;
+  } | null>(null);
+
+  async function syncAndSend(terms: TradeTerms): ReturnType<OfferSender> {
+    // An offered card, or its latest quantity, may exist only in the edit queue.
+    const {error} = await dispatch(syncCollection());
+    return error === null ? sendOffer(terms) : {error};
+  }
+
+  async function submitOffer() {
+    const {safeZone} = draft;
+    setHasAttempted(true);
+    setFailure(null);
+    if (problem !== null || safeZone === null) {
+      return;
+    }
+    setIsSending(true);
+    const {data, error} = await syncAndSend(
+      buildTradeTerms({...draft, safeZone}, userId),
+    );
+    setIsSending(false);
+    if (data !== undefined) {
+      onSent(data);
+    } else if (error !== undefined && !isProError(error)) {
+      setFailure({error, draft});
+    }
+  }
+
+  function getErrorMessage(): string | null {
+    if (hasAttempted && problem !== null) {
+      return t(`problems.${problem}`, {max: MAX_LINES_PER_SIDE});
+    }
+    // A refusal describes the terms that were sent, so an edit dismisses it.
+    return failure !== null && hasSameTerms(failure.draft, draft)
+      ? t(`errors:${getErrorCode(failure.error)}`)
+      : null;
+  }
+
+  return {submitOffer, isSending, errorMessage: getErrorMessage()};
+}

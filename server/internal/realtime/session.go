@@ -65,7 +65,7 @@ func (s *Server) startSession(args ...any) {
 }
 
 func (s *Server) getSession(client *socket.Socket) (auth.Session, error) {
-	if !s.isListening.Load() {
+	if !s.IsListening() {
 		return auth.Session{}, apperror.Unavailable("the event listener is not connected")
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)

@@ -13,6 +13,9 @@ import (
 	"trocarta/server/internal/httpapi"
 )
 
+// IsListening reports whether events arrive, without which the server accepts no socket.
+func (s *Server) IsListening() bool { return s.isListening.Load() }
+
 // SetListening drops every socket when events stop arriving. Clients refetch once they reconnect.
 func (s *Server) SetListening(isListening bool) {
 	s.isListening.Store(isListening)

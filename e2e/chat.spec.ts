@@ -1,0 +1,65 @@
+import {setConnected} from './support/device';
+import {expect, test} from './support/test';
+import {openTradeRoom, submitMessage} from './support/tradeRoom';
+import {seedTrade} from './support/trades';
+
+async function openBothRooms(openApp) {
+  const {owner, proposer} = await seedTrade('proposed');
+  const ownerPage = await openApp(owner);
+  const proposerPage = await openApp(proposer);
+  await openTradeRoom(ownerPage, proposer);
+  await openTradeRoom(proposerPage, owner);
+  return {owner, ownerPage, proposerPage};
+}
+
+/** Oldest first. The list is inverted, so its DOM order is newest first. */
+async function getDeliveredTexts(page) {
+  const labels = await page
+    .getByLabel(/^[^,·]+, \d+:\d\d: /)
+    .evaluateAll(bubbles => bubbles.map(bubble => bubble.ariaLabel));
+  return labels.map(label => label.split(': ').at(-1)).reverse();
+}
+
+test('both parties see typing and messages live', async ({openApp}) => {
+  const {ownerPage, proposerPage} = await openBothRooms(openApp);
+  const expected = ['¿Tiene marcas?', 'Ninguna'];
+
+  await submitMessage(proposerPage, expected[0]);
+  await expect.poll(() => getDeliveredTexts(ownerPage)).toEqual([expected[0]]);
+  await ownerPage.getByRole('textbox', {name: 'Mensaje'}).fill('Nin');
+  await expect(proposerPage.getByText('escribiendo…')).toBeVisible();
+  await submitMessage(ownerPage, expected[1]);
+
+  await expect.poll(() => getDeliveredTexts(proposerPage)).toEqual(expected);
+  await expect.poll(() => getDeliveredTexts(ownerPage)).toEqual(expected);
+});
+
+test('messages sent during an outage arrive in order afterwards', async ({
+  openApp,
+}) => {
+  const {ownerPage, proposerPage} = await openBothRooms(openApp);
+  const expected = ['uno', 'dos', 'tres'];
+  await setConnected(ownerPage, false);
+  for (const text of expected) {
+    await submitMessage(proposerPage, text);
+  }
+  await expect.poll(() => getDeliveredTexts(proposerPage)).toEqual(expected);
+
+  await setConnected(ownerPage, true);
+
+  await expect.poll(() => getDeliveredTexts(ownerPage)).toEqual(expected);
+});
+
+test("an acceptance appears in the proposer's thread", async ({openApp}) => {
+  const {owner, ownerPage, proposerPage} = await openBothRooms(openApp);
+
+  await ownerPage.getByRole('button', {name: 'Aceptar', exact: true}).click();
+  await ownerPage.getByRole('button', {name: 'Aceptar y reservar'}).click();
+
+  await expect(proposerPage.getByLabel('Paso 2 de 4: Aceptado')).toBeVisible();
+  await expect(
+    proposerPage
+      .getByText(`${owner.displayName} aceptó la propuesta.`)
+      .filter({visible: true}),
+  ).toBeVisible();
+});

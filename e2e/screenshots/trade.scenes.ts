@@ -1,0 +1,165 @@
+import {captureScene} from '../support/captureScene';
+import {addCard, publishCard} from '../support/cards';
+import {setConnected, setLocation} from '../support/device';
+import {failRoute, stallRoute} from '../support/interception';
+import {test} from '../support/test';
+import {
+  allowLocation,
+  getLocationNearZone,
+  openTradeRoom,
+  openTradesTab,
+} from '../support/tradeRoom';
+import {
+  acceptTrade,
+  checkIn,
+  proposeTrade,
+  sendMessage,
+} from '../support/trades';
+import {createUser, signIn} from '../support/users';
+
+const WITH_SMALL = {includeSmall: true};
+
+/** Marta offers three cards and cash for Lucía's Charizard. */
+async function seedNegotiation({
+  currency = 'EUR',
+  amount = '100.00',
+  ownerName = 'Lucía',
+} = {}) {
+  const proposer = await createUser({displayName: 'Marta', currency});
+  const owner = await createUser({displayName: ownerName, currency});
+  const listing = await publishCard(
+    owner,
+    await addCard(owner, {query: 'Charizard', finish: 'foil'}),
+  );
+  const firstCard = await addCard(proposer, {
+    query: 'Blastoise',
+    finish: 'foil',
+  });
+  const secondCard = await addCard(proposer, {
+    game: 'magic',
+    query: 'Sol Ring',
+    quantity: 2,
+  });
+  const trade = await proposeTrade(proposer, listing, {
+    offeredItems: [firstCard, secondCard].map(({id, quantity}) => ({
+      ownedCardId: id,
+      quantity,
+    })),
+    cash: {amount, currency, payerId: proposer.id},
+  });
+  await sendMessage(
+    owner,
+    trade,
+    '¿El Blastoise tiene alguna marca por detrás?',
+  );
+  await sendMessage(proposer, trade, 'Ninguna, siempre en doble funda.');
+  return {owner, proposer, trade};
+}
+
+const clickButton = (page, name) => page.getByRole('button', {name}).click();
+
+test('trades tab', async ({openApp}) => {
+  const page = await openApp(await signIn('marta@trocarta.test'));
+  await openTradesTab(page);
+  await page.getByText('Te toca responder').waitFor();
+  await captureScene(page, 'trades', WITH_SMALL);
+
+  await page.getByRole('radio', {name: 'Historial'}).click();
+  await captureScene(page, 'trades-history');
+});
+
+test('trades tab without trades', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await openTradesTab(page);
+  await page.getByText('No tienes intercambios en curso').waitFor();
+  await captureScene(page, 'trades-empty');
+});
+
+test('trades tab while loading', async ({openApp}) => {
+  const page = await openApp(await createUser(), {
+    beforeLoad: newPage => stallRoute(newPage, 'GET /trades'),
+  });
+  await openTradesTab(page);
+  await captureScene(page, 'trades-loading');
+});
+
+test('trades tab after a failure', async ({openApp}) => {
+  const page = await openApp(await createUser(), {
+    beforeLoad: newPage => failRoute(newPage, 'GET /trades'),
+  });
+  await openTradesTab(page);
+  await page.getByRole('button', {name: 'Reintentar'}).waitFor();
+  await captureScene(page, 'trades-error');
+});
+
+test('answering an offer', async ({openApp}) => {
+  const {owner, proposer} = await seedNegotiation();
+  const page = await openApp(owner);
+  await openTradeRoom(page, proposer);
+  await captureScene(page, 'room-your-turn', WITH_SMALL);
+
+  await clickButton(page, /^Aceptar$/);
+  await captureScene(page, 'room-accept', WITH_SMALL);
+
+  await clickButton(page, /^Cerrar$/);
+  await clickButton(page, 'Rechazar propuesta');
+  await captureScene(page, 'room-decline');
+
+  await clickButton(page, 'Sí, rechazar');
+  await page.getByRole('heading', {name: 'Propuesta rechazada'}).waitFor();
+  await captureScene(page, 'room-declined');
+});
+
+test('awaiting an answer, in English and in pesos', async ({openApp}) => {
+  const {owner, proposer} = await seedNegotiation({
+    currency: 'COP',
+    amount: '1250000',
+    ownerName: 'María Fernanda Rodríguez',
+  });
+  const page = await openApp(proposer, {
+    locale: {languageCode: 'en', countryCode: 'CO'},
+  });
+  await page.getByRole('tab', {name: /^Trades/}).click();
+  await clickButton(page, owner.displayName);
+  await page.getByText('Ninguna, siempre').last().waitFor();
+  await captureScene(page, 'room-awaiting', WITH_SMALL);
+
+  await clickButton(page, 'View the full offer');
+  await captureScene(page, 'room-offer', WITH_SMALL);
+});
+
+test('checking in and rating', async ({openApp}) => {
+  const {owner, proposer, trade} = await seedNegotiation();
+  await acceptTrade(owner, trade);
+  await sendMessage(owner, trade, 'Te paso mi número: 612 345 678');
+  await sendMessage(proposer, trade, 'Mejor por aquí. ¡Voy de camino!');
+  const page = await openApp(proposer, {
+    location: getLocationNearZone(trade, 500),
+  });
+  await openTradeRoom(page, owner);
+  await captureScene(page, 'room-location-consent');
+
+  await allowLocation(page);
+  await captureScene(page, 'room-accepted', WITH_SMALL);
+
+  await setLocation(page, 'denied');
+  await captureScene(page, 'room-location-denied', WITH_SMALL);
+
+  await setLocation(page, getLocationNearZone(trade, 40));
+  await setConnected(page, false);
+  await captureScene(page, 'room-offline');
+
+  await setConnected(page, true);
+  await checkIn(owner, trade);
+  await page.getByText('Lucía ya hizo check-in').waitFor();
+  await clickButton(page, /^Check-in · estás a/);
+  await captureScene(page, 'room-check-in', WITH_SMALL);
+
+  await clickButton(page, 'Todo correcto, hacer check-in');
+  await page.getByText('¡Intercambio completado!').waitFor();
+  await captureScene(page, 'room-completed');
+
+  await clickButton(page, 'Valorar a Lucía');
+  await page.getByRole('radio', {name: '4 estrellas'}).click();
+  await captureScene(page, 'rate', WITH_SMALL);
+});

@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -31,7 +31,8 @@ interface ComposerProps {
 
 function Composer({channelId, quickReplies}: ComposerProps) {
   const {t} = useTranslation('chat');
-  const {spacing} = useTheme();
+  const {sizes, spacing} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
@@ -42,6 +43,7 @@ function Composer({channelId, quickReplies}: ComposerProps) {
   const draft = useAppSelector(state => selectDraft(state, channelId));
   const lastTypingTime = useRef(0);
   const length = countCodePoints(draft.trim());
+  const singleLineHeight = sizes.touchTarget * fontScale;
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
   function changeDraft(text: string) {
@@ -98,7 +100,7 @@ function Composer({channelId, quickReplies}: ComposerProps) {
           placeholder={t('placeholder')}
           value={draft}
           onChangeText={changeDraft}
-          style={styles.input}
+          style={[styles.input, draft === '' && {height: singleLineHeight}]}
         />
         <IconButton
           icon="send"

@@ -19,7 +19,7 @@ function MeetupSummary({offer, serverTime}: MeetupSummaryProps) {
         variant="metadata"
         color="secondary"
         align="right"
-        numberOfLines={1}>
+        numberOfLines={2}>
         {offer.safeZone.name}
       </AppText>
     </View>

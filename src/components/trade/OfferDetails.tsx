@@ -41,7 +41,7 @@ function OfferDetails({offer}: OfferDetailsProps) {
             <AppText variant="secondary" color="secondary">
               {joinDetails([
                 formatDayAndTime(offer.meetAt, serverTime),
-                offer.safeZone.placeRef,
+                t('offer.safeZone'),
               ])}
             </AppText>
           </View>

@@ -119,6 +119,12 @@ test('awaiting an answer, in English and in pesos', async ({openApp}) => {
   const page = await openApp(proposer, {
     locale: {languageCode: 'en', countryCode: 'CO'},
   });
+  await clickButton(page, 'Mi perfil');
+  await clickButton(page, 'Ajustes');
+  await clickButton(page, 'Idioma');
+  await page.getByRole('radio', {name: 'English'}).click();
+  await page.getByRole('heading', {name: 'Settings'}).waitFor();
+  await page.reload();
   await page.getByRole('tab', {name: /^Trades/}).click();
   await clickButton(page, owner.displayName);
   await page.getByText('Ninguna, siempre').last().waitFor();

@@ -1,6 +1,7 @@
 import {
   findReferencePrice,
   getCardName,
+  getPrintingCode,
   isPriceStale,
 } from '../../src/utils/cardAttributes';
 import {buildCatalogCard} from '../support/factories';
@@ -17,6 +18,13 @@ test.each([
     );
   },
 );
+
+test.each([
+  ['mew', '199', 'MEW · 199'],
+  ['OP01', 'OP01-024', 'OP01-024'],
+])('getPrintingCode of %s and %s is %s', (setCode, number, expected) => {
+  expect(getPrintingCode({setCode, number})).toBe(expected);
+});
 
 test('findReferencePrice does not use the price of another finish', () => {
   expect(findReferencePrice(buildCatalogCard(), 'foil')).toBeNull();

@@ -21,8 +21,8 @@ export const cardFace = {
 
 const RAY_COUNT = 14;
 const RIDGE_SEGMENT_COUNT = 6;
-const MIN_HUE_SHIFT = -24;
-const MAX_HUE_SHIFT = 14;
+const MIN_HUE_SHIFT = -17;
+const MAX_HUE_SHIFT = 12;
 
 type RandomRange = (min: number, max: number) => number;
 

@@ -7,6 +7,7 @@ import type {
   ReferencePrice,
 } from '../services/generatedApi';
 import type {DateInput} from './dates';
+import {joinDetails} from './text';
 
 const STALE_PRICE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -54,6 +55,15 @@ export function getCardName(
   language: string,
 ): string {
   return (language === 'es' && card.nameEs) || card.name;
+}
+
+/** Omits the set code when the number already starts with it, as `OP01-024` does. */
+export function getPrintingCode({
+  setCode,
+  number,
+}: Pick<CatalogCard, 'setCode' | 'number'>): string {
+  const code = setCode.toUpperCase();
+  return number.startsWith(`${code}-`) ? number : joinDetails([code, number]);
 }
 
 export function getLanguageCode(language: CardLanguage): string {

@@ -5,8 +5,8 @@ import {useCardText} from '../../hooks/useCardText';
 import type {CatalogCard} from '../../services/generatedApi';
 import {cardFace, createCardArtwork} from '../../theme/cardArtwork';
 import {cardFaceColors, gameColors} from '../../theme/colors';
-import {GAME_ICONS} from '../../utils/cardAttributes';
-import {joinDetails} from '../../utils/text';
+import {GAME_ICONS, getPrintingCode} from '../../utils/cardAttributes';
+
 import AppText from '../shared/AppText';
 import CardScenery from './CardScenery';
 
@@ -61,7 +61,7 @@ function CardFace({card, width, hasCaption}: CardFaceProps) {
             allowFontScaling={false}
             numberOfLines={1}
             style={[styles.code, {color: gameColors[card.gameId].light}]}>
-            {joinDetails([card.setCode.toUpperCase(), card.number])}
+            {getPrintingCode(card)}
           </AppText>
         </View>
       )}

@@ -37,14 +37,14 @@ function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
   return (
     <Panel>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={styles.ask}>
           <AmountField
             label={t('publish.askPrice')}
             placeholder={t('common:optional')}
             {...fieldProps}
           />
         </View>
-        <View style={styles.column}>
+        <View style={styles.reference}>
           <FormField label={t('detail.reference')}>
             <PriceLabel {...price} variant="heading" hasSource />
           </FormField>
@@ -72,8 +72,9 @@ function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
 
 const createStyles = ({sizes, spacing}: Theme) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', gap: spacing.lg},
-    column: {flex: 1},
+    row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg},
+    ask: {flex: 1, minWidth: '45%'},
+    reference: {minWidth: '45%'},
     footer: {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',

@@ -61,8 +61,9 @@ function ListingPrices({listing, isOwn}: ListingPricesProps) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', gap: spacing.md},
-    tile: {flex: 1, gap: spacing.xxs},
+    // A tile whose amount needs more than half of the row takes a row of its own.
+    row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+    tile: {flexGrow: 1, minWidth: '47%', gap: spacing.xxs},
   });
 
 export default ListingPrices;

@@ -14,6 +14,9 @@ import Badge from '../shared/Badge';
 import Panel from '../shared/Panel';
 import RatingSummary from '../user/RatingSummary';
 
+/** A longer amount, such as one in COP, overflows a tile at the regular size. */
+const MAX_REGULAR_PRICE_LENGTH = 11;
+
 interface ListingTileProps {
   listing: Listing;
   cardWidth: number;
@@ -26,6 +29,7 @@ function ListingTile({listing, cardWidth}: ListingTileProps) {
   const {getCardName} = useCardText();
   const {describeAsk, describeDistance} = useListingText();
   const {card, condition, finish, language, owner} = listing;
+  const ask = describeAsk(listing);
 
   return (
     <Panel
@@ -44,7 +48,15 @@ function ListingTile({listing, cardWidth}: ListingTileProps) {
         )}
       </CardBadges>
       <View style={styles.priceRow}>
-        <AppText variant="price">{describeAsk(listing)}</AppText>
+        <AppText
+          variant={
+            listing.askPrice && ask.length > MAX_REGULAR_PRICE_LENGTH
+              ? 'secondaryStrong'
+              : 'price'
+          }
+          style={styles.price}>
+          {ask}
+        </AppText>
         {listing.boosted && <Badge label={t('boosted')} tone="pro" />}
       </View>
       <RatingSummary
@@ -60,6 +72,7 @@ const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     tile: {flexGrow: 1, gap: spacing.xs, padding: spacing.sm},
     name: {marginTop: spacing.xxs},
+    price: {flexShrink: 1},
     priceRow: {
       marginTop: 'auto',
       flexDirection: 'row',

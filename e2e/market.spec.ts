@@ -1,0 +1,54 @@
+import {randomInt} from 'node:crypto';
+import {addCard, publishCard} from './support/cards';
+import {expect, test} from './support/test';
+import {createUser} from './support/users';
+
+/** Far from the demo data and from other tests, so that Explore starts empty. */
+function createRemoteRegion() {
+  return {
+    name: 'Isla',
+    lat: randomInt(-70, -10),
+    lng: randomInt(-170, 170),
+    radiusKm: 25,
+  };
+}
+
+test('a published card appears in Explore for a nearby collector', async ({
+  openApp,
+}) => {
+  const region = createRemoteRegion();
+  const [seller, buyer] = await Promise.all([
+    createUser({region}),
+    createUser({region}),
+  ]);
+  await addCard(seller, {query: 'Blastoise'});
+  const sellerPage = await openApp(seller);
+  await sellerPage.getByLabel('Explorar', {exact: true}).click();
+
+  await sellerPage.getByRole('button', {name: 'Publicar', exact: true}).click();
+  await sellerPage.getByRole('button', {name: /^Blastoise/}).click();
+  await sellerPage.getByLabel('Precio por unidad').fill('12,5');
+  await sellerPage.getByRole('button', {name: 'Publicar anuncio'}).click();
+  await expect(sellerPage.getByText('Anuncio publicado')).toBeVisible();
+
+  const buyerPage = await openApp(buyer);
+  await buyerPage.getByLabel('Explorar', {exact: true}).click();
+  await expect(
+    buyerPage.getByRole('button', {name: /^Blastoise.*12,50/}),
+  ).toBeVisible();
+});
+
+test('widening the radius finds a listing 33 km away', async ({openApp}) => {
+  const region = createRemoteRegion();
+  const buyer = await createUser({region});
+  const seller = await createUser({region: {...region, lat: region.lat + 0.3}});
+  await publishCard(seller, await addCard(seller, {query: 'Blastoise'}));
+  const page = await openApp(buyer);
+  await page.getByLabel('Explorar', {exact: true}).click();
+
+  await page.getByRole('button', {name: 'Ampliar a 50 km'}).click();
+
+  await expect(
+    page.getByRole('button', {name: /^Blastoise.*33 km/}),
+  ).toBeVisible();
+});

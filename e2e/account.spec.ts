@@ -99,5 +99,7 @@ test('signing out revokes the session', async ({openApp}) => {
 
   await expect(getButton(page, 'Enviarme un código')).toBeVisible();
   await expect(page.getByText('Tu sesión terminó')).toBeHidden();
-  expect((await user.api.send('GET', '/me')).status).toBe(401);
+  await expect
+    .poll(async () => (await user.api.send('GET', '/me')).status)
+    .toBe(401);
 });

@@ -115,6 +115,17 @@ test('signing out offline removes the stored token and user', async () => {
   expect(await services.keyValueStorage.getItem('currentUser')).toBeNull();
 });
 
+test('a 401 during sign-out is not reported as an expired session', async () => {
+  api.handle('POST /auth/sign-out', () =>
+    buildErrorResponse(401, 'unauthorized'),
+  );
+  const store = await startSignedInStore();
+
+  await store.dispatch(signOut());
+
+  expect(selectSessionEndReason(store.getState())).toBe('signedOut');
+});
+
 test('signing out clears cached responses', async () => {
   api.respond('GET /me', buildUser());
   const store = await startSignedInStore();

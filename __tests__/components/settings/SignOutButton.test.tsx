@@ -34,7 +34,9 @@ test('without unsent edits, signing out needs no confirmation', async () => {
   pressButton('Cerrar sesión');
 
   await waitForSignOut(store);
-  expect(api.getRequests('POST /auth/sign-out')).toHaveLength(1);
+  await waitFor(() =>
+    expect(api.getRequests('POST /auth/sign-out')).toHaveLength(1),
+  );
 });
 
 test('with unsent edits, signing out asks first', async () => {

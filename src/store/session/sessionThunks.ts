@@ -59,8 +59,17 @@ export const endSession =
     }
   };
 
-/** Asks the server to revoke the session, then ends it locally whatever the answer. */
-export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
-  await dispatch(generatedApi.endpoints.signOut.initiate());
-  dispatch(endSession('signedOut'));
-};
+/**
+ * Ends the session at once, then waits for the server to revoke it. The request
+ * bypasses RTK Query, whose pending requests are aborted when a session ends.
+ */
+export const signOut =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {httpClient}) => {
+    const revocation = httpClient.sendRequest({
+      url: '/auth/sign-out',
+      method: 'POST',
+    });
+    dispatch(endSession('signedOut'));
+    await revocation;
+  };

@@ -17,6 +17,7 @@ import {
 import {renderMarketScreens} from './marketScreens';
 import {renderCollectionScreens} from './collectionScreens';
 import {createNavigationTheme} from './navigationTheme';
+import {renderOfferScreens} from './offerScreens';
 import {RootStack} from './RootStack';
 import type {RootStackParamList} from './routes';
 import TabNavigator from './TabNavigator';
@@ -50,6 +51,7 @@ function RootNavigator() {
             <RootStack.Screen name="Tabs" component={TabNavigator} />
             {renderMarketScreens()}
             {renderCollectionScreens()}
+            {renderOfferScreens()}
             {renderTradeScreens()}
             {renderAccountScreens()}
           </>

@@ -2,126 +2,99 @@ package apitest
 
 import (
 	"encoding/json"
+	"fmt"
 	"net/http"
+	"os"
+	"regexp"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
 	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"github.com/zishang520/socket.io/clients/socket/v3"
-	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"trocarta/server/internal/api"
 )
 
 const (
-	eventTimeout    = 20 * time.Second
-	eventBufferSize = 4096
-	pollInterval    = 20 * time.Millisecond
+	eventTimeout = 20 * time.Second
+	pollInterval = 10 * time.Millisecond
 )
 
-// Socket is a Socket.IO client that records its events. It does not reconnect.
+// Names for what a Socket receives besides the server's events.
+const (
+	// EventConnectError and EventDisconnect stop a Socket.IO client from reconnecting.
+	EventConnectError = "connect_error"
+	EventDisconnect   = "disconnect"
+	// EventTransportClose makes a Socket.IO client reconnect.
+	EventTransportClose = "transport close"
+	eventAck            = "ack"
+)
+
+// packetPattern captures the type and the JSON data of a Socket.IO packet, and skips its ack id.
+var packetPattern = regexp.MustCompile(`^4(\d)\d*(.*)$`)
+
+// Socket speaks the Socket.IO wire protocol on the test's goroutine, and reads only when asked to.
+// The library's Go client is not used because it loses packets under load.
 type Socket struct {
-	Client *socket.Socket
-	events chan SocketEvent
-	t      testing.TB
+	connection *websocket.Conn
+	// pendingEvents arrived while EmitWithAck was waiting.
+	pendingEvents []SocketEvent
+	t             testing.TB
 }
 
-// SocketEvent is an event from the server, or the client's own "disconnect" or "connect_error".
 type SocketEvent struct {
 	Name    string
-	Payload any
+	Payload json.RawMessage
+}
+
+// DialWebSocket returns the status of the upgrade request, and the connection when it succeeded.
+func (s *Server) DialWebSocket(origin string) (*websocket.Conn, int) {
+	s.t.Helper()
+	socketURL := strings.Replace(s.URL, "http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
+	connection, response, err := websocket.DefaultDialer.DialContext(s.t.Context(), socketURL, http.Header{"Origin": {origin}})
+	require.NotNil(s.t, response, err)
+	require.NoError(s.t, response.Body.Close())
+	if connection != nil {
+		s.t.Cleanup(func() { assert.NoError(s.t, connection.Close()) })
+	}
+	return connection, response.StatusCode
+}
+
+// OpenSocket waits until the server accepts sockets, then sends the token with the origin of a phone.
+func (c *Client) OpenSocket() *Socket {
+	c.T.Helper()
+	require.Eventually(c.T, c.Server.App.Realtime.IsListening, eventTimeout, pollInterval, "the event listener did not connect")
+	connection, status := c.Server.DialWebSocket(c.Server.URL)
+	require.Equal(c.T, http.StatusSwitchingProtocols, status)
+	_, _, err := connection.ReadMessage()
+	require.NoError(c.T, err, "read the Engine.IO open packet")
+	require.NoError(c.T, connection.WriteMessage(websocket.TextMessage, fmt.Appendf(nil, `40{"token":%q}`, c.Token)))
+	return &Socket{connection: connection, t: c.T}
 }
 
 // ConnectSocket returns a socket that has received "ready".
 func (c *Client) ConnectSocket() *Socket {
 	c.T.Helper()
-	connection, firstEvent := c.AttemptHandshake()
-	require.Equal(c.T, SocketEvent{Name: "ready"}, firstEvent)
-	return connection
+	socket := c.OpenSocket()
+	socket.WaitForEvent("ready")
+	return socket
 }
 
-// AttemptHandshake waits until the server accepts sockets, then returns one and its first event.
-func (c *Client) AttemptHandshake() (*Socket, SocketEvent) {
-	c.T.Helper()
-	require.Eventually(c.T, c.Server.App.Realtime.IsListening, eventTimeout, pollInterval, "the event listener did not connect")
-	connection := c.openSocket()
-	return connection, lo.LastOrEmpty(connection.ReadEventsUntil("ready", "connect_error", "disconnect"))
-}
+// Emit asks for no ack. It fails when the server has closed the connection.
+func (s *Socket) Emit(name string, payload any) error { return s.writeEvent("42", name, payload) }
 
-// openSocket sends the server's own origin, as a phone does.
-func (c *Client) openSocket() *Socket {
-	c.T.Helper()
-	options := socket.DefaultOptions()
-	options.SetTransports(types.NewSet(socket.WebSocket))
-	options.SetAuth(map[string]any{"token": c.Token})
-	options.SetExtraHeaders(http.Header{"Origin": {c.Server.URL}})
-	options.SetForceNew(true)
-	options.SetReconnection(false)
-	// With auto-connect, an event can arrive before its listener is added.
-	options.SetAutoConnect(false)
-	client, err := socket.Connect(c.Server.URL, options)
-	require.NoError(c.T, err)
-
-	connection := &Socket{Client: client, events: make(chan SocketEvent, eventBufferSize), t: c.T}
-	client.OnAny(func(args ...any) { connection.recordEvent(args[0].(string), args[1:]) })
-	for _, name := range []string{"disconnect", "connect_error"} {
-		require.NoError(c.T, client.On(types.EventName(name), func(args ...any) { connection.recordEvent(name, args) }))
-	}
-	client.Connect()
-	c.T.Cleanup(func() { client.Disconnect() })
-	return connection
-}
-
-func (s *Socket) recordEvent(name string, args []any) {
-	event := SocketEvent{Name: name}
-	if len(args) > 0 {
-		event.Payload = args[0]
-	}
-	s.events <- event
-}
-
-// ReadEventsUntil consumes events up to the first that has one of names, and returns them all.
-func (s *Socket) ReadEventsUntil(names ...string) []SocketEvent {
-	s.t.Helper()
-	var events []SocketEvent
-	timeout := time.After(eventTimeout)
-	for !slices.Contains(names, lo.LastOrEmpty(events).Name) {
-		select {
-		case event := <-s.events:
-			events = append(events, event)
-		case <-timeout:
-			s.t.Fatalf("no %q event within %s; received %v", names, eventTimeout, events)
-		}
-	}
-	return events
-}
-
-// WaitForEvent discards events up to the first with that name, and returns its payload.
-func (s *Socket) WaitForEvent(name string) any {
-	s.t.Helper()
-	return lo.LastOrEmpty(s.ReadEventsUntil(name)).Payload
-}
-
-// WaitForPayload is WaitForEvent with the payload decoded.
-func WaitForPayload[Payload any](s *Socket, name string) Payload {
-	s.t.Helper()
-	return convertJSON[Payload](s.t, s.WaitForEvent(name))
-}
-
-// EmitWithAck waits for the server's acknowledgement.
+// EmitWithAck waits for the ack, so every call can use the ack id 0.
 func (s *Socket) EmitWithAck(name string, payload any) api.SocketAck {
 	s.t.Helper()
-	var ackArgs []any
-	ackErr := make(chan error, 1)
-	s.Client.Timeout(eventTimeout).EmitWithAck(name, payload)(func(args []any, err error) {
-		ackArgs = args
-		ackErr <- err
-	})
-	require.NoError(s.t, <-ackErr)
-	return convertJSON[api.SocketAck](s.t, ackArgs[0])
+	require.NoError(s.t, s.writeEvent("420", name, payload))
+	events := s.ReadEventsUntil(eventAck)
+	s.pendingEvents = events[:len(events)-1]
+	return decodeJSON[api.SocketAck](s.t, lo.LastOrEmpty(events).Payload)
 }
 
 // SendMessage requires that the server stores the message.
@@ -132,11 +105,68 @@ func (s *Socket) SendMessage(channelID uuid.UUID, text string) api.Message {
 	return *ack.Message
 }
 
-func convertJSON[Target any](t testing.TB, value any) Target {
+// ReadEventsUntil consumes events up to the first with that name, and returns them all.
+func (s *Socket) ReadEventsUntil(name string) []SocketEvent {
+	s.t.Helper()
+	hasName := func(event SocketEvent) bool { return event.Name == name }
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(eventTimeout)))
+	for !slices.ContainsFunc(s.pendingEvents, hasName) {
+		require.NotEqual(s.t, EventTransportClose, lo.LastOrEmpty(s.pendingEvents).Name, "expected event %q", name)
+		s.pendingEvents = append(s.pendingEvents, s.readEvent())
+	}
+	eventCount := slices.IndexFunc(s.pendingEvents, hasName) + 1
+	events := s.pendingEvents[:eventCount]
+	s.pendingEvents = s.pendingEvents[eventCount:]
+	return events
+}
+
+// WaitForEvent discards events up to the first with that name, and returns its payload.
+func (s *Socket) WaitForEvent(name string) json.RawMessage {
+	s.t.Helper()
+	return lo.LastOrEmpty(s.ReadEventsUntil(name)).Payload
+}
+
+// WaitForPayload is WaitForEvent with the payload decoded.
+func WaitForPayload[Payload any](s *Socket, name string) Payload {
+	s.t.Helper()
+	return decodeJSON[Payload](s.t, s.WaitForEvent(name))
+}
+
+func (s *Socket) writeEvent(header, name string, payload any) error {
+	data, err := json.Marshal([]any{name, payload})
+	require.NoError(s.t, err)
+	return s.connection.WriteMessage(websocket.TextMessage, append([]byte(header), data...))
+}
+
+func (s *Socket) readEvent() SocketEvent {
+	s.t.Helper()
+	for {
+		_, packet, err := s.connection.ReadMessage()
+		require.False(s.t, os.IsTimeout(err), "no expected event within %s", eventTimeout)
+		if err != nil {
+			return SocketEvent{Name: EventTransportClose}
+		}
+		match := packetPattern.FindSubmatch(packet)
+		if match == nil {
+			continue
+		}
+		switch packetType, data := string(match[1]), match[2]; packetType {
+		case "1":
+			return SocketEvent{Name: EventDisconnect}
+		case "2":
+			args := decodeJSON[[]json.RawMessage](s.t, data)
+			return SocketEvent{Name: decodeJSON[string](s.t, args[0]), Payload: lo.NthOrEmpty(args, 1)}
+		case "3":
+			return SocketEvent{Name: eventAck, Payload: decodeJSON[[]json.RawMessage](s.t, data)[0]}
+		case "4":
+			return SocketEvent{Name: EventConnectError, Payload: data}
+		}
+	}
+}
+
+func decodeJSON[Value any](t testing.TB, data []byte) Value {
 	t.Helper()
-	encodedValue, err := json.Marshal(value)
-	require.NoError(t, err)
-	var target Target
-	require.NoError(t, json.Unmarshal(encodedValue, &target))
-	return target
+	var value Value
+	require.NoError(t, json.Unmarshal(data, &value))
+	return value
 }

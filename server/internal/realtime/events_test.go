@@ -108,7 +108,7 @@ func TestTypingReachesOtherPartyAfterJoin(t *testing.T) {
 	recipient := fixture.Owner.ConnectSocket()
 	require.Nil(t, recipient.EmitWithAck("join", expected).Error)
 
-	require.NoError(t, fixture.Proposer.ConnectSocket().Client.Emit("typing", expected))
+	require.NoError(t, fixture.Proposer.ConnectSocket().Emit("typing", expected))
 
 	assert.Equal(t, expected, apitest.WaitForPayload[api.ChannelReference](recipient, "typing"))
 }

@@ -17,7 +17,8 @@ for (const name of ['setTimeout', 'setInterval'] as const) {
   global[name] = new Proxy(global[name], {
     apply(startTimer, receiver, timerArguments) {
       const timer = Reflect.apply(startTimer, receiver, timerArguments);
-      timers.add(timer);
+      // A request can settle and start a timer after the last test.
+      timers.add(timer.unref());
       return timer;
     },
   });

@@ -8,6 +8,7 @@ CREATE TABLE listings (
     quantity           integer NOT NULL CHECK (quantity BETWEEN 0 AND 999),
     reserved_qty       integer NOT NULL CHECK (reserved_qty >= 0),
     available_qty      integer NOT NULL CHECK (available_qty >= 0),
+    is_withdrawn       boolean NOT NULL,
     ask_price_amount   numeric(14, 2) CHECK (ask_price_amount >= 0),
     ask_price_currency text,
     note               text NOT NULL CHECK (char_length(note) <= 300),
@@ -30,6 +31,7 @@ CREATE TABLE listings (
     name_key           text NOT NULL,
 
     CONSTRAINT listings_reservation_is_covered CHECK (reserved_qty + available_qty <= quantity),
+    CONSTRAINT listings_withdrawn_holds_only_reserved CHECK (NOT is_withdrawn OR quantity = reserved_qty),
     CONSTRAINT listings_state_matches_quantities
         CHECK (state = CASE WHEN quantity = 0 THEN 'closed' WHEN available_qty = 0 THEN 'reserved' ELSE 'active' END),
     CONSTRAINT listings_position_is_rounded

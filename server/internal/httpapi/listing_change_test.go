@@ -114,6 +114,43 @@ func TestCloseListingWithdrawsOnlyUnreservedCopies(t *testing.T) {
 	assert.Equal(t, expected, getListingQuantities(user, published.ID))
 }
 
+func TestWithdrawnListingClosesWhenItsTradeIsCancelled(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	published := user.AddListedCard(apitest.CharizardID, 3)
+	reserveLines(user, newListingLine(published, 1))
+	postCloseListing(user, published.ID)
+
+	releaseLines(user, newListingLine(published, 1))
+
+	assert.Equal(t, listingQuantities{state: api.ListingStateClosed}, getListingQuantities(user, published.ID))
+}
+
+func TestRaisingQuantityUndoesWithdrawal(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	published := user.AddListedCard(apitest.CharizardID, 3)
+	reserveLines(user, newListingLine(published, 1))
+	postCloseListing(user, published.ID)
+
+	putListingQuantity(user, published.ID, 2).RequireStatus(http.StatusOK)
+
+	expected := listingQuantities{state: api.ListingStateActive, quantity: 2, reservedQty: 1, availableQty: 1}
+	assert.Equal(t, expected, getListingQuantities(user, published.ID))
+}
+
+func TestWithdrawingReservedListingCancelsItsProposals(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	proposed := fixture.CreateProposedTrade()
+	reserveLines(fixture.Owner, newListingLine(fixture.Listing, 1))
+
+	postCloseListing(fixture.Owner, fixture.Listing.ID)
+
+	actual := apitest.DecodeBody[api.Trade](fixture.Proposer.Get("/trades/" + proposed.ID.String()))
+	assert.Equal(t, api.TradeStateCancelled, actual.State)
+}
+
 func TestListingOffersNoMoreThanCardHasAvailable(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()

@@ -20,7 +20,7 @@ func (s *Service) SetBoost(ctx context.Context, userID, listingID uuid.UUID, isR
 		if err != nil {
 			return err
 		}
-		if err := listing.requireOpen(); err != nil {
+		if err := listing.RequireOpen(); err != nil {
 			return err
 		}
 		if isRequested {

@@ -46,6 +46,8 @@ type Listing struct {
 	ReservedQty int
 	// AvailableQty is how many copies a new proposal can request.
 	AvailableQty int
+	// IsWithdrawn means that the owner closed the listing. It then holds only its reserved copies.
+	IsWithdrawn bool
 	// AskPrice is for one copy.
 	AskPrice       money.Columns `gorm:"embedded;embeddedPrefix:ask_price_"`
 	Note           string
@@ -69,6 +71,9 @@ type CatalogColumns struct {
 // alignWithCard derives the variant, the quantities and the state from the listed card.
 func (l *Listing) alignWithCard(card *collection.OwnedCard) {
 	l.Variant = card.Variant
+	if l.IsWithdrawn {
+		l.Quantity = l.ReservedQty
+	}
 	l.Quantity = min(l.Quantity, card.Quantity)
 	l.AvailableQty = min(l.Quantity-l.ReservedQty, card.GetAvailableQuantity())
 	switch {
@@ -110,7 +115,8 @@ func getOwnListing(db *gorm.DB, userID, listingID uuid.UUID) (*Listing, error) {
 	return database.TakeRow[Listing](db.Where("id = ? AND user_id = ?", listingID, userID), "listing")
 }
 
-func (l *Listing) requireOpen() error {
+// RequireOpen fails when the listing is closed.
+func (l *Listing) RequireOpen() error {
 	if l.State == StateClosed {
 		return apperror.Conflict("listing_unavailable", "listing %s is closed", l.ID)
 	}

@@ -108,10 +108,10 @@ func (s *Service) requireListable(tx *database.Tx, user *account.User, card *col
 	return user.CheckLimit(account.ListingLimit, openListingCount, s.clock())
 }
 
-// UpdateListing replaces the terms of an open listing.
+// UpdateListing replaces the terms of an open listing. Raising the quantity undoes a withdrawal.
 func (s *Service) UpdateListing(ctx context.Context, userID, listingID uuid.UUID, terms Terms) (*Detail, error) {
 	return s.editListing(ctx, userID, listingID, func(listing *Listing, card *collection.OwnedCard) error {
-		if err := listing.requireOpen(); err != nil {
+		if err := listing.RequireOpen(); err != nil {
 			return err
 		}
 		if terms.Quantity < listing.ReservedQty {
@@ -122,16 +122,18 @@ func (s *Service) UpdateListing(ctx context.Context, userID, listingID uuid.UUID
 			if err := requireAvailable(card, terms.Quantity-listing.ReservedQty); err != nil {
 				return err
 			}
+			listing.IsWithdrawn = false
 		}
 		listing.setTerms(terms)
 		return nil
 	})
 }
 
-// CloseListing withdraws the unreserved copies. The listing stays reserved while a trade holds the others.
+// CloseListing withdraws the unreserved copies. The listing stays reserved while a trade holds the others,
+// and closes when that trade ends, whatever its outcome.
 func (s *Service) CloseListing(ctx context.Context, userID, listingID uuid.UUID) (*Detail, error) {
 	return s.editListing(ctx, userID, listingID, func(listing *Listing, _ *collection.OwnedCard) error {
-		listing.Quantity = listing.ReservedQty
+		listing.IsWithdrawn = true
 		return nil
 	})
 }

@@ -17,8 +17,8 @@ const updateBatchSize = 2000
 
 // mutableColumns leaves out the boost, which RefreshBoosts writes, and the position, which MoveListings writes.
 var mutableColumns = []string{
-	"mode", "state", "quantity", "reserved_qty", "available_qty", "ask_price_amount", "ask_price_currency", "note",
-	"catalog_card_id", "condition", "finish", "language", "game_id", "set_code", "name_key",
+	"mode", "state", "quantity", "reserved_qty", "available_qty", "is_withdrawn", "ask_price_amount", "ask_price_currency",
+	"note", "catalog_card_id", "condition", "finish", "language", "game_id", "set_code", "name_key",
 }
 
 // listOpenListings returns the open listings of the cards in cardIDs.

@@ -81,7 +81,7 @@ func requireUnchangedItems(db *gorm.DB, items []Item) error {
 		return err
 	}
 	for _, source := range listings {
-		if err := requireOpenListing(source); err != nil {
+		if err := source.RequireOpen(); err != nil {
 			return err
 		}
 	}

@@ -88,7 +88,7 @@ func (r *lineResolver) resolveListing(listingID uuid.UUID, quantity int) (Item, 
 	if source == nil || !r.trade.hasParty(source.UserID) {
 		return Item{}, apperror.NotFound("listing")
 	}
-	if err := requireOpenListing(source); err != nil {
+	if err := source.RequireOpen(); err != nil {
 		return Item{}, err
 	}
 	if quantity > source.AvailableQty {
@@ -113,13 +113,6 @@ func buildCardItem(card *collection.OwnedCard, quantity int) (Item, error) {
 
 func getListingIDs(items []Item) []uuid.UUID {
 	return lo.FilterMap(items, func(item Item, _ int) (uuid.UUID, bool) { return lo.FromPtr(item.ListingID), item.ListingID != nil })
-}
-
-func requireOpenListing(source *listing.Listing) error {
-	if source.State == listing.StateClosed {
-		return apperror.Conflict("listing_unavailable", "listing %s is closed", source.ID)
-	}
-	return nil
 }
 
 func newQuantityError(ownedCardID uuid.UUID, quantity int) error {

@@ -45,7 +45,7 @@ func filterUnfulfillable(trades *gorm.DB, _ time.Time) *gorm.DB {
 		JOIN owned_cards card ON card.id = item.owned_card_id
 		LEFT JOIN listings listing ON listing.id = item.listing_id
 		WHERE item.trade_id = trades.id AND item.revision = trades.revision AND (
-			card.quantity < item.quantity OR listing.state = 'closed' OR listing.quantity < item.quantity
+			card.quantity < item.quantity OR listing.is_withdrawn OR listing.quantity < item.quantity
 			OR (card.catalog_card_id, card.condition, card.finish, card.language)
 				<> (item.catalog_card_id, item.condition, item.finish, item.language)))`)
 }

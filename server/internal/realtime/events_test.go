@@ -71,6 +71,16 @@ func TestMessageHoldsOneThousandCodePoints(t *testing.T) {
 	assert.Equal(t, expected, actual.Text)
 }
 
+func TestPropertyInAnotherCaseDoesNotReplaceValidatedOne(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	payload := map[string]any{"channelId": fixture.CreateProposedTrade().ChatChannelID, "channelid": "not a UUID"}
+
+	actual := fixture.Proposer.ConnectSocket().EmitWithAck("join", payload)
+
+	assert.Nil(t, actual.Error)
+}
+
 func TestInvalidMessagePayloadIsRefused(t *testing.T) {
 	t.Parallel()
 	fixture := apitest.NewTradeFixture(t)

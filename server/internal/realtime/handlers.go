@@ -2,9 +2,9 @@ package realtime
 
 import (
 	"context"
-	"encoding/json"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime"
 	"github.com/samber/lo"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
@@ -63,9 +63,6 @@ func (s *Server) decodePayload(eventName string, value, payload any) error {
 	if err := httpapi.ValidateValue(s.payloadSchemas[eventName].Value, value); err != nil {
 		return err
 	}
-	encodedValue, err := json.Marshal(value)
-	if err != nil {
-		return err
-	}
-	return json.Unmarshal(encodedValue, payload)
+	// Unlike encoding/json, it matches property names exactly, as the validation did.
+	return runtime.BindJSONValue(value, payload)
 }

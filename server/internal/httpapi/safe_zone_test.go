@@ -32,6 +32,7 @@ func TestSafeZonesRankByLongerDistanceOfBothParties(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	counterparty := server.CreateUserInRegion(api.RegionInput{Name: "Sur", Lat: 40.22, Lng: -3.70, RadiusKm: 25})
+	counterparty.AddListedCard(apitest.CharizardID, 1)
 	server.SaveSafeZone("Centro", geo.Point{Lat: 40.41, Lng: -3.70})
 	server.SaveSafeZone("Intermedia", geo.Point{Lat: 40.32, Lng: -3.70})
 	server.SaveSafeZone("Sur", geo.Point{Lat: 40.20, Lng: -3.70})
@@ -39,6 +40,26 @@ func TestSafeZonesRankByLongerDistanceOfBothParties(t *testing.T) {
 	actual := listZoneNames(server.CreateUser(), madridZonesPath+"&counterpartyId="+counterparty.ID.String())
 
 	assert.Equal(t, []string{"Intermedia", "Centro", "Sur"}, actual)
+}
+
+func TestSafeZonesHideRegionOfUserWithoutListingOrSharedTrade(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	fixture.CreateProposedTrade()
+
+	response := fixture.Server.CreateUser().Get(madridZonesPath + "&counterpartyId=" + fixture.Proposer.ID.String())
+
+	response.AssertError(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestOwnerCanRankSafeZonesForProposer(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	fixture.CreateProposedTrade()
+
+	actual := listZoneNames(fixture.Owner, madridZonesPath+"&counterpartyId="+fixture.Proposer.ID.String())
+
+	assert.NotEmpty(t, actual)
 }
 
 func TestUnapprovedZoneIsNeitherListedNorUsable(t *testing.T) {

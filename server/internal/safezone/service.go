@@ -79,10 +79,7 @@ func (s *Service) ListNearbyZones(ctx context.Context, userID uuid.UUID, positio
 		return nil, err
 	}
 	if counterpartyID != nil {
-		if err := account.RequireNotBlocked(db, userID, *counterpartyID); err != nil {
-			return nil, err
-		}
-		region, err := account.GetHomeRegion(db, *counterpartyID)
+		region, err := getCounterpartyRegion(db, userID, *counterpartyID)
 		if err != nil {
 			return nil, err
 		}
@@ -94,6 +91,17 @@ func (s *Service) ListNearbyZones(ctx context.Context, userID uuid.UUID, positio
 		return cmp.Or(cmp.Compare(a.getLongerDistance(), b.getLongerDistance()), cmp.Compare(a.PlaceRef, b.PlaceRef))
 	})
 	return zones[:min(len(zones), maxResultCount)], nil
+}
+
+// getCounterpartyRegion answers not found unless the counterparty has published a listing or has a trade
+// with userID, because the distances to three zones reveal the region's center.
+func getCounterpartyRegion(db *gorm.DB, userID, counterpartyID uuid.UUID) (*account.Region, error) {
+	if err := account.RequireNotBlocked(db, userID, counterpartyID); err != nil {
+		return nil, err
+	}
+	visibleRegions := db.Where(`(EXISTS (SELECT FROM listings WHERE listings.user_id = regions.user_id)
+		OR EXISTS (SELECT FROM trades WHERE proposer_id = regions.user_id AND owner_id = ?))`, userID)
+	return account.GetHomeRegion(visibleRegions, counterpartyID)
 }
 
 func findZonesInRadius(db *gorm.DB, center geo.Point) ([]NearbyZone, error) {

@@ -1,7 +1,9 @@
 import {setConnected} from './support/device';
 import {expect, test} from './support/test';
 import {openTradeRoom, submitMessage} from './support/tradeRoom';
-import {seedTrade} from './support/trades';
+import {seedTrade, sendMessage} from './support/trades';
+
+const MESSAGE_PAGE_SIZE = 50;
 
 async function openBothRooms(openApp) {
   const {owner, proposer} = await seedTrade('proposed');
@@ -62,4 +64,21 @@ test("an acceptance appears in the proposer's thread", async ({openApp}) => {
       .getByText(`${owner.displayName} aceptó la propuesta.`)
       .filter({visible: true}),
   ).toBeVisible();
+});
+
+test('scrolling back reaches the start of a long thread', async ({openApp}) => {
+  const {owner, proposer, trade} = await seedTrade('proposed');
+  for (let index = 0; index < MESSAGE_PAGE_SIZE + 5; index += 1) {
+    await sendMessage(proposer, trade, `Mensaje ${index}`);
+  }
+  const page = await openApp(owner);
+  await openTradeRoom(page, proposer);
+  await page.getByText('Mensaje 54', {exact: true}).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(page.getByText('Mensaje 0', {exact: true})).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({timeout: 30_000});
 });

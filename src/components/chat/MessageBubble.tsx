@@ -56,7 +56,7 @@ const createStyles = ({colors, radii, spacing}: Theme) =>
       borderBottomLeftRadius: radii.tail,
       backgroundColor: colors.surface,
     },
-    text: {flexShrink: 1},
+    text: {flexGrow: 1, maxWidth: '100%'},
   });
 
 export default MessageBubble;

@@ -78,7 +78,9 @@ function MessageList({channel, rows, partner}: MessageListProps) {
         inverted
         data={newestFirstRows}
         renderItem={({item}) => (
-          <ThreadItem row={item} partner={partner} serverTime={serverTime} />
+          <View style={styles.row}>
+            <ThreadItem row={item} partner={partner} serverTime={serverTime} />
+          </View>
         )}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
@@ -89,6 +91,7 @@ function MessageList({channel, rows, partner}: MessageListProps) {
         style={styles.list}
         contentContainerStyle={styles.content}
         onEndReached={historyStatus === 'available' ? loadHistory : undefined}
+        onEndReachedThreshold={1}
         ListFooterComponent={
           <View>
             {historyStatus === 'loading' && (
@@ -113,11 +116,8 @@ function MessageList({channel, rows, partner}: MessageListProps) {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     list: {flex: 1},
-    content: {
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
-    },
+    content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+    row: {paddingVertical: spacing.xs},
     skeleton: {
       flex: 1,
       justifyContent: 'flex-end',

@@ -12,8 +12,9 @@ import {
   isUsersTurn,
   type TradeAction,
 } from '../../utils/tradeRules';
-import Banner from '../shared/Banner';
+import AppText from '../shared/AppText';
 import Button from '../shared/Button';
+import Icon from '../shared/Icon';
 import IconButton from '../shared/IconButton';
 import OfferBalance from './OfferBalance';
 
@@ -36,6 +37,7 @@ function NegotiationControls({
   const actions = getTradeActions(trade, userId, serverTime);
   const closingAction = actions.includes('decline') ? 'decline' : 'cancel';
   const isOverdue = hasMeetingTimePassed(trade, serverTime);
+  const statusColor = isOverdue ? 'warning' : 'secondary';
   const counterButton = {
     label: t(isUsersTurn(trade, userId) ? 'actions.counter' : 'actions.revise'),
     onPress: () => onAction('counter'),
@@ -67,18 +69,20 @@ function NegotiationControls({
           />
         </View>
       ) : (
-        <Banner
-          tone={isOverdue ? 'warning' : 'neutral'}
-          icon="clock-outline"
-          message={
-            isOverdue
+        <View style={styles.status}>
+          <Icon name="clock-outline" size="sm" color={statusColor} />
+          <AppText
+            variant="metadata"
+            color={statusColor}
+            style={styles.statusText}>
+            {isOverdue
               ? t('room.meetingTimePassed')
               : t('room.awaitingAnswer', {
                   name: getUserName(trade.counterparty),
-                })
-          }
-          action={counterButton}
-        />
+                })}
+          </AppText>
+          <Button {...counterButton} variant="tinted" size="compact" />
+        </View>
       )}
     </>
   );
@@ -88,6 +92,8 @@ const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
     button: {flexGrow: 1},
+    status: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    statusText: {flex: 1},
   });
 
 export default NegotiationControls;

@@ -59,7 +59,10 @@ function TradeList({scope, list, rows}: TradeListProps) {
       }
       // A trade that moves to the top must appear, not be inserted above the viewport.
       maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        rows.length === 0 && styles.emptyContent,
+      ]}
       onEndReached={list.loadMore}
       refreshControl={
         <RefreshControl
@@ -101,6 +104,7 @@ const createStyles = ({spacing}: Theme) =>
       paddingTop: spacing.xs,
       paddingBottom: spacing.lg,
     },
+    emptyContent: {flexGrow: 1},
     groupLabel: {paddingTop: spacing.lg},
   });
 

@@ -4,6 +4,13 @@ import {joinDetails} from '../utils/text';
 import {useFormatters} from './useFormatters';
 
 const METERS_PER_KILOMETER = 1000;
+const OWN_DISTANCE_STEP_METERS = 100;
+
+/** A region's centre is approximate, so a finer distance would be false precision. */
+function roundOwnDistance(meters: number): number {
+  const stepCount = Math.round(meters / OWN_DISTANCE_STEP_METERS);
+  return Math.max(stepCount, 1) * OWN_DISTANCE_STEP_METERS;
+}
 
 export function useZoneText(partnerName: string) {
   const {t} = useTranslation('offer');
@@ -17,7 +24,9 @@ export function useZoneText(partnerName: string) {
     return joinDetails([
       t(`zone.categories.${category}`),
       distanceMeters !== undefined &&
-        t('zone.ownDistance', {distance: formatDistance(distanceMeters)}),
+        t('zone.ownDistance', {
+          distance: formatDistance(roundOwnDistance(distanceMeters)),
+        }),
       counterpartyDistanceKm !== undefined &&
         t('zone.partnerDistance', {
           name: partnerName,

@@ -20,7 +20,7 @@ function TimeSlots({value, serverTime, onChange}: TimeSlotsProps) {
   const {formatDayAndTime} = useFormatters();
   const {DateTimePicker} = usePlatform();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  // Stays on offer, so that the user can return to the time of a counteroffer.
+  // Keeps its chip, so that the user can return to the time of a counteroffer.
   const [initialValue] = useState(value);
   const hasPassed = value <= serverTime;
   const slots = [

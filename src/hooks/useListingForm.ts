@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import * as v from 'valibot';
@@ -41,6 +41,7 @@ export function useListingForm(
   const [updateListing] = useUpdateListingMutation();
   // One id for every attempt, so that a retry after a timeout creates no duplicate.
   const [newListingId] = useState(() => createUuid());
+  const sentTerms = useRef(new Set<string>());
   const [initialValues] = useState(() =>
     getInitialListingValues(listing, locale),
   );
@@ -52,6 +53,17 @@ export function useListingForm(
   );
   const schema = createListingSchema(currency, quantityRange, t);
 
+  async function publishTerms(terms: ListingTerms) {
+    sentTerms.current.add(JSON.stringify(terms));
+    const result = await createListing({
+      newListing: {...terms, id: newListingId, ownedCardId: item.id},
+    });
+    // An attempt whose response was lost may have created the listing with other terms.
+    return result.data !== undefined && sentTerms.current.size > 1
+      ? updateListing({id: result.data.id, listingTerms: terms})
+      : result;
+  }
+
   async function saveTerms(
     terms: ListingTerms,
   ): Promise<{data?: Listing; error?: unknown}> {
@@ -62,9 +74,7 @@ export function useListingForm(
     }
     return listing
       ? updateListing({id: listing.id, listingTerms: terms})
-      : createListing({
-          newListing: {...terms, id: newListingId, ownedCardId: item.id},
-        });
+      : publishTerms(terms);
   }
 
   const form = useFormik({

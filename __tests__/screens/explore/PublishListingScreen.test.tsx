@@ -144,6 +144,24 @@ test('a retry reuses the listing id', async () => {
   expect(second.body.id).toBe(first.body.id);
 });
 
+test('a price changed after a lost response replaces the published one', async () => {
+  const expected = {amount: '50.00', currency: 'EUR'};
+  api.handle('POST /listings', () => NETWORK_ERROR);
+  api.respond('PUT /listings/:id', buildListing({askPrice: expected}));
+  await renderPublish();
+  await fillField('Precio por unidad', '5');
+  await pressButton('Publicar anuncio');
+  await screen.findByText(/No pudimos conectar/);
+  api.respond('POST /listings', buildListing());
+  await fillField('Precio por unidad', '50');
+
+  await pressButton('Publicar anuncio');
+
+  await screen.findByText('Anuncio publicado');
+  const actual = api.getRequests('PUT /listings/:id')[0]?.body.askPrice;
+  expect(actual).toEqual(expected);
+});
+
 test('editing a listing keeps the currency of its asking price', async () => {
   const expected = {amount: '200.50', currency: 'MXN'};
   const listing = buildListing({askPrice: expected});
@@ -162,7 +180,7 @@ test('leaving a changed form waits for confirmation', async () => {
   const {hasGoneBack} = await renderPublish();
   await fillField('Nota', 'En funda');
 
-  await pressButton('Volver');
+  await pressButton('Cerrar');
 
   await screen.findByText('¿Descartar los cambios?');
   expect(hasGoneBack()).toBe(false);
@@ -171,7 +189,7 @@ test('leaving a changed form waits for confirmation', async () => {
 test('discarding a changed form leaves it', async () => {
   const {hasGoneBack} = await renderPublish();
   await fillField('Nota', 'En funda');
-  await pressButton('Volver');
+  await pressButton('Cerrar');
 
   await pressButton('Descartar');
 

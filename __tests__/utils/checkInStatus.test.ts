@@ -54,6 +54,11 @@ describe('getProximity', () => {
       'stale',
       buildResult(0, {timestamp: DEVICE_TIME - 60_001}),
     ],
+    [
+      'an old fix with reduced accuracy',
+      'inaccurate',
+      buildResult(0, {accuracyMeters: 3000, timestamp: DEVICE_TIME - 900_000}),
+    ],
   ])('%s is %s', (_, expected, result) => {
     const actual = getProximity(result, ZONE, DEVICE_TIME);
 

@@ -53,11 +53,12 @@ export function getProximity(
     return {status: result.status};
   }
   const {fix} = result;
-  if (deviceTime - fix.timestamp > MAX_FIX_AGE_MS) {
-    return {status: 'stale'};
-  }
+  // Accuracy comes first: with Precise Location off, iOS fixes are also minutes old.
   if (fix.accuracyMeters > MAX_ACCURACY_METERS) {
     return {status: 'inaccurate'};
+  }
+  if (deviceTime - fix.timestamp > MAX_FIX_AGE_MS) {
+    return {status: 'stale'};
   }
   const distanceMeters = getDistanceMeters(fix, zone);
   return distanceMeters <= CHECK_IN_RADIUS_METERS

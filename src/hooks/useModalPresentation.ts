@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {durations} from '../theme/metrics';
 
 /** Shared by all modals, like the native presentation stack that it tracks. */
@@ -15,6 +16,8 @@ export function useModalPresentation(isVisible: boolean): boolean {
     if (!isVisible) {
       return;
     }
+    // A modal does not avoid a keyboard that was open before it.
+    Keyboard.dismiss();
     const elapsedMs = Math.max(0, Date.now() - lastDismissalTime);
     let timer: ReturnType<typeof setTimeout> | undefined;
     if (elapsedMs < durations.modalDismissal) {

@@ -1,7 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {Modal} from 'react-native';
+import {Keyboard, Modal} from 'react-native';
 import ActionMenu from '../../../src/components/shared/ActionMenu';
 import Button from '../../../src/components/shared/Button';
 import ConfirmDialog from '../../../src/components/shared/ConfirmDialog';
@@ -150,4 +150,12 @@ test('the undo action of a toast runs once', () => {
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('opening a sheet dismisses the keyboard', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  renderControl(<ActionMenu isVisible onClose={jest.fn()} actions={[]} />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {useCheckIn} from '../../hooks/useCheckIn';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useServerTime} from '../../hooks/useServerTime';
@@ -58,17 +57,12 @@ function TradeRoom({trade}: TradeRoomProps) {
     setOverlay(null);
   }
 
-  function openOverlay(name: OverlayName) {
-    Keyboard.dismiss();
-    setOverlay(name);
-  }
-
   function startAction(action: TradeAction) {
     if (action === 'counter') {
       navigation.navigate('Counteroffer', {tradeId: trade.id});
     } else {
       setReviewedOffer(trade);
-      openOverlay(action);
+      setOverlay(action);
     }
   }
 
@@ -82,13 +76,13 @@ function TradeRoom({trade}: TradeRoomProps) {
       <TradeRoomHeader
         trade={trade}
         actions={actions}
-        onOpenOffer={() => openOverlay('offer')}
+        onOpenOffer={() => setOverlay('offer')}
         onAction={startAction}
       />
       <TradePanel
         trade={trade}
         serverTime={serverTime}
-        onOpenOffer={() => openOverlay('offer')}>
+        onOpenOffer={() => setOverlay('offer')}>
         {isNegotiating(trade.state) && (
           <NegotiationControls
             trade={trade}
@@ -100,8 +94,8 @@ function TradeRoom({trade}: TradeRoomProps) {
           <CheckInControls
             partner={trade.counterparty}
             checkIn={checkIn}
-            onCheckIn={() => openOverlay('checkIn')}
-            onCancel={() => openOverlay('cancel')}
+            onCheckIn={() => setOverlay('checkIn')}
+            onCancel={() => setOverlay('cancel')}
           />
         )}
         {isTradeClosed(trade.state) && (
@@ -127,7 +121,7 @@ function TradeRoom({trade}: TradeRoomProps) {
         {...getOverlayProps('checkIn')}
         trade={trade}
         checkIn={checkIn}
-        onMismatch={() => openOverlay('mismatch')}
+        onMismatch={() => setOverlay('mismatch')}
       />
       {CLOSING_REASONS.map(reason => (
         <CloseTradeDialog

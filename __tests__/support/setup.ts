@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
-import {configure} from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -8,6 +9,10 @@ jest.mock(
 
 // Screens wait for real loopback requests, which are slow on a loaded machine.
 configure({asyncUtilTimeout: 15_000});
+
+// Start-up requests can outlast a test. The library's own clean-up yields to the
+// event loop before it unmounts, so their responses would render outside `act`.
+afterEach(cleanupAsync);
 
 // A store outlives its test through cache-expiry and retry timers, which would
 // fire during later tests and keep Jest from exiting.

@@ -35,7 +35,7 @@ function createTabOptions(
 
 function TabNavigator() {
   const {t} = useTranslation('auth');
-  const {colors, sizes, typography} = useTheme();
+  const {colors, sizes, spacing, typography} = useTheme();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadMessageCount();
   const unreadOptions = unreadCount > 0 && {
@@ -53,6 +53,9 @@ function TabNavigator() {
         tabBarLabelStyle: typography.metadataStrong,
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
+          // The default position covers a third of the icon.
+          end: -spacing.md,
+          top: -spacing.xs,
           color: colors.onAccent,
           fontWeight: typography.badge.fontWeight,
         },

@@ -4,7 +4,7 @@ import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import GoProScreen from '../screens/pro/GoProScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
-import {RootStack} from './RootStack';
+import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
 export function renderSignInScreens() {
   return (
@@ -27,7 +27,7 @@ export function renderAccountScreens() {
       <RootStack.Screen
         name="GoPro"
         component={GoProScreen}
-        options={{animation: 'slide_from_bottom'}}
+        options={SLIDE_UP_OPTIONS}
       />
     </RootStack.Group>
   );

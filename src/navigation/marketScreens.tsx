@@ -1,6 +1,6 @@
 import ListingDetailScreen from '../screens/explore/ListingDetailScreen';
 import PublishListingScreen from '../screens/explore/PublishListingScreen';
-import {RootStack} from './RootStack';
+import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
 export function renderMarketScreens() {
   return (
@@ -9,6 +9,9 @@ export function renderMarketScreens() {
       <RootStack.Screen
         name="PublishListing"
         component={PublishListingScreen}
+        options={({route}) =>
+          route.params.ownedCardId === undefined ? {} : SLIDE_UP_OPTIONS
+        }
       />
     </RootStack.Group>
   );

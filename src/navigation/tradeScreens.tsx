@@ -1,6 +1,6 @@
 import RateScreen from '../screens/trade/RateScreen';
 import TradeRoomScreen from '../screens/trade/TradeRoomScreen';
-import {RootStack} from './RootStack';
+import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
 export function renderTradeScreens() {
   return (
@@ -9,7 +9,7 @@ export function renderTradeScreens() {
       <RootStack.Screen
         name="Rate"
         component={RateScreen}
-        options={{animation: 'slide_from_bottom'}}
+        options={SLIDE_UP_OPTIONS}
       />
     </RootStack.Group>
   );

@@ -73,6 +73,7 @@ function ListingEditor({ownedCardId}: ListingEditorProps) {
   return (
     <>
       <ScreenHeader
+        leading="close"
         title={t(listing ? 'publish.editTitle' : 'publish.title')}
       />
       {renderContent()}

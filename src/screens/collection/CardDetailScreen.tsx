@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import CardBadges from '../../components/card/CardBadges';
 import CardHero from '../../components/card/CardHero';
 import FinishPrices from '../../components/collection/FinishPrices';
@@ -11,6 +10,7 @@ import AppText from '../../components/shared/AppText';
 import Badge from '../../components/shared/Badge';
 import Banner from '../../components/shared/Banner';
 import Button from '../../components/shared/Button';
+import HeroScroll from '../../components/shared/HeroScroll';
 import Screen from '../../components/shared/Screen';
 import SectionLabel from '../../components/shared/SectionLabel';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -25,7 +25,6 @@ function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
   const {ownedCardId} = route.params;
   const {t} = useTranslation(['collection', 'common']);
   const styles = useThemedStyles(createStyles);
-  const insets = useSafeAreaInsets();
   const {describePrinting, getCardName} = useCardText();
   const item = useAppSelector(state => selectItem(state, ownedCardId));
 
@@ -35,7 +34,7 @@ function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
   const {card, condition, finish, language, reservedQty} = item;
   return (
     <Screen tone="hero">
-      <ScrollView bounces={false}>
+      <HeroScroll>
         <CardHero card={card} finish={finish} />
         <View style={styles.content}>
           <View>
@@ -70,8 +69,7 @@ function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
           <SectionLabel label={t('detail.copies')} />
           <OwnedCardFacts item={item} />
         </View>
-      </ScrollView>
-      <View style={[styles.statusBarBackdrop, {height: insets.top}]} />
+      </HeroScroll>
       <ActionBar direction="row">
         <Button
           label={t('common:actions.edit')}
@@ -90,16 +88,9 @@ function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
   );
 }
 
-const createStyles = ({colors, spacing}: Theme) =>
+const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     content: {gap: spacing.md, padding: spacing.lg},
-    statusBarBackdrop: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      right: 0,
-      backgroundColor: colors.heroStart,
-    },
     mainAction: {flex: 1},
   });
 

@@ -138,11 +138,7 @@ const createStyles = ({colors, sizes, spacing}: Theme) =>
       paddingBottom: sizes.floatingClearance,
       backgroundColor: colors.page,
     },
-    section: {
-      paddingLeft: spacing.lg,
-      paddingRight: spacing.xs,
-      paddingVertical: spacing.xxs,
-    },
+    section: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs},
   });
 
 export default CollectionScreen;

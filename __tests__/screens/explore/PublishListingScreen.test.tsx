@@ -92,6 +92,18 @@ test('a fully reserved card cannot be published', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a collection that fails to load offers a retry', async () => {
+  api.handle('GET /collection', () => NETWORK_ERROR);
+  api.respond('GET /listings', buildPage([]));
+
+  await renderScreen(PublishListingScreen, {
+    api,
+    params: {ownedCardId: OWNED_CARD_ID},
+  });
+
+  expect(await screen.findByText('Reintentar')).toBeOnTheScreen();
+});
+
 test.each([
   ['Precio por unidad', '1.250', /¿Son miles o decimales\?/],
   ['Nota', 'a'.repeat(301), /300 caracteres como máximo/],

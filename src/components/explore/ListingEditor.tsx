@@ -9,6 +9,7 @@ import {
 } from '../../services/generatedApi';
 import {selectItem} from '../../store/collection/selectors';
 import {getAvailableQuantity} from '../../utils/ownedCardRules';
+import CollectionGate from '../collection/CollectionGate';
 import EmptyState from '../shared/EmptyState';
 import ErrorState from '../shared/ErrorState';
 import ScreenHeader from '../shared/ScreenHeader';
@@ -76,7 +77,7 @@ function ListingEditor({ownedCardId}: ListingEditorProps) {
         leading="close"
         title={t(listing ? 'publish.editTitle' : 'publish.title')}
       />
-      {renderContent()}
+      <CollectionGate>{renderContent()}</CollectionGate>
     </>
   );
 }

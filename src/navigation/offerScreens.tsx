@@ -1,10 +1,10 @@
 import CounterofferScreen from '../screens/offer/CounterofferScreen';
 import ProposeScreen from '../screens/offer/ProposeScreen';
-import {RootStack} from './RootStack';
+import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
 export function renderOfferScreens() {
   return (
-    <RootStack.Group screenOptions={{animation: 'slide_from_bottom'}}>
+    <RootStack.Group screenOptions={SLIDE_UP_OPTIONS}>
       <RootStack.Screen name="Propose" component={ProposeScreen} />
       <RootStack.Screen name="Counteroffer" component={CounterofferScreen} />
     </RootStack.Group>

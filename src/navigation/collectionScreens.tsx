@@ -3,9 +3,7 @@ import CatalogSearchScreen from '../screens/catalog/CatalogSearchScreen';
 import CardDetailScreen from '../screens/collection/CardDetailScreen';
 import EditCardScreen from '../screens/collection/EditCardScreen';
 import FolderScreen from '../screens/collection/FolderScreen';
-import {RootStack} from './RootStack';
-
-const FORM_OPTIONS = {animation: 'slide_from_bottom'} as const;
+import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
 export function renderCollectionScreens() {
   return (
@@ -16,12 +14,12 @@ export function renderCollectionScreens() {
       <RootStack.Screen
         name="AddCard"
         component={AddCardScreen}
-        options={FORM_OPTIONS}
+        options={SLIDE_UP_OPTIONS}
       />
       <RootStack.Screen
         name="EditCard"
         component={EditCardScreen}
-        options={FORM_OPTIONS}
+        options={SLIDE_UP_OPTIONS}
       />
     </RootStack.Group>
   );

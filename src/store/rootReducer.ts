@@ -2,6 +2,7 @@ import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
 import {baseApi} from '../services/baseApi';
 import {chatSlice} from './chat/chatSlice';
 import {collectionSlice} from './collection/collectionSlice';
+import {recentCardsSlice} from './collection/recentCardsSlice';
 import {connectionSlice} from './connection/connectionSlice';
 import {sessionEnded} from './session/sessionActions';
 import {sessionSlice} from './session/sessionSlice';
@@ -12,6 +13,7 @@ const combinedReducer = combineReducers({
   chat: chatSlice.reducer,
   collection: collectionSlice.reducer,
   connection: connectionSlice.reducer,
+  recentCards: recentCardsSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
 });

@@ -12,6 +12,7 @@ import {createSocketService} from '../services/socket';
 import type {PlatformServices} from '../types/platformServices';
 import {registerChatListeners} from './chat/chatListeners';
 import {registerCollectionListeners} from './collection/collectionListeners';
+import {registerRecentCardsListeners} from './collection/recentCardsListeners';
 import {registerConnectionListeners} from './connection/connectionListeners';
 import {createSocketHandlers} from './connection/socketActions';
 import {registerProListeners} from './pro/proRequired';
@@ -60,6 +61,7 @@ export function createStore(platform: PlatformServices): AppStore {
   registerConnectionListeners(startListening);
   registerProListeners(startListening);
   registerCollectionListeners(startListening);
+  registerRecentCardsListeners(startListening);
   registerTradeListeners(startListening);
   registerChatListeners(startListening);
 

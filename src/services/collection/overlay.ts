@@ -87,12 +87,12 @@ export function overlayCards(
   const rows = {...snapshot.cards};
   const queuedCatalogCards: Table<CatalogCard> = {};
   const pendingIds = new Set<string>();
-  for (const {edit, catalogCard, isAcknowledged} of queue) {
+  for (const {edit, catalogCard, restoredRow, isAcknowledged} of queue) {
     if (edit.card === undefined) {
       continue;
     }
     const {id} = edit.card;
-    setRow(rows, id, applyCardEdit(edit, rows[id]));
+    setRow(rows, id, applyCardEdit(edit, rows[id] ?? restoredRow));
     if (catalogCard !== null) {
       queuedCatalogCards[catalogCard.id] ??= catalogCard;
     }
@@ -112,20 +112,18 @@ export function overlayCards(
 }
 
 /**
- * Returns the version that the displayed quantity of `ownedCardId` derives
- * from. A queued quantity hides the trades that later deltas brought, so an
- * edit on top of it keeps its version and the server still adds those trades.
+ * Returns, for each row with a queued quantity, the version that the quantity
+ * derives from. A queued quantity hides the trades that later deltas brought, so
+ * an edit on top of it keeps its version and the server still adds those trades.
  */
-export function getViewedVersion(
-  snapshotVersion: string | null,
+export function getQueuedQuantityVersions(
   queue: QueuedEdit[],
-  ownedCardId: string,
-): string | null {
-  const lastQuantityEdit = queue
-    .filter(
-      ({edit: {card}}) =>
-        card?.id === ownedCardId && card.quantity !== undefined,
-    )
-    .pop();
-  return lastQuantityEdit ? lastQuantityEdit.viewedVersion : snapshotVersion;
+): Map<string, string | null> {
+  const versions = new Map<string, string | null>();
+  for (const {edit, viewedVersion} of queue) {
+    if (edit.card?.quantity !== undefined) {
+      versions.set(edit.card.id, viewedVersion);
+    }
+  }
+  return versions;
 }

@@ -86,5 +86,6 @@ export const queuedEditSchema = v.object({
   }),
   viewedVersion: v.nullable(v.string()),
   catalogCard: v.nullable(catalogCardSchema),
+  restoredRow: v.optional(ownedCardSchema),
   isAcknowledged: v.boolean(),
 });

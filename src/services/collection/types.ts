@@ -24,8 +24,10 @@ export interface QueuedEdit {
   edit: CollectionEdit;
   /** The version whose quantity the user saw. Unlike `edit.baseVersion`, a new row has one too. */
   viewedVersion: string | null;
-  /** Set for a new card, which the snapshot cannot describe yet. */
+  /** Set for a new or restored card, which the snapshot may not describe. */
   catalogCard: CatalogCard | null;
+  /** Set when the edit undoes a deletion: the row as it was. */
+  restoredRow?: OwnedCard;
   /** The server accepted the edit. It stays queued until a delta contains its effect. */
   isAcknowledged: boolean;
 }

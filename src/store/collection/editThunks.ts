@@ -1,56 +1,16 @@
 import {v4 as createUuid} from 'uuid';
-import type {CardFields, QueuedEdit} from '../../services/collection/types';
-import type {
-  CatalogCard,
-  CollectionEdit,
-  OwnedCard,
-} from '../../services/generatedApi';
+import type {CardFields} from '../../services/collection/types';
+import type {CatalogCard, OwnedCard} from '../../services/generatedApi';
 import {MAX_QUANTITY} from '../../utils/ownedCardRules';
 import type {AppThunk} from '../types';
-import {editsQueued} from './collectionSlice';
-import {selectFolders, selectItems, selectViewedVersion} from './selectors';
-
-interface EditDraft extends Pick<CollectionEdit, 'type' | 'card' | 'folder'> {
-  viewedVersion: string | null;
-  isNewRow?: boolean;
-  catalogCard?: CatalogCard;
-}
-
-/** Stamps each edit later than the one before it, even if the clock moves back. */
-const queueEdits =
-  (drafts: EditDraft[]): AppThunk =>
-  (dispatch, getState, {serverClock}) => {
-    const {userId, lastEditTime} = getState().collection;
-    if (userId === null) {
-      throw new Error('cannot queue edits before the collection is restored');
-    }
-    const firstEditTime = Math.max(serverClock.getTime(), lastEditTime + 1);
-    const entries = drafts.map(
-      (
-        {viewedVersion, isNewRow, catalogCard, ...change},
-        index,
-      ): QueuedEdit => ({
-        edit: {
-          ...change,
-          id: createUuid(),
-          editedAt: new Date(firstEditTime + index).toISOString(),
-          baseVersion: isNewRow ? undefined : (viewedVersion ?? undefined),
-        },
-        viewedVersion,
-        catalogCard: catalogCard ?? null,
-        isAcknowledged: false,
-      }),
-    );
-    dispatch(editsQueued(entries));
-  };
-
-/** Queues an edit that is made on the current snapshot. */
-const queueEdit =
-  (draft: Omit<EditDraft, 'viewedVersion'>): AppThunk =>
-  (dispatch, getState) => {
-    const viewedVersion = getState().collection.snapshot.version;
-    dispatch(queueEdits([{...draft, viewedVersion}]));
-  };
+import {queueEdit, queueEdits, type EditDraft} from './queueEdits';
+import {
+  selectFolders,
+  selectFoldersById,
+  selectItem,
+  selectItems,
+  selectViewedVersion,
+} from './selectors';
 
 function canMergeInto(row: OwnedCard, card: CatalogCard, fields: CardFields) {
   return (
@@ -118,6 +78,24 @@ export const deleteCard =
       ]),
     );
 
+/**
+ * Undoes an `addCard` of `quantity` copies to row `id`. It subtracts from the
+ * current quantity, so copies added since then stay, and deletes an emptied row.
+ */
+export const removeCopies =
+  (id: string, quantity: number): AppThunk =>
+  (dispatch, getState) => {
+    const row = selectItem(getState(), id);
+    if (row === undefined) {
+      return;
+    }
+    dispatch(
+      row.quantity > quantity
+        ? updateCard(id, {quantity: row.quantity - quantity})
+        : deleteCard(id),
+    );
+  };
+
 /** Appends a folder and returns its id. */
 export const createFolder =
   (name: string): AppThunk<string> =>
@@ -134,3 +112,23 @@ export const renameFolder = (id: string, name: string): AppThunk =>
 
 export const deleteFolder = (id: string): AppThunk =>
   queueEdit({type: 'deleteFolder', folder: {id}});
+
+/** Orders the folders as in `folderIds`. Only those whose position changes get an edit. */
+export const reorderFolders =
+  (folderIds: string[]): AppThunk =>
+  (dispatch, getState) => {
+    const folders = selectFoldersById(getState());
+    const viewedVersion = getState().collection.snapshot.version;
+    const drafts = folderIds
+      .map((id, sortOrder) => ({id, sortOrder}))
+      .filter(
+        ({id, sortOrder}) =>
+          id in folders && folders[id]?.sortOrder !== sortOrder,
+      )
+      .map((folder): EditDraft => ({
+        type: 'saveFolder',
+        folder,
+        viewedVersion,
+      }));
+    dispatch(queueEdits(drafts));
+  };

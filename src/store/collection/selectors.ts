@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {filterByFolder} from '../../services/collection/browsing';
 import {
-  getViewedVersion,
+  getQueuedQuantityVersions,
   overlayCards,
   overlayFolders,
 } from '../../services/collection/overlay';
@@ -89,9 +89,15 @@ export const selectOwnedCounts = createSelector([selectItems], items => {
   return counts;
 });
 
+const selectQueuedQuantityVersions = createSelector(
+  [selectQueue],
+  getQueuedQuantityVersions,
+);
+
+/** The version that the displayed quantity of `ownedCardId` derives from. */
 export function selectViewedVersion(state: RootState, ownedCardId: string) {
-  const {snapshot, queue} = state.collection;
-  return getViewedVersion(snapshot.version, queue, ownedCardId);
+  const version = selectQueuedQuantityVersions(state).get(ownedCardId);
+  return version === undefined ? selectSnapshot(state).version : version;
 }
 
 export const selectPricing = createSelector(

@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"strings"
 	"sync/atomic"
@@ -32,12 +33,13 @@ var errMissingFile = errors.New("file is missing")
 type Client struct {
 	baseURL    string
 	downloader *download.Client
+	logger     *slog.Logger
 	blockedAt  atomic.Pointer[time.Time]
 }
 
 // NewClient returns a client of baseURL. TCGCSV requires downloader to leave 100 ms between requests.
-func NewClient(baseURL string, downloader *download.Client) *Client {
-	return &Client{baseURL: strings.TrimSuffix(baseURL, "/"), downloader: downloader}
+func NewClient(baseURL string, downloader *download.Client, logger *slog.Logger) *Client {
+	return &Client{baseURL: strings.TrimSuffix(baseURL, "/"), downloader: downloader, logger: logger}
 }
 
 // GetPriceSource names the marketplace whose prices TCGCSV copies.

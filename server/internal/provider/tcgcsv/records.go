@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"iter"
-	"log/slog"
 	"slices"
 	"strconv"
 	"time"
@@ -72,7 +71,7 @@ func (client *Client) fetchSetRecords(ctx context.Context, game game, set set) (
 		return nil, err
 	}
 	if subtypes := game.listUnknownSubtypes(prices); len(subtypes) > 0 {
-		slog.WarnContext(ctx, "skipped unknown TCGCSV price subtypes", "path", groupPath, "subtypes", subtypes)
+		client.logger.WarnContext(ctx, "skipped unknown TCGCSV price subtypes", "path", groupPath, "subtypes", subtypes)
 	}
 
 	table := buildPriceTable(prices)
@@ -87,7 +86,7 @@ func (client *Client) fetchSetRecords(ctx context.Context, game game, set set) (
 func fetchOptionalResults[Result any](ctx context.Context, client *Client, path string) ([]Result, error) {
 	results, err := fetchResults[Result](ctx, client, path)
 	if errors.Is(err, errMissingFile) {
-		slog.WarnContext(ctx, "skipped a missing TCGCSV file", "path", path)
+		client.logger.WarnContext(ctx, "skipped a missing TCGCSV file", "path", path)
 		return nil, nil
 	}
 	return results, err

@@ -1,12 +1,7 @@
 import {useDeferredValue, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {
-  searchItems,
-  sortItems,
-  type SortOrder,
-} from '../services/collection/browsing';
+import {searchItems, type SortOrder} from '../services/collection/browsing';
 import type {CollectionItem} from '../services/collection/types';
-import {usePricing} from './usePricing';
+import {useSortedItems} from './useSortedItems';
 
 /** Sorts and searches `items`. The search is deferred, so typing stays responsive. */
 export function useVisibleItems(
@@ -14,13 +9,8 @@ export function useVisibleItems(
   query: string,
   sortOrder: SortOrder,
 ): CollectionItem[] {
-  const {language} = useTranslation().i18n;
-  const pricing = usePricing();
   const deferredQuery = useDeferredValue(query);
-  const sortedItems = useMemo(
-    () => sortItems(items, sortOrder, {pricing, language}),
-    [items, sortOrder, pricing, language],
-  );
+  const sortedItems = useSortedItems(items, sortOrder);
   return useMemo(
     () => searchItems(sortedItems, deferredQuery),
     [sortedItems, deferredQuery],

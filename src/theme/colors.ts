@@ -4,6 +4,8 @@ const fixedColors = {
   transparent: 'transparent',
   heroStart: '#0D0D1A',
   heroEnd: '#1A1A2E',
+  binder: '#08080E',
+  pocket: 'rgba(255, 255, 255, 0.05)',
   heroGlow: '#24408E',
   onHero: '#FFFFFF',
   pro: '#F5C542',

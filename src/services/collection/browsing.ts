@@ -3,15 +3,25 @@ import {getCardName} from '../../utils/cardAttributes';
 import type {Pricing} from '../../utils/pricing';
 import {normalizeSearchText} from '../../utils/text';
 import type {CatalogCard} from '../generatedApi';
-import {getPriceRank} from './summary';
 import type {CollectionItem} from './types';
 
 /** A folder key is a folder id or one of these. */
 export const ALL_CARDS_KEY = 'all';
 export const UNFILED_KEY = 'unfiled';
 
-export const SORT_ORDERS = ['recent', 'price', 'name'] as const;
+export const SORT_ORDERS = [
+  'recent',
+  'name',
+  'price',
+  'number',
+  'quantity',
+] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export const FOLDER_VIEWS = ['grid', 'list', 'binder'] as const;
+export type FolderView = (typeof FOLDER_VIEWS)[number];
+
+const PADDED_DIGIT_COUNT = 8;
 
 export function getFolderKey(folderId: string | null): string {
   return folderId ?? UNFILED_KEY;
@@ -35,36 +45,79 @@ export function searchItems(items: CollectionItem[], query: string) {
     .filter(Boolean);
   return words.length === 0
     ? items
-    : items.filter(({card}) =>
-        words.every(word => getSearchText(card).includes(word)),
-      );
+    : items.filter(({card}) => {
+        const searchText = getSearchText(card);
+        return words.every(word => searchText.includes(word));
+      });
 }
 
 const getSortName = weakMapMemoize((card: CatalogCard, language: string) =>
   normalizeSearchText(getCardName(card, language)),
 );
 
-function compareKeys(first: string | number, second: string | number): number {
-  return Number(first > second) - Number(first < second);
+/** Pads each run of digits, so that plain string comparison puts `9` before `10a`. */
+const getPrintingKey = weakMapMemoize(
+  ({gameId, setName, setCode, number}: CatalogCard) =>
+    [
+      gameId,
+      setName.toLowerCase(),
+      setCode,
+      number.replace(/\d+/g, digits =>
+        digits.padStart(PADDED_DIGIT_COUNT, '0'),
+      ),
+    ].join('\t'),
+);
+
+interface SortOptions {
+  pricing: Pricing;
+  language: string;
+  isReversed?: boolean;
 }
 
-/** Newest, most valuable or alphabetically first at the top. Ties are ordered by id. */
+/** Null sorts last in both directions. */
+function getSortKey(
+  item: CollectionItem,
+  order: SortOrder,
+  {pricing, language}: SortOptions,
+): string | number | null {
+  switch (order) {
+    case 'recent':
+      return -Date.parse(item.createdAt);
+    case 'name':
+      return getSortName(item.card, language);
+    case 'number':
+      return getPrintingKey(item.card);
+    case 'quantity':
+      return -item.quantity;
+    case 'price': {
+      const {money} = pricing.getUnitPrice(item);
+      return money?.currency === pricing.currency
+        ? -Number(money.amount)
+        : null;
+    }
+  }
+}
+
+/**
+ * Names and printings ascend; dates, prices and quantities descend. Ties are
+ * ordered by id. Keys are computed once per item, never in the comparator.
+ */
 export function sortItems(
   items: CollectionItem[],
   order: SortOrder,
-  {pricing, language}: {pricing: Pricing; language: string},
+  options: SortOptions,
 ): CollectionItem[] {
-  const getSortKey = {
-    recent: (item: CollectionItem) => -Date.parse(item.createdAt),
-    price: (item: CollectionItem) => -getPriceRank(item, pricing),
-    name: (item: CollectionItem) => getSortName(item.card, language),
-  }[order];
+  const direction = options.isReversed ? -1 : 1;
   return items
-    .map(item => ({item, key: getSortKey(item)}))
-    .sort(
-      (first, second) =>
-        compareKeys(first.key, second.key) ||
-        compareKeys(first.item.id, second.item.id),
-    )
+    .map(item => ({item, key: getSortKey(item, order, options)}))
+    .sort((first, second) => {
+      if (first.key === second.key) {
+        return first.item.id < second.item.id ? -1 : 1;
+      }
+      if (first.key === null || second.key === null) {
+        return first.key === null ? 1 : -1;
+      }
+      return first.key < second.key ? -direction : direction;
+    })
     .map(({item}) => item);
 }

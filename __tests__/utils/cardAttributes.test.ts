@@ -13,9 +13,9 @@ test.each([
 ])(
   'getCardName in %s with nameEs %p returns %s',
   (language, nameEs, expected) => {
-    expect(getCardName({name: 'Lightning Bolt', nameEs}, language)).toBe(
-      expected,
-    );
+    expect(
+      getCardName({name: 'Lightning Bolt', nameEs, number: '161'}, language),
+    ).toBe(expected);
   },
 );
 
@@ -35,4 +35,16 @@ test.each([
   ['2026-03-08T00:00:01Z', true],
 ])('isPriceStale for a price of 1 March at %s is %p', (now, expected) => {
   expect(isPriceStale({fetchedAt: '2026-03-01T00:00:00Z'}, now)).toBe(expected);
+});
+
+test.each([
+  ['Gengar (5)', '05/62', 'Gengar'],
+  ['Monkey.D.Luffy (024)', 'OP01-024', 'Monkey.D.Luffy'],
+  ['Monkey.D.Luffy (024) (Parallel)', 'OP01-024', 'Monkey.D.Luffy (Parallel)'],
+  ['Nami (OP01-016)', 'OP01-016', 'Nami'],
+  ['Gengar (H9)', 'H9/H32', 'Gengar'],
+  ['Pikachu (2023)', '25', 'Pikachu (2023)'],
+  ['Gengar (Prerelease)', '5', 'Gengar (Prerelease)'],
+])('getCardName shows %s with number %s as %s', (name, number, expected) => {
+  expect(getCardName({name, nameEs: null, number}, 'en')).toBe(expected);
 });

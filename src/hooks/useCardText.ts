@@ -13,7 +13,7 @@ export function useCardText() {
 
   return useMemo(
     () => ({
-      getCardName: (card: Pick<CatalogCard, 'name' | 'nameEs'>) =>
+      getCardName: (card: Pick<CatalogCard, 'name' | 'nameEs' | 'number'>) =>
         getCardName(card, i18n.language),
       describePrinting: (card: CatalogCard) =>
         joinDetails([t(`games.${card.gameId}`), card.setName, card.number]),

@@ -10,6 +10,7 @@ import type {DateInput} from './dates';
 import {joinDetails} from './text';
 
 const STALE_PRICE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const NUMBER_SUFFIX_PATTERN = / \(([\w/-]*\d)\)/g;
 
 export const GAME_IDS = [
   'magic',
@@ -49,12 +50,25 @@ export const GAME_ICONS = {
   onepiece: 'anchor',
 } as const satisfies Record<GameId, string>;
 
-/** `language` is the language of the app, not that of a copy. */
+/** Reduces `005/062`, `OP01-005` and `5` alike to `5`. */
+function getCollectorNumber(number: string): string {
+  return number.replace(/\/.*$/, '').replace(/^.*-/, '').replace(/^0+/, '');
+}
+
+/**
+ * Omits a suffix that only repeats `card.number`, as in `Gengar (5)`.
+ * `language` is the language of the app, not that of a copy.
+ */
 export function getCardName(
-  card: Pick<CatalogCard, 'name' | 'nameEs'>,
+  card: Pick<CatalogCard, 'name' | 'nameEs' | 'number'>,
   language: string,
 ): string {
-  return (language === 'es' && card.nameEs) || card.name;
+  const name = (language === 'es' && card.nameEs) || card.name;
+  return name.replace(NUMBER_SUFFIX_PATTERN, (suffix, number: string) =>
+    getCollectorNumber(number) === getCollectorNumber(card.number)
+      ? ''
+      : suffix,
+  );
 }
 
 /** Omits the set code when the number already starts with it, as `OP01-024` does. */

@@ -1,13 +1,22 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import CatalogSearchScreen from '../../../src/screens/catalog/CatalogSearchScreen';
-import {serveCollection} from '../../support/collectionApi';
+import {
+  answerEdits,
+  getSentEdits,
+  serveCollection,
+} from '../../support/collectionApi';
 import {
   buildCatalogCard,
   buildOwnedCard,
   buildPage,
+  buildReferencePrice,
   buildUser,
 } from '../../support/factories';
-import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
+import {
+  buildErrorResponse,
+  NETWORK_ERROR,
+  setUpFakeApi,
+} from '../../support/fakeApi';
 import {renderScreen} from '../../support/render';
 
 const SEARCH_ROUTE = 'GET /catalog/search';
@@ -16,6 +25,7 @@ const api = setUpFakeApi();
 const card = buildCatalogCard();
 
 beforeEach(() => {
+  answerEdits(api);
   api.respond(SEARCH_ROUTE, buildPage([card]));
   api.respond(
     'GET /catalog/sets',
@@ -35,6 +45,19 @@ async function searchFor(texts: string[], user = buildUser()) {
 }
 
 const findResult = () => screen.findByText('Base Set · 4 · Rare');
+
+async function pressQuickAdd() {
+  const button = await screen.findByRole('button', {name: /^Añadir una copia/});
+  await waitFor(() => expect(button).toBeEnabled());
+  fireEvent.press(button);
+}
+
+function changeQuery(text: string) {
+  fireEvent.changeText(
+    screen.getByLabelText('Nombre o número de la carta'),
+    text,
+  );
+}
 
 const getQueries = () => api.getRequests(SEARCH_ROUTE).map(({query}) => query);
 
@@ -100,5 +123,77 @@ test('a failed search offers a retry', async () => {
 
   fireEvent.press(retryButton);
 
+  expect(await findResult()).toBeOnTheScreen();
+});
+
+test('quick add saves one copy in the finish that the printing exists in', async () => {
+  const prices = [buildReferencePrice({finish: 'foil'})];
+  api.respond(SEARCH_ROUTE, buildPage([buildCatalogCard({prices})]));
+  await searchFor(['char']);
+  const expected = {
+    catalogCardId: card.id,
+    folderId: 'folder',
+    condition: 'NM',
+    finish: 'foil',
+    language: 'es',
+    quantity: 1,
+  };
+
+  await pressQuickAdd();
+
+  await waitFor(() =>
+    expect(getSentEdits(api)).toMatchObject([{card: expected}]),
+  );
+});
+
+test('undo removes only the copy that quick add added', async () => {
+  serveCollection(api, {cards: [buildOwnedCard({quantity: 2})]});
+  const {services} = await searchFor(['char']);
+  await screen.findByText('Tienes 2');
+  await act(async () => services.connectivity.setConnected(false));
+  await pressQuickAdd();
+  await screen.findByText('Tienes 3');
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Deshacer'}));
+
+  expect(await screen.findByText('Tienes 2')).toBeOnTheScreen();
+});
+
+test('reaching the end appends the next page', async () => {
+  const nextCard = buildCatalogCard({id: 'pokemon:next', name: 'Charmander'});
+  api.handle(SEARCH_ROUTE, ({query}) => ({
+    body:
+      query.cursor === 'page2'
+        ? buildPage([nextCard])
+        : buildPage([card], 'page2'),
+  }));
+  await searchFor(['char']);
+
+  fireEvent(await screen.findByText('Charizard'), 'endReached');
+
+  await screen.findByText('Charmander');
+  expect(screen.getByText('Charizard')).toBeOnTheScreen();
+});
+
+test('offline a card that was not seen is explained', async () => {
+  const {services} = await searchFor(['char']);
+  await findResult();
+  await act(async () => services.connectivity.setConnected(false));
+
+  changeQuery('mew');
+
+  expect(
+    await screen.findByText(/^Sin conexión solo buscamos/),
+  ).toBeOnTheScreen();
+});
+
+test('an unreachable server falls back to the cards seen before', async () => {
+  await searchFor(['char']);
+  await findResult();
+  api.handle(SEARCH_ROUTE, () => NETWORK_ERROR);
+
+  changeQuery('chariz');
+
+  await screen.findByText('Cartas vistas hace poco');
   expect(await findResult()).toBeOnTheScreen();
 });

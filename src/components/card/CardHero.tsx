@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
@@ -8,7 +9,9 @@ import type {Theme} from '../../theme/theme';
 import HeroGradient from '../shared/HeroGradient';
 import ScreenHeader from '../shared/ScreenHeader';
 import Skeleton from '../shared/Skeleton';
+import Touchable from '../shared/Touchable';
 import CardImage, {type CardImageData} from './CardImage';
+import CardViewer from './CardViewer';
 
 const MAX_WIDTH_FRACTION = 0.48;
 
@@ -21,10 +24,12 @@ interface CardHeroProps {
 }
 
 function CardHero({card, finish, actions}: CardHeroProps) {
+  const {t} = useTranslation('cardDetail');
   const {gameColors, sizes, spacing} = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const {width: windowWidth} = useWindowDimensions();
+  const [isViewerVisible, setIsViewerVisible] = useState(false);
   const glowColors = card && gameColors[card.gameId];
   const cardWidth = Math.min(sizes.card.hero, windowWidth * MAX_WIDTH_FRACTION);
 
@@ -38,7 +43,24 @@ function CardHero({card, finish, actions}: CardHeroProps) {
       </View>
       <View style={styles.card}>
         {card ? (
-          <CardImage card={card} finish={finish} width={cardWidth} isAnimated />
+          <>
+            <Touchable
+              aria-label={t('viewer.open')}
+              onPress={() => setIsViewerVisible(true)}>
+              <CardImage
+                card={card}
+                finish={finish}
+                width={cardWidth}
+                isAnimated
+              />
+            </Touchable>
+            <CardViewer
+              isVisible={isViewerVisible}
+              card={card}
+              finish={finish}
+              onClose={() => setIsViewerVisible(false)}
+            />
+          </>
         ) : (
           <Skeleton
             width={cardWidth}

@@ -39,7 +39,7 @@ function CardLine({
           {getCardName(card)}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="metadata" color="secondary" numberOfLines={2}>
+          <AppText variant="metadata" color="secondary" numberOfLines={3}>
             {subtitle}
           </AppText>
         )}

@@ -1,41 +1,20 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOfflineCatalogSearch} from '../../hooks/useOfflineCatalogSearch';
 import {usePagedList} from '../../hooks/usePagedList';
-import {useTheme} from '../../hooks/useTheme';
 import {getErrorCode} from '../../services/apiError';
-import type {
-  CatalogCard,
-  CatalogSet,
-  GameId,
-} from '../../services/generatedApi';
 import {useCatalogSearchPagesInfiniteQuery} from '../../services/pagedApi';
 import {countCodePoints} from '../../utils/validation';
+import Banner from '../shared/Banner';
 import EmptyState from '../shared/EmptyState';
 import ErrorState from '../shared/ErrorState';
 import ListFooter from '../shared/ListFooter';
 import ScreenScroll from '../shared/ScreenScroll';
 import SkeletonList from '../shared/SkeletonList';
-import CatalogResultRow from './CatalogResultRow';
+import CatalogList, {type CatalogResultsProps} from './CatalogList';
 
-interface CatalogResultsProps {
-  gameId: GameId;
-  query: string;
-  set: CatalogSet | null;
-  onSelect: (card: CatalogCard) => void;
-  onClearSet: () => void;
-}
-
-function CatalogResults({
-  gameId,
-  query,
-  set,
-  onSelect,
-  onClearSet,
-}: CatalogResultsProps) {
-  const {t} = useTranslation(['catalog', 'card']);
-  const {spacing} = useTheme();
-  const insets = useSafeAreaInsets();
+function CatalogResults(props: CatalogResultsProps) {
+  const {gameId, query, set, onClearSet} = props;
+  const {t} = useTranslation(['catalog', 'card', 'common']);
   const list = usePagedList(
     useCatalogSearchPagesInfiniteQuery({
       game: gameId,
@@ -43,6 +22,14 @@ function CatalogResults({
       set: set?.code,
     }),
   );
+  const cachedCards = useOfflineCatalogSearch({
+    gameId,
+    query,
+    setCode: set?.code,
+  });
+  const isUnreachable =
+    list.status === 'error' &&
+    ['network', 'timeout'].includes(getErrorCode(list.error));
 
   function renderNoMatch() {
     // One character finds only an exact name, so no result means "keep typing".
@@ -68,6 +55,22 @@ function CatalogResults({
   if (list.status === 'loading') {
     return <SkeletonList />;
   }
+  if (isUnreachable && cachedCards.length > 0) {
+    return (
+      <CatalogList
+        {...props}
+        cards={cachedCards}
+        ListHeaderComponent={
+          <Banner
+            variant="strip"
+            icon="cloud-off-outline"
+            message={t('recent.title')}
+            action={{label: t('common:actions.retry'), onPress: list.refresh}}
+          />
+        }
+      />
+    );
+  }
   if (list.items.length === 0) {
     return (
       <ScreenScroll hasBottomInset>
@@ -80,23 +83,12 @@ function CatalogResults({
     );
   }
   return (
-    <FlashList
-      // A new search starts at the top.
-      key={[gameId, set?.code, query].join()}
-      data={list.items}
-      keyExtractor={card => card.id}
-      renderItem={({item}) => (
-        <CatalogResultRow card={item} onPress={onSelect} />
-      )}
+    <CatalogList
+      {...props}
+      cards={list.items}
       onEndReached={list.loadMore}
       refreshing={list.isRefreshing}
       onRefresh={list.refresh}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingTop: spacing.xs,
-        paddingBottom: insets.bottom,
-      }}
       ListFooterComponent={
         <ListFooter
           isLoading={list.isLoadingMore}

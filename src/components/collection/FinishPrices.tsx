@@ -47,8 +47,9 @@ function FinishPrices({card, ownedFinish}: FinishPricesProps) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', gap: spacing.md},
-    tile: {flex: 1, gap: spacing.xs},
+    row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+    // A tile is at least as wide as its amount, so long amounts stack the tiles.
+    tile: {flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: spacing.xs},
     title: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   });
 

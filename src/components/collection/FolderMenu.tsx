@@ -5,18 +5,26 @@ import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useToast} from '../../hooks/useToast';
 import type {Folder} from '../../services/generatedApi';
 import {deleteFolder, renameFolder} from '../../store/collection/editThunks';
-import ActionMenu from '../shared/ActionMenu';
+import ActionMenu, {type MenuAction} from '../shared/ActionMenu';
 import ConfirmDialog from '../shared/ConfirmDialog';
 import IconButton from '../shared/IconButton';
 import FolderNameSheet from './FolderNameSheet';
 
 interface FolderMenuProps {
   folder: Folder;
+  /** `header` is the folder's own screen, which closes on deletion. */
+  placement?: 'header' | 'row';
+  /** Listed before rename and delete. */
+  extraActions?: MenuAction[];
 }
 
-/** The header button of a folder, with its rename and delete flows. */
-function FolderMenu({folder}: FolderMenuProps) {
-  const {t} = useTranslation(['collection', 'common']);
+/** The menu button of a folder, with its rename and delete flows. */
+function FolderMenu({
+  folder,
+  placement = 'header',
+  extraActions = [],
+}: FolderMenuProps) {
+  const {t} = useTranslation(['collection', 'common', 'folders']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {showToast} = useToast();
@@ -27,7 +35,9 @@ function FolderMenu({folder}: FolderMenuProps) {
 
   function handleDelete() {
     closeOverlay();
-    navigation.goBack();
+    if (placement === 'header') {
+      navigation.goBack();
+    }
     dispatch(deleteFolder(folder.id));
     showToast({message: t('folders.deleted'), tone: 'success'});
   }
@@ -36,7 +46,11 @@ function FolderMenu({folder}: FolderMenuProps) {
     <>
       <IconButton
         icon="dots-horizontal"
-        label={t('common:actions.more')}
+        label={
+          placement === 'header'
+            ? t('common:actions.more')
+            : t('folders:options', {name: folder.name})
+        }
         onPress={() => setOverlay('menu')}
       />
       <ActionMenu
@@ -44,6 +58,7 @@ function FolderMenu({folder}: FolderMenuProps) {
         onClose={closeOverlay}
         title={folder.name}
         actions={[
+          ...extraActions,
           {
             label: t('folders.rename'),
             icon: 'pencil-outline',

@@ -11,6 +11,7 @@ import {getAvailableQuantity} from '../../utils/ownedCardRules';
 import AppText from '../shared/AppText';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
+import QuantityButtons from './QuantityButtons';
 
 interface OwnedCardFactsProps {
   item: CollectionItem;
@@ -31,7 +32,7 @@ function OwnedCardFacts({item}: OwnedCardFactsProps) {
     <Panel padding="none">
       <ListRow
         title={t('card:fields.quantity')}
-        value={String(item.quantity)}
+        trailing={<QuantityButtons item={item} />}
         hasDivider
       />
       {item.reservedQty > 0 && (

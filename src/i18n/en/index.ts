@@ -1,10 +1,12 @@
 import auth from './auth.json';
 import card from './card.json';
+import cardDetail from './cardDetail.json';
 import catalog from './catalog.json';
 import chat from './chat.json';
 import collection from './collection.json';
 import common from './common.json';
 import errors from './errors.json';
+import folders from './folders.json';
 import market from './market.json';
 import offer from './offer.json';
 import pro from './pro.json';
@@ -15,11 +17,13 @@ import trade from './trade.json';
 export default {
   auth,
   card,
+  cardDetail,
   catalog,
   chat,
   collection,
   common,
   errors,
+  folders,
   market,
   offer,
   pro,

@@ -9,7 +9,7 @@ import {useReturnToFolder} from '../../hooks/useReturnToFolder';
 import {useToast} from '../../hooks/useToast';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getFolderKey} from '../../services/collection/browsing';
-import {getDefaultFinish} from '../../services/collection/cardForm';
+import {getDefaultFields} from '../../services/collection/cardForm';
 import type {CardFields} from '../../services/collection/types';
 import {addCard} from '../../store/collection/editThunks';
 
@@ -37,14 +37,7 @@ function AddCardScreen({route}: RootScreenProps<'AddCard'>) {
       <CollectionGate>
         <CardForm
           card={card}
-          initialFields={{
-            folderId,
-            condition: 'NM',
-            finish: getDefaultFinish(card),
-            language: i18n.language === 'es' ? 'es' : 'en',
-            quantity: 1,
-            estPrice: null,
-          }}
+          initialFields={getDefaultFields(card, folderId, i18n.language)}
           onSave={handleSave}
         />
       </CollectionGate>

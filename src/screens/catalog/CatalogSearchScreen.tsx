@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import GameChips from '../../components/card/GameChips';
 import CatalogResults from '../../components/catalog/CatalogResults';
+import OfflineResults from '../../components/catalog/OfflineResults';
 import SearchIntro from '../../components/catalog/SearchIntro';
 import SetFilter from '../../components/catalog/SetFilter';
 import Screen from '../../components/shared/Screen';
@@ -10,6 +11,8 @@ import ScreenHeader from '../../components/shared/ScreenHeader';
 import SearchField from '../../components/shared/SearchField';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useQuickAdd} from '../../hooks/useQuickAdd';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {RootScreenProps} from '../../navigation/routes';
 import type {
@@ -34,6 +37,8 @@ function CatalogSearchScreen({
   const [catalogSet, setCatalogSet] = useState<CatalogSet | null>(null);
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
+  const isOnline = useIsOnline();
+  const addOneCopy = useQuickAdd(folderId);
 
   function changeGame(nextGameId: GameId | null) {
     if (nextGameId !== null && nextGameId !== gameId) {
@@ -49,6 +54,25 @@ function CatalogSearchScreen({
     },
     [navigation, folderId],
   );
+
+  function renderContent() {
+    const resultsProps = {
+      gameId,
+      query,
+      set: catalogSet,
+      onSelect: openCard,
+      onQuickAdd: addOneCopy,
+      onClearSet: () => setCatalogSet(null),
+    };
+    if (!isOnline) {
+      return <OfflineResults {...resultsProps} />;
+    }
+    return query === '' ? (
+      <SearchIntro gameId={gameId} onSelectExample={setText} />
+    ) : (
+      <CatalogResults {...resultsProps} />
+    );
+  }
 
   return (
     <Screen>
@@ -72,17 +96,7 @@ function CatalogSearchScreen({
           onChange={setCatalogSet}
         />
       </ScreenHeader>
-      {query === '' ? (
-        <SearchIntro gameId={gameId} onSelectExample={setText} />
-      ) : (
-        <CatalogResults
-          gameId={gameId}
-          query={query}
-          set={catalogSet}
-          onSelect={openCard}
-          onClearSet={() => setCatalogSet(null)}
-        />
-      )}
+      {renderContent()}
     </Screen>
   );
 }

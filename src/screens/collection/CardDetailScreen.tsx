@@ -1,15 +1,18 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import CardBadges from '../../components/card/CardBadges';
 import CardHero from '../../components/card/CardHero';
+import OtherPrintings from '../../components/catalog/OtherPrintings';
 import FinishPrices from '../../components/collection/FinishPrices';
+import ListingStatus from '../../components/collection/ListingStatus';
 import MissingCard from '../../components/collection/MissingCard';
 import OwnedCardFacts from '../../components/collection/OwnedCardFacts';
-import ActionBar from '../../components/shared/ActionBar';
+import OwnedCardActions from '../../components/collection/OwnedCardActions';
+import OwnedCopies from '../../components/collection/OwnedCopies';
 import AppText from '../../components/shared/AppText';
 import Badge from '../../components/shared/Badge';
 import Banner from '../../components/shared/Banner';
-import Button from '../../components/shared/Button';
 import HeroScroll from '../../components/shared/HeroScroll';
 import Screen from '../../components/shared/Screen';
 import SectionLabel from '../../components/shared/SectionLabel';
@@ -17,16 +20,22 @@ import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCardText} from '../../hooks/useCardText';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {RootScreenProps} from '../../navigation/routes';
+import {useListMyListingsQuery} from '../../services/generatedApi';
 import {selectItem} from '../../store/collection/selectors';
 import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
 
-function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
+function CardDetailScreen({route}: RootScreenProps<'CardDetail'>) {
   const {ownedCardId} = route.params;
-  const {t} = useTranslation(['collection', 'common']);
+  const {t} = useTranslation('collection');
   const styles = useThemedStyles(createStyles);
   const {describePrinting, getCardName} = useCardText();
   const item = useAppSelector(state => selectItem(state, ownedCardId));
+  const {currentData: listingPage} = useListMyListingsQuery(
+    item ? {ownedCardId} : skipToken,
+    {refetchOnMountOrArgChange: true},
+  );
+  const listing = listingPage?.items[0];
 
   if (item === undefined) {
     return <MissingCard />;
@@ -64,26 +73,16 @@ function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
               message={t('detail.reserved', {count: reservedQty})}
             />
           )}
+          {listing && <ListingStatus listing={listing} />}
           <SectionLabel label={t('detail.prices')} />
           <FinishPrices card={card} ownedFinish={finish} />
           <SectionLabel label={t('detail.copies')} />
           <OwnedCardFacts item={item} />
+          <OwnedCopies item={item} />
+          <OtherPrintings card={card} folderId={item.folderId} />
         </View>
       </HeroScroll>
-      <ActionBar direction="row">
-        <Button
-          label={t('common:actions.edit')}
-          icon="pencil-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate('EditCard', {ownedCardId})}
-        />
-        <Button
-          label={t('detail.publish')}
-          icon="storefront-outline"
-          onPress={() => navigation.navigate('PublishListing', {ownedCardId})}
-          style={styles.mainAction}
-        />
-      </ActionBar>
+      <OwnedCardActions item={item} listing={listing} />
     </Screen>
   );
 }
@@ -91,7 +90,6 @@ function CardDetailScreen({navigation, route}: RootScreenProps<'CardDetail'>) {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     content: {gap: spacing.md, padding: spacing.lg},
-    mainAction: {flex: 1},
   });
 
 export default CardDetailScreen;

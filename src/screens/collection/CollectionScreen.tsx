@@ -5,10 +5,13 @@ import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 import CollectionGate from '../../components/collection/CollectionGate';
 import CollectionHero from '../../components/collection/CollectionHero';
 import FolderNameSheet from '../../components/collection/FolderNameSheet';
+import FolderOrganizerRow from '../../components/collection/FolderOrganizerRow';
 import FolderRow from '../../components/collection/FolderRow';
 import SyncBanner from '../../components/collection/SyncBanner';
+import Button from '../../components/shared/Button';
 import EmptyState from '../../components/shared/EmptyState';
 import FloatingButton from '../../components/shared/FloatingButton';
+import IconButton from '../../components/shared/IconButton';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SectionLabel from '../../components/shared/SectionLabel';
@@ -30,7 +33,7 @@ import {
 import type {Theme} from '../../theme/theme';
 
 function CollectionScreen() {
-  const {t} = useTranslation('collection');
+  const {t} = useTranslation(['collection', 'folders']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {colors} = useTheme();
@@ -41,6 +44,10 @@ function CollectionScreen() {
   const hasCards = useAppSelector(state => selectItems(state).length > 0);
   const isFolderLimitReached = useAppSelector(selectIsFolderLimitReached);
   const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
+  const [isOrganizing, setIsOrganizing] = useState(false);
+  if (isOrganizing && folderIds.length === 0) {
+    setIsOrganizing(false);
+  }
 
   const addAction = {
     label: t('addCard'),
@@ -70,14 +77,36 @@ function CollectionScreen() {
           />
         )}
         <View style={styles.section}>
-          <SectionLabel
-            label={t('folders.title')}
-            action={{
-              label: t('folders.new'),
-              icon: 'folder-plus-outline',
-              onPress: startNewFolder,
-            }}
-          />
+          <View style={styles.sectionLabel}>
+            <SectionLabel
+              label={t('folders.title')}
+              action={
+                isOrganizing
+                  ? undefined
+                  : {
+                      label: t('folders.new'),
+                      icon: 'folder-plus-outline',
+                      onPress: startNewFolder,
+                    }
+              }
+            />
+          </View>
+          {isOrganizing && (
+            <Button
+              label={t('folders:done')}
+              icon="check"
+              variant="text"
+              size="compact"
+              onPress={() => setIsOrganizing(false)}
+            />
+          )}
+          {!isOrganizing && folderIds.length > 0 && (
+            <IconButton
+              icon="playlist-edit"
+              label={t('folders:organize')}
+              onPress={() => setIsOrganizing(true)}
+            />
+          )}
         </View>
       </CollectionGate>
     </>
@@ -100,16 +129,26 @@ function CollectionScreen() {
         }
       />
       <FlatList
-        data={hasCards ? [ALL_CARDS_KEY, ...folderIds, UNFILED_KEY] : folderIds}
+        data={
+          hasCards && !isOrganizing
+            ? [ALL_CARDS_KEY, ...folderIds, UNFILED_KEY]
+            : folderIds
+        }
         keyExtractor={folderKey => folderKey}
-        renderItem={({item}) => <FolderRow folderKey={item} />}
+        renderItem={({item}) =>
+          isOrganizing ? (
+            <FolderOrganizerRow folderId={item} />
+          ) : (
+            <FolderRow folderKey={item} />
+          )
+        }
         ListHeaderComponent={listHeader}
         refreshControl={
           <RefreshControl {...refreshProps} tintColor={colors.onHero} />
         }
         contentContainerStyle={styles.list}
       />
-      {hasCards && <FloatingButton {...addAction} />}
+      {hasCards && !isOrganizing && <FloatingButton {...addAction} />}
       <FolderNameSheet
         isVisible={isNameSheetVisible}
         onSave={name => dispatch(createFolder(name))}
@@ -138,7 +177,13 @@ const createStyles = ({colors, sizes, spacing}: Theme) =>
       paddingBottom: sizes.floatingClearance,
       backgroundColor: colors.page,
     },
-    section: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs},
+    sectionLabel: {flex: 1},
+    section: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xxs,
+    },
   });
 
 export default CollectionScreen;

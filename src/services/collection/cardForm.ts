@@ -47,6 +47,22 @@ export function getDefaultFinish(card: CatalogCard): Finish {
     : 'normal';
 }
 
+/** One near-mint copy in the language of the app. */
+export function getDefaultFields(
+  card: CatalogCard,
+  folderId: string | null,
+  appLanguage: string,
+): CardFields {
+  return {
+    folderId,
+    condition: 'NM',
+    finish: getDefaultFinish(card),
+    language: appLanguage === 'es' ? 'es' : 'en',
+    quantity: 1,
+    estPrice: null,
+  };
+}
+
 /** The fields whose form value differs from the initial one. */
 export function getChangedFields(
   initialValues: CardFormValues,

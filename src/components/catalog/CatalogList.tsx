@@ -1,0 +1,78 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../hooks/useTheme';
+import type {
+  CatalogCard,
+  CatalogSet,
+  GameId,
+} from '../../services/generatedApi';
+import CatalogResultRow from './CatalogResultRow';
+
+export interface CatalogResultsProps {
+  gameId: GameId;
+  query: string;
+  set: CatalogSet | null;
+  onSelect: (card: CatalogCard) => void;
+  onQuickAdd: (card: CatalogCard) => void;
+  onClearSet: () => void;
+}
+
+interface CatalogListProps
+  extends
+    CatalogResultsProps,
+    Pick<
+      FlashListProps<CatalogCard>,
+      | 'onEndReached'
+      | 'refreshing'
+      | 'onRefresh'
+      | 'ListHeaderComponent'
+      | 'ListFooterComponent'
+    > {
+  cards: CatalogCard[];
+}
+
+function CatalogList({
+  gameId,
+  query,
+  set,
+  cards,
+  onSelect,
+  onQuickAdd,
+  onEndReached,
+  refreshing,
+  onRefresh,
+  ListHeaderComponent,
+  ListFooterComponent,
+}: CatalogListProps) {
+  const {sizes, spacing} = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <FlashList
+      // A new search starts at the top.
+      key={[gameId, set?.code, query].join()}
+      data={cards}
+      keyExtractor={card => card.id}
+      renderItem={({item}) => (
+        <CatalogResultRow
+          card={item}
+          onPress={onSelect}
+          onQuickAdd={onQuickAdd}
+        />
+      )}
+      onEndReached={onEndReached}
+      refreshing={refreshing}
+      onRefresh={onRefresh}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingTop: spacing.xs,
+        paddingBottom: insets.bottom + sizes.floatingClearance,
+      }}
+      ListHeaderComponent={ListHeaderComponent}
+      ListFooterComponent={ListFooterComponent}
+    />
+  );
+}
+
+export default CatalogList;

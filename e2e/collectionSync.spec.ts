@@ -1,41 +1,10 @@
-import type {Page} from '@playwright/test';
 import {addCard, publishCard} from './support/cards';
 import {getCardTile, openFolder} from './support/collection';
 import {setConnected} from './support/device';
+import {editQuantityOffline} from './support/offlineEdit';
 import {expect, test} from './support/test';
 import {acceptTrade, checkIn, proposeTrade, seedTrade} from './support/trades';
 import {createUser} from './support/users';
-
-async function editQuantityOffline(page: Page, quantity: number) {
-  await openFolder(page, 'Sin carpeta');
-  await getCardTile(page, 'Charizard').click();
-  await setConnected(page, false);
-  await page.getByRole('button', {name: 'Editar'}).click();
-  await page.getByRole('textbox', {name: 'Cantidad'}).fill(String(quantity));
-  await page.getByRole('button', {name: 'Guardar'}).click();
-  await expect(getCardTile(page, 'Charizard')).toHaveAccessibleName(
-    /Sin sincronizar/,
-  );
-}
-
-test('an offline edit survives a restart and then reaches the server', async ({
-  openApp,
-}) => {
-  const user = await createUser();
-  await addCard(user);
-  const page = await openApp(user);
-  await editQuantityOffline(page, 7);
-
-  await page.reload();
-  await expect(
-    page.getByRole('button', {name: /^Sin carpeta, 7 cartas/}),
-  ).toBeVisible();
-  await setConnected(page, true);
-
-  await expect
-    .poll(async () => (await user.api.get('/collection')).cards[0].quantity)
-    .toBe(7);
-});
 
 test('owning 4, setting 5 offline and trading 2 away leaves 3', async ({
   openApp,

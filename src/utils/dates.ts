@@ -1,6 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import type {TFunction} from 'i18next';
+import {getDateTimeFormat} from './intlFormats';
 
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_HOUR = 60;
@@ -12,7 +13,7 @@ export type DateInput = string | number | Date;
 /** Returns formatters for the device's time zone. */
 export function createDateFormatters(locale: string, t: TFunction) {
   function formatWith(date: DateInput, options: Intl.DateTimeFormatOptions) {
-    return new Intl.DateTimeFormat(locale, options).format(new Date(date));
+    return getDateTimeFormat(locale, options).format(new Date(date));
   }
 
   function formatTime(date: DateInput): string {

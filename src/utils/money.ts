@@ -5,6 +5,7 @@ import type {
   ExchangeRate,
   Money,
 } from '../services/generatedApi';
+import {getNumberFormat} from './intlFormats';
 import {formatGrouped} from './numbers';
 
 const MAX_INTEGER_DIGITS = 12;
@@ -20,37 +21,28 @@ export type AmountFailure = 'invalid' | 'ambiguous' | 'fractional' | 'tooLarge';
 export type ParsedAmount =
   {status: 'valid'; amount: Amount} | {status: 'empty' | AmountFailure};
 
-/** Constructing a formatter is slow on Hermes, and lists format an amount per row. */
-const currencyFormats = new Map<string, Intl.NumberFormat>();
-
 export function getFractionDigits(currency: Currency): number {
   return WHOLE_UNIT_CURRENCIES.includes(currency) ? 0 : 2;
 }
 
-function getCurrencyFormat(currency: Currency, locale: string) {
-  const key = `${locale} ${currency}`;
-  const fractionDigits = getFractionDigits(currency);
-  const format =
-    currencyFormats.get(key) ??
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: fractionDigits,
-      maximumFractionDigits: fractionDigits,
-    });
-  currencyFormats.set(key, format);
-  return format;
-}
-
 export function formatMoney({amount, currency}: Money, locale: string): string {
-  const rounded = new Big(amount).round(getFractionDigits(currency));
-  return formatGrouped(getCurrencyFormat(currency, locale), rounded.toNumber());
+  const fractionDigits = getFractionDigits(currency);
+  const format = getNumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+  return formatGrouped(
+    format,
+    new Big(amount).round(fractionDigits).toNumber(),
+  );
 }
 
 /** The text that an amount field starts with. `parseAmount` reads it back unchanged. */
 export function formatAmountInput(amount: Amount, locale: string): string {
   const value = new Big(amount);
-  return new Intl.NumberFormat(locale, {
+  return getNumberFormat(locale, {
     useGrouping: false,
     minimumFractionDigits: value.mod(1).eq(0) ? 0 : 2,
   }).format(value.toNumber());
@@ -79,7 +71,9 @@ export function convertMoney(
   if (sourceRate === undefined || targetRate === undefined) {
     return null;
   }
-  const amount = new Big(money.amount).times(targetRate).div(sourceRate);
+  const product = new Big(money.amount).times(targetRate);
+  // Division is the slowest step of a collection's total, and reference prices need none.
+  const amount = money.currency === 'USD' ? product : product.div(sourceRate);
   return {amount: amount.toFixed(getFractionDigits(currency)), currency};
 }
 

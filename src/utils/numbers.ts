@@ -1,3 +1,5 @@
+import {getNumberFormat} from './intlFormats';
+
 const SMALLEST_FIVE_DIGIT_NUMBER = 10_000;
 
 /**
@@ -23,7 +25,7 @@ export function formatNumber(
   locale: string,
   fractionDigits = 0,
 ): string {
-  const format = new Intl.NumberFormat(locale, {
+  const format = getNumberFormat(locale, {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   });

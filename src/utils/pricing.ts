@@ -1,5 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {
+  Amount,
   CatalogCard,
   Currency,
   ExchangeRate,
@@ -46,14 +47,17 @@ export function createPricing(
     return convertMoney(money, currency, exchangeRates) ?? money;
   }
 
+  // Memoized, since a large collection has few distinct prices.
+  const convertFromUsd = weakMapMemoize((amount: Amount) =>
+    convertForDisplay({amount, currency: 'USD'}),
+  );
+
   function getReferencePrice(
     card: Pick<CatalogCard, 'prices'>,
     finish: Finish,
   ): Price {
     const reference = findReferencePrice(card, finish);
-    const money =
-      reference &&
-      convertForDisplay({amount: reference.priceUsd, currency: 'USD'});
+    const money = reference && convertFromUsd(reference.priceUsd);
     return {money, reference};
   }
 

@@ -2,7 +2,10 @@ import {
   searchItems,
   sortItems,
 } from '../../../src/services/collection/browsing';
-import {summarizeItems} from '../../../src/services/collection/summary';
+import {
+  countStaleCopies,
+  summarizeItems,
+} from '../../../src/services/collection/summary';
 import {createPricing} from '../../../src/utils/pricing';
 import {
   buildCatalogCard,
@@ -20,6 +23,22 @@ function buildItem(overrides = {}, cardOverrides = {}) {
     isPending: false,
   };
 }
+
+test('countStaleCopies counts the copies whose reference price is over 7 days old', () => {
+  const buildPricedItem = (quantity, fetchedAt) =>
+    buildItem({quantity}, {prices: [buildReferencePrice({fetchedAt})]});
+  const items = [
+    buildPricedItem(3, '2030-01-02T23:59:59Z'),
+    buildPricedItem(2, '2030-01-03T00:00:00Z'),
+  ];
+
+  const actual = countStaleCopies(
+    summarizeItems(items, pricing),
+    Date.parse('2030-01-10T00:00:00Z'),
+  );
+
+  expect(actual).toBe(3);
+});
 
 describe('summarizeItems', () => {
   test("multiplies the price of the card's finish by its quantity", () => {

@@ -186,3 +186,20 @@ describe('with 10,000 cards', () => {
     expect(app.getWrittenKeys()).toEqual(expected);
   });
 });
+
+test('an edit is later than a synced one after a restart with the clock set back', async () => {
+  const app = await startStore(api);
+  app.dispatch(updateCard(row.id, {quantity: 5}));
+  const [syncedEdit] = app.select(selectUnsentEdits);
+  await app.sync();
+  const restartedApp = await restartOffline(app);
+  const now = jest.spyOn(Date, 'now').mockReturnValue(1_000);
+
+  restartedApp.dispatch(updateCard(row.id, {quantity: 6}));
+
+  now.mockRestore();
+  const [actual] = restartedApp.select(selectUnsentEdits);
+  expect(Date.parse(actual.editedAt)).toBeGreaterThan(
+    Date.parse(syncedEdit.editedAt),
+  );
+});

@@ -44,10 +44,10 @@ function indexQueue(queue: QueuedEdit[]): Table<QueuedEdit> {
 }
 
 function encodeMetadata(snapshot: CollectionSnapshot): string {
-  const {version, exchangeRates, pricesFetchedAt} = snapshot;
+  const {version, exchangeRates, pricesFetchedAt, lastEditTime} = snapshot;
   return JSON.stringify({
     formatVersion: SNAPSHOT_FORMAT_VERSION,
-    rows: [{version, exchangeRates, pricesFetchedAt}],
+    rows: [{version, exchangeRates, pricesFetchedAt, lastEditTime}],
   });
 }
 

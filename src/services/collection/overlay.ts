@@ -47,14 +47,27 @@ const applyCardEdit = weakMapMemoize(
   },
 );
 
-const createItem = weakMapMemoize(
-  (
-    row: OwnedCard,
-    card: CatalogCard,
-    folderId: string | null,
-    isPending: boolean,
-  ): CollectionItem => ({...row, card, folderId, isPending}),
-);
+/** One entry per row. `weakMapMemoize` would allocate a map per argument, for each of 50,000 rows. */
+const itemsByRow = new WeakMap<OwnedCard, CollectionItem>();
+
+function getItem(
+  row: OwnedCard,
+  card: CatalogCard,
+  folderId: string | null,
+  isPending: boolean,
+): CollectionItem {
+  const cachedItem = itemsByRow.get(row);
+  if (
+    cachedItem?.card === card &&
+    cachedItem.folderId === folderId &&
+    cachedItem.isPending === isPending
+  ) {
+    return cachedItem;
+  }
+  const item = {...row, card, folderId, isPending};
+  itemsByRow.set(row, item);
+  return item;
+}
 
 function setRow<Row>(table: Table<Row>, id: string, row: Row | undefined) {
   if (row === undefined) {
@@ -107,7 +120,7 @@ export function overlayCards(
       queuedCatalogCards[row.catalogCardId];
     const folderId =
       row.folderId !== null && row.folderId in folders ? row.folderId : null;
-    return card ? createItem(row, card, folderId, pendingIds.has(row.id)) : [];
+    return card ? getItem(row, card, folderId, pendingIds.has(row.id)) : [];
   });
 }
 

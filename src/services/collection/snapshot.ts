@@ -3,6 +3,7 @@ import type {
   CatalogCard,
   CollectionDelta,
   CollectionPrices,
+  OwnedCard,
 } from '../generatedApi';
 import type {CollectionSnapshot, Table} from './types';
 
@@ -13,6 +14,7 @@ export const EMPTY_SNAPSHOT: CollectionSnapshot = {
   catalogCards: {},
   exchangeRates: [],
   pricesFetchedAt: null,
+  lastEditTime: 0,
 };
 
 export function removeRows({
@@ -29,13 +31,63 @@ function upsertRows<Row extends {id: string}>(table: Table<Row>, rows: Row[]) {
   }
 }
 
-function removeUnownedCatalogCards({cards, catalogCards}: CollectionSnapshot) {
-  const ownedIds = new Set(Object.values(cards).map(row => row.catalogCardId));
-  for (const id of Object.keys(catalogCards)) {
-    if (!ownedIds.has(id)) {
-      delete catalogCards[id];
+/** Returns `table` itself when nothing changes, which spares copying and comparing all of its rows. */
+function updateTable<Row extends {id: string}>(
+  table: Table<Row>,
+  rows: Row[],
+  deletedIds: string[],
+): Table<Row> {
+  const isChanged =
+    deletedIds.some(id => id in table) ||
+    rows.some(
+      row => copyWithStructuralSharing(table[row.id], row) !== table[row.id],
+    );
+  if (!isChanged) {
+    return table;
+  }
+  const nextTable = {...table};
+  upsertRows(nextTable, rows);
+  for (const id of deletedIds) {
+    delete nextTable[id];
+  }
+  return nextTable;
+}
+
+/** The catalog cards of the rows that `page` replaced or deleted, unless a row of `cards` has them. */
+function findUnownedCatalogCardIds(
+  previousCards: Table<OwnedCard>,
+  cards: Table<OwnedCard>,
+  page: CollectionDelta,
+): string[] {
+  const candidateIds = new Set<string>();
+  for (const id of [...page.deletedIds, ...page.cards.map(row => row.id)]) {
+    const previousId = previousCards[id]?.catalogCardId;
+    if (previousId !== undefined && previousId !== cards[id]?.catalogCardId) {
+      candidateIds.add(previousId);
     }
   }
+  if (candidateIds.size > 0) {
+    Object.values(cards).forEach(row => candidateIds.delete(row.catalogCardId));
+  }
+  return [...candidateIds];
+}
+
+function applyPage(
+  snapshot: CollectionSnapshot,
+  page: CollectionDelta,
+): CollectionSnapshot {
+  const cards = updateTable(snapshot.cards, page.cards, page.deletedIds);
+  return {
+    ...snapshot,
+    version: page.version,
+    folders: updateTable(snapshot.folders, page.folders, page.deletedIds),
+    cards,
+    catalogCards: updateTable(
+      snapshot.catalogCards,
+      page.catalogCards,
+      findUnownedCatalogCardIds(snapshot.cards, cards, page),
+    ),
+  };
 }
 
 /** Applies every page of one delta, in order. `snapshot` is not modified. */
@@ -43,27 +95,9 @@ export function applyDelta(
   snapshot: CollectionSnapshot,
   pages: CollectionDelta[],
 ): CollectionSnapshot {
-  if (pages.every(page => page.version === snapshot.version)) {
-    return snapshot;
-  }
-  const nextSnapshot = {
-    ...snapshot,
-    folders: {...snapshot.folders},
-    cards: {...snapshot.cards},
-    catalogCards: {...snapshot.catalogCards},
-  };
-  for (const page of pages) {
-    upsertRows(nextSnapshot.folders, page.folders);
-    upsertRows(nextSnapshot.cards, page.cards);
-    upsertRows(nextSnapshot.catalogCards, page.catalogCards);
-    for (const id of page.deletedIds) {
-      delete nextSnapshot.folders[id];
-      delete nextSnapshot.cards[id];
-    }
-    nextSnapshot.version = page.version;
-  }
-  removeUnownedCatalogCards(nextSnapshot);
-  return nextSnapshot;
+  return pages.every(page => page.version === snapshot.version)
+    ? snapshot
+    : pages.reduce(applyPage, snapshot);
 }
 
 /** A card or finish that `prices` omits keeps its last price. */

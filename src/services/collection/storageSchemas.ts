@@ -22,6 +22,7 @@ export const metadataSchema = v.object({
     }),
   ),
   pricesFetchedAt: v.nullable(v.number()),
+  lastEditTime: v.number(),
 });
 
 export const folderSchema = v.object({

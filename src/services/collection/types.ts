@@ -18,6 +18,8 @@ export interface CollectionSnapshot {
   exchangeRates: ExchangeRate[];
   /** Server time in milliseconds since the epoch. */
   pricesFetchedAt: number | null;
+  /** No edit of this device that the rows contain is later. In milliseconds since the epoch. */
+  lastEditTime: number;
 }
 
 export interface QueuedEdit {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import {ownedCardSchema} from '../../services/collection/storageSchemas';
 import type {CollectionItem} from '../../services/collection/types';
 import type {AppThunk, RootState} from '../types';
 import {queueEdits, type EditDraft} from './queueEdits';
@@ -74,14 +76,12 @@ export const deleteCards =
  */
 export const restoreCards = (deletedCards: readonly DeletedCard[]): AppThunk =>
   queueEdits(
-    deletedCards.map(({item, viewedVersion}) => {
-      const {card, isPending: _isPending, ...restoredRow} = item;
-      return {
-        type: 'saveCard',
-        card: {id: item.id, quantity: item.quantity},
-        viewedVersion,
-        catalogCard: card,
-        restoredRow,
-      };
-    }),
+    deletedCards.map(({item, viewedVersion}) => ({
+      type: 'saveCard',
+      card: {id: item.id, quantity: item.quantity},
+      viewedVersion,
+      catalogCard: item.card,
+      // Parsing drops the fields that an item adds to its row.
+      restoredRow: v.parse(ownedCardSchema, item),
+    })),
   );

@@ -1,4 +1,9 @@
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {RequestError} from '../../services/apiError';
 import {EMPTY_SNAPSHOT} from '../../services/collection/snapshot';
 import type {
@@ -53,6 +58,11 @@ function getQueue(draft: CollectionState): QueuedEdit[] {
   return (original(draft) ?? draft).queue;
 }
 
+/** Immer skips a frozen object. Otherwise it walks every row to freeze it, at each delta. */
+function freezeSnapshot(snapshot: CollectionSnapshot): CollectionSnapshot {
+  return freeze(snapshot, false);
+}
+
 export const collectionSlice = createSlice({
   name: 'collection',
   initialState,
@@ -63,7 +73,11 @@ export const collectionSlice = createSlice({
     ) => ({
       ...initialState,
       ...payload,
-      lastEditTime: getLastEditTime(payload.queue),
+      snapshot: freezeSnapshot(payload.snapshot),
+      lastEditTime: Math.max(
+        payload.snapshot.lastEditTime,
+        getLastEditTime(payload.queue),
+      ),
     }),
     editsQueued(state, {payload}: PayloadAction<QueuedEdit[]>) {
       state.queue = getQueue(state).concat(payload);
@@ -86,13 +100,13 @@ export const collectionSlice = createSlice({
     /** The snapshot replaces the acknowledged edits in one step, so no row flickers. */
     deltaApplied(state, {payload}: PayloadAction<CollectionSnapshot>) {
       const queue = getQueue(state);
-      state.snapshot = payload;
+      state.snapshot = freezeSnapshot(payload);
       if (queue.some(entry => entry.isAcknowledged)) {
         state.queue = queue.filter(entry => !entry.isAcknowledged);
       }
     },
     pricesApplied(state, {payload}: PayloadAction<CollectionSnapshot>) {
-      state.snapshot = payload;
+      state.snapshot = freezeSnapshot(payload);
     },
     syncFinished(state, {payload}: PayloadAction<RequestError | null>) {
       state.syncError = payload;

@@ -5,6 +5,7 @@ import {
   applyPrices,
   removeRows,
 } from '../../services/collection/snapshot';
+import type {CollectionSnapshot} from '../../services/collection/types';
 import {generatedApi, type CollectionDelta} from '../../services/generatedApi';
 import {selectIsNetworkAvailable} from '../connection/connectionSlice';
 import {selectSignedInUserId} from '../session/sessionSlice';
@@ -19,6 +20,7 @@ import {pushEdits} from './pushEdits';
 import {requestForUser, SESSION_ENDED} from './requestForUser';
 
 const MAX_PRICE_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_CLOCK_ERROR_MS = 60_000;
 const UNCACHED_QUERY = {subscribe: false, forceRefetch: true};
 
 const {getCollection, getCollectionPrices} = generatedApi.endpoints;
@@ -37,6 +39,25 @@ const restoreCollection =
     }
     dispatch(collectionRestored({userId, ...storedCollection}));
     return null;
+  };
+
+/**
+ * The acknowledged edits leave the queue here, so `snapshot` takes over their
+ * latest time: after a restart with the clock set back, a new edit must still
+ * win. The server clamps times in the future, and so does this.
+ */
+const commitSnapshot =
+  (snapshot: CollectionSnapshot): AppThunk =>
+  (dispatch, getState, {serverClock}) => {
+    const {queue, lastEditTime} = getState().collection;
+    const maxEditTime = serverClock.getTime() + MAX_CLOCK_ERROR_MS;
+    dispatch(
+      deltaApplied(
+        queue.some(entry => entry.isAcknowledged)
+          ? {...snapshot, lastEditTime: Math.min(lastEditTime, maxEditTime)}
+          : snapshot,
+      ),
+    );
   };
 
 /**
@@ -70,7 +91,7 @@ const pullDelta =
     const {snapshot} = getState().collection;
     const baseSnapshot =
       sinceVersion === null ? removeRows(snapshot) : snapshot;
-    dispatch(deltaApplied(applyDelta(baseSnapshot, pages)));
+    dispatch(commitSnapshot(applyDelta(baseSnapshot, pages)));
     return null;
   };
 

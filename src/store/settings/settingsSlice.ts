@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import {FOLDER_VIEWS} from '../../services/collection/browsing';
 
 export const LANGUAGES = ['es', 'en'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -8,6 +9,7 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const settingsSchema = v.object({
   language: v.fallback(v.picklist(LANGUAGES), 'es'),
   themePreference: v.fallback(v.picklist(THEME_PREFERENCES), 'system'),
+  folderView: v.fallback(v.picklist(FOLDER_VIEWS), 'grid'),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -28,8 +30,10 @@ export const settingsSlice = createSlice({
   selectors: {
     selectLanguage: state => state.language,
     selectThemePreference: state => state.themePreference,
+    selectFolderView: state => state.folderView,
   },
 });
 
 export const {settingsRestored, settingsChanged} = settingsSlice.actions;
-export const {selectLanguage, selectThemePreference} = settingsSlice.selectors;
+export const {selectLanguage, selectThemePreference, selectFolderView} =
+  settingsSlice.selectors;

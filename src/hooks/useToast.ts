@@ -5,6 +5,8 @@ export interface ToastOptions {
   message: string;
   tone?: 'success' | 'error' | 'info';
   onUndo?: () => void;
+  /** `bottom` is for a screen whose search field must stay usable. The default is `top`. */
+  position?: 'top' | 'bottom';
 }
 
 function showToast(options: ToastOptions): void {
@@ -13,6 +15,7 @@ function showToast(options: ToastOptions): void {
   Toast.show({
     type: 'notice',
     props: options,
+    position: options.position ?? 'top',
     visibilityTime: needsMoreTime ? durations.toastWithAction : durations.toast,
   });
 }

@@ -9,7 +9,7 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible ? <ToastNotice options={props} onHide={hide} /> : null,
 };
 
-/** Toasts appear below the header, clear of the keyboard and of every main action. */
+/** By default toasts appear below the header, clear of the keyboard and of every main action. */
 function ToastHost() {
   const {sizes} = useTheme();
   const insets = useSafeAreaInsets();
@@ -19,6 +19,7 @@ function ToastHost() {
       config={TOAST_CONFIG}
       position="top"
       topOffset={insets.top + sizes.header}
+      bottomOffset={insets.bottom + sizes.row}
     />
   );
 }

@@ -31,6 +31,7 @@ export function useQuickAdd(
           copy: describeCopy(fields),
           folder: folderName,
         }),
+        position: 'bottom',
         onUndo: () => dispatch(removeCopies(ownedCardId, fields.quantity)),
       });
     },

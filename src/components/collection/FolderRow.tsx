@@ -27,7 +27,7 @@ function FolderRow({folderKey}: FolderRowProps) {
   const summary = useAppSelector(state =>
     selectFolderSummary(state, folderKey),
   );
-  const {cardCountText, valueText} = useSummaryText(summary);
+  const {cardCountText, valueText, isValueStale} = useSummaryText(summary);
   const cards = summary.coverItems.map(item => item.card);
 
   return (
@@ -54,7 +54,7 @@ function FolderRow({folderKey}: FolderRowProps) {
           <AppText variant="secondary" color="secondary">
             {cardCountText}
           </AppText>
-          <AppText variant="secondaryStrong">{valueText}</AppText>
+          <AppText variant="secondaryStrong" color={isValueStale ? 'secondary' : 'text'}>{valueText}</AppText>
         </View>
       </View>
       <Icon name="chevron-right" size="md" color="secondary" />

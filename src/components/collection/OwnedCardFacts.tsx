@@ -26,7 +26,7 @@ function OwnedCardFacts({item}: OwnedCardFactsProps) {
     () => summarizeItems([item], pricing),
     [item, pricing],
   );
-  const {valueText} = useSummaryText(summary);
+  const {valueText, isValueStale} = useSummaryText(summary);
 
   return (
     <Panel padding="none">
@@ -51,7 +51,7 @@ function OwnedCardFacts({item}: OwnedCardFactsProps) {
       )}
       <ListRow
         title={t('detail.totalValue')}
-        trailing={<AppText variant="bodyStrong">{valueText}</AppText>}
+        trailing={<AppText variant="bodyStrong" color={isValueStale ? 'secondary' : 'text'}>{valueText}</AppText>}
         hasDivider
       />
       <ListRow

@@ -22,6 +22,7 @@ import (
 	"trocarta/server/dev/demo"
 	"trocarta/server/dev/standin"
 	"trocarta/server/internal/app"
+	"trocarta/server/internal/catalog"
 )
 
 const maxConnectionCount = 10
@@ -34,7 +35,10 @@ type devConfig struct {
 	ReferenceDataDirectory string     `env:"REFERENCE_DATA_DIRECTORY"`
 	AllowedOrigins         []string   `env:"ALLOWED_ORIGINS" envDefault:"http://localhost:*,http://127.0.0.1:*"`
 	// IsDatabaseTemporary runs on a new database beside DatabaseURL's, and drops it on exit.
-	IsDatabaseTemporary bool `env:"TEMPORARY_DATABASE"`
+	IsDatabaseTemporary   bool `env:"TEMPORARY_DATABASE"`
+	IsProviderSyncEnabled bool `env:"PROVIDER_SYNC"`
+	Providers             app.ProviderConfig
+	CatalogRestrictions   catalog.Restrictions
 }
 
 func main() {
@@ -81,16 +85,21 @@ func runServer(ctx context.Context, config devConfig) error {
 		return err
 	}
 	clock, mailer := &standin.Clock{}, standin.NewMailer()
-	server, err := app.New(ctx, app.Config{
-		Database:       app.DatabaseConfig{URL: config.DatabaseURL, MaxConnectionCount: maxConnectionCount},
-		JWTSecret:      sha256.Sum256([]byte("development JWT secret")),
-		EncryptionKey:  sha256.Sum256([]byte("development encryption key")),
-		AllowedOrigins: config.AllowedOrigins,
-	}, app.Dependencies{
+	dependencies := app.Dependencies{
 		Clock:  clock.Now,
 		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
 		Mailer: mailer,
-	})
+	}
+	if config.IsProviderSyncEnabled {
+		dependencies.CatalogSources = config.Providers.BuildSources()
+	}
+	server, err := app.New(ctx, app.Config{
+		Database:            app.DatabaseConfig{URL: config.DatabaseURL, MaxConnectionCount: maxConnectionCount},
+		JWTSecret:           sha256.Sum256([]byte("development JWT secret")),
+		EncryptionKey:       sha256.Sum256([]byte("development encryption key")),
+		AllowedOrigins:      config.AllowedOrigins,
+		CatalogRestrictions: config.CatalogRestrictions,
+	}, dependencies)
 	if err != nil {
 		return err
 	}
@@ -113,5 +122,11 @@ func loadData(ctx context.Context, server *app.App, clock *standin.Clock, config
 	if err := demo.SavePrices(ctx, server); err != nil {
 		return err
 	}
-	return demo.Seed(ctx, server, clock)
+	if err := demo.Seed(ctx, server, clock); err != nil {
+		return err
+	}
+	if config.IsProviderSyncEnabled {
+		return demo.DeletePrices(ctx, server)
+	}
+	return nil
 }

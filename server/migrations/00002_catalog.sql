@@ -40,5 +40,19 @@ CREATE TABLE exchange_rates (
     fetched_at timestamptz NOT NULL
 );
 
+-- Outlives a sync, so that a later printing of a card gets its Spanish name at once.
+CREATE TABLE spanish_names (
+    game_id text NOT NULL REFERENCES catalog_versions (game_id),
+    name text NOT NULL,
+    name_es text NOT NULL CHECK (name_es <> ''),
+    PRIMARY KEY (game_id, name)
+);
+
+-- The newest provider build that was written completely.
+CREATE TABLE provider_builds (
+    game_id text PRIMARY KEY REFERENCES catalog_versions (game_id),
+    built_at timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE exchange_rates, reference_prices, catalog_cards, catalog_versions;
+DROP TABLE provider_builds, spanish_names, exchange_rates, reference_prices, catalog_cards, catalog_versions;

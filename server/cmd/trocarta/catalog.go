@@ -15,7 +15,7 @@ import (
 func newCatalogCommand() *cli.Command {
 	return &cli.Command{
 		Name:  "catalog",
-		Usage: "read and write catalog files: JSON Lines, compressed when the name ends in .gz",
+		Usage: "sync with the providers, or read and write catalog files: JSON Lines, compressed when the name ends in .gz",
 		Commands: []*cli.Command{
 			{
 				Name:      "import",
@@ -27,6 +27,12 @@ func newCatalogCommand() *cli.Command {
 				Action: runCatalogImport,
 			},
 			{Name: "export", Usage: "write every card and price", ArgsUsage: "FILE", Action: runCatalogExport},
+			{
+				Name:      "sync",
+				Usage:     "download cards, prices, exchange rates and Spanish names now",
+				ArgsUsage: "[exchange-rates | magic | pokemon | yugioh | lorcana | onepiece | spanish-names]...",
+				Action:    runCatalogSync,
+			},
 		},
 	}
 }

@@ -16,11 +16,13 @@ import (
 )
 
 type serverConfig struct {
-	Host     string     `env:"HOST"`
-	Port     string     `env:"PORT" envDefault:"8080"`
-	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	App      app.Config
-	SMTP     smtp.Config
+	Host                  string     `env:"HOST"`
+	Port                  string     `env:"PORT" envDefault:"8080"`
+	LogLevel              slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	IsProviderSyncEnabled bool       `env:"PROVIDER_SYNC" envDefault:"true"`
+	App                   app.Config
+	Providers             app.ProviderConfig
+	SMTP                  smtp.Config
 }
 
 func runServer(ctx context.Context, _ *cli.Command) error {
@@ -32,11 +34,15 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
-	server, err := app.New(ctx, config.App, app.Dependencies{
+	dependencies := app.Dependencies{
 		Clock:  database.GetSystemTime,
 		Logger: slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
 		Mailer: mailer,
-	})
+	}
+	if config.IsProviderSyncEnabled {
+		dependencies.CatalogSources = config.Providers.BuildSources()
+	}
+	server, err := app.New(ctx, config.App, dependencies)
 	if err != nil {
 		return err
 	}

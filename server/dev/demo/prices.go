@@ -11,6 +11,8 @@ import (
 
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/catalogsync"
+	"trocarta/server/internal/database"
 )
 
 // PriceSource makes the app label a price as demo data.
@@ -36,7 +38,13 @@ var (
 )
 
 // SavePrices dates invented prices and exchange rates today, so that they never show as outdated.
+// It writes nothing to a database that a provider has written to.
 func SavePrices(ctx context.Context, server *app.App) error {
+	syncCount, err := database.CountRows(server.DB.WithContext(ctx).Table("job_runs").
+		Where("queue = ? AND succeeded_at IS NOT NULL", catalogsync.QueueName))
+	if err != nil || syncCount > 0 {
+		return err
+	}
 	today := server.Clock().Truncate(day)
 	pricedRecords := func(yield func(catalog.Record, error) bool) {
 		for record, err := range catalog.ReadStarterRecords() {
@@ -53,6 +61,16 @@ func SavePrices(ctx context.Context, server *app.App) error {
 		rates = append(rates, catalog.ExchangeRate{Currency: currency, UnitsPerUSD: decimal.RequireFromString(units), FetchedAt: today})
 	}
 	return server.Catalog.SaveExchangeRates(ctx, rates)
+}
+
+// DeletePrices removes the demo prices, whose date would win over a provider's build of yesterday.
+func DeletePrices(ctx context.Context, server *app.App) error {
+	err := server.DB.WithContext(ctx).Exec(`WITH deleted AS (DELETE FROM reference_prices WHERE source = ? RETURNING 1)
+		UPDATE catalog_versions SET version = version + 1 WHERE EXISTS (TABLE deleted)`, PriceSource).Error
+	if err != nil {
+		return err
+	}
+	return server.Catalog.Refresh(ctx)
 }
 
 // addPrices gives a card the same price on every run, in a range that suits its rarity.

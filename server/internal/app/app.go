@@ -12,12 +12,14 @@ import (
 	"trocarta/server/internal/accountdata"
 	"trocarta/server/internal/auth"
 	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/catalogsync"
 	"trocarta/server/internal/chat"
 	"trocarta/server/internal/collectionsync"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
 	"trocarta/server/internal/events"
 	"trocarta/server/internal/httpapi"
+	"trocarta/server/internal/jobrun"
 	"trocarta/server/internal/listing"
 	"trocarta/server/internal/rating"
 	"trocarta/server/internal/realtime"
@@ -39,6 +41,8 @@ type App struct {
 	CollectionSync *collectionsync.Service
 	AccountData    *accountdata.Service
 	Catalog        *catalog.Service
+	CatalogSync    *catalogsync.Service
+	Jobs           *jobrun.Runner
 	SafeZones      *safezone.Service
 	Chat           *chat.Service
 	Trades         *trade.Service
@@ -78,7 +82,9 @@ func (a *App) wireServices() error {
 	publisher := events.NewPublisher(a.DB, a.Logger)
 
 	a.Accounts = account.NewService(a.DB, cipher, a.Clock)
-	a.Catalog = catalog.NewService(a.DB, a.Clock)
+	a.Catalog = catalog.NewService(a.DB, a.Clock, catalog.WithRestrictions(a.CatalogRestrictions))
+	a.CatalogSync = catalogsync.NewService(a.DB, a.Catalog, a.Clock)
+	a.Jobs = jobrun.NewRunner(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
 	a.Inventory = listing.NewInventory(publisher, a.Clock)
 	a.SafeZones = safezone.NewService(a.DB)

@@ -8,6 +8,8 @@ import (
 	"slices"
 
 	"trocarta/server/internal/auth"
+	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/catalogsync"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
 )
@@ -19,10 +21,11 @@ type DatabaseConfig struct {
 
 // Config is documented in docs/configuration.md.
 type Config struct {
-	Database       DatabaseConfig
-	JWTSecret      Secret   `env:"JWT_SECRET,notEmpty"`
-	EncryptionKey  Secret   `env:"ENCRYPTION_KEY,notEmpty"`
-	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
+	Database            DatabaseConfig
+	CatalogRestrictions catalog.Restrictions
+	JWTSecret           Secret   `env:"JWT_SECRET,notEmpty"`
+	EncryptionKey       Secret   `env:"ENCRYPTION_KEY,notEmpty"`
+	AllowedOrigins      []string `env:"ALLOWED_ORIGINS"`
 }
 
 // IsOriginAllowed matches a browser origin against AllowedOrigins, in which `*` is a wildcard.
@@ -38,6 +41,8 @@ type Dependencies struct {
 	Clock  database.Clock
 	Logger *slog.Logger
 	Mailer auth.Mailer
+	// CatalogSources is nil for a server that calls no data provider.
+	CatalogSources *catalogsync.Sources
 }
 
 // Secret is a random key, written in base64 in the environment.

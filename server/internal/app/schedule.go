@@ -4,9 +4,12 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/robfig/cron/v3"
+
+	"trocarta/server/internal/jobrun"
 )
 
 type scheduledJob struct {
@@ -14,16 +17,30 @@ type scheduledJob struct {
 	// schedule is a cron expression in UTC.
 	schedule string
 	run      func(context.Context) error
+	// runsAtStartup adds one run in the background when the server starts.
+	runsAtStartup bool
 }
 
 // listJobs returns jobs that are safe to run on every replica at once.
 func (a *App) listJobs() []scheduledJob {
-	return []scheduledJob{
+	jobs := []scheduledJob{
 		{name: "delete expired sign-in rows", schedule: "@hourly", run: a.Auth.DeleteExpiredRows},
 		{name: "sweep trades", schedule: "* * * * *", run: a.Trades.Sweep},
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
 		{name: "refresh catalog columns of listings", schedule: "@hourly", run: a.Listings.RefreshCatalogColumns},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},
+	}
+	if a.CatalogSources != nil {
+		jobs = append(jobs, a.scheduleQueue(a.CatalogSync.BuildQueue(*a.CatalogSources, a.Logger)))
+	}
+	return jobs
+}
+
+// scheduleQueue polls queue, whose jobs each run on only one replica in each period.
+func (a *App) scheduleQueue(queue jobrun.Queue) scheduledJob {
+	return scheduledJob{
+		name: queue.Name, schedule: "* * * * *", runsAtStartup: true,
+		run: func(ctx context.Context) error { return a.Jobs.RunDueJobs(ctx, queue) },
 	}
 }
 
@@ -31,8 +48,9 @@ func (a *App) listJobs() []scheduledJob {
 func (a *App) runScheduler(ctx context.Context) error {
 	panicLogger := cron.PrintfLogger(slog.NewLogLogger(a.Logger.Handler(), slog.LevelError))
 	scheduler := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger), cron.Recover(panicLogger)))
+	var startupJobs []cron.Job
 	for _, job := range a.listJobs() {
-		_, err := scheduler.AddFunc(job.schedule, func() {
+		entryID, err := scheduler.AddFunc(job.schedule, func() {
 			if err := job.run(ctx); err != nil && ctx.Err() == nil {
 				a.Logger.ErrorContext(ctx, "job failed", "job", job.name, "error", err)
 			}
@@ -40,6 +58,14 @@ func (a *App) runScheduler(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("schedule job %q: %w", job.name, err)
 		}
+		if job.runsAtStartup {
+			startupJobs = append(startupJobs, scheduler.Entry(entryID).WrappedJob)
+		}
+	}
+	var startupRuns sync.WaitGroup
+	defer startupRuns.Wait()
+	for _, job := range startupJobs {
+		startupRuns.Go(job.Run)
 	}
 	scheduler.Start()
 	<-ctx.Done()

@@ -57,11 +57,13 @@ func visitCards(db *gorm.DB, visit func(card *Card, providerID string) error, qu
 	return nil
 }
 
-// readCards returns the cards that satisfy the SQL condition. Equal strings share their memory.
-func readCards(db *gorm.DB, condition string, argument any) ([]*Card, error) {
+// readCards returns the cards that satisfy the SQL condition, without their restricted data. Every
+// card that the service serves comes from here. Equal strings share their memory.
+func (service *Service) readCards(db *gorm.DB, condition string, argument any) ([]*Card, error) {
 	var cards []*Card
 	pool := stringPool{}
 	err := visitCards(db, func(card *Card, _ string) error {
+		service.restrictions.restrictCard(card)
 		pool.intern(&card.GameID, &card.SetCode, &card.SetName, &card.Number, &card.Name, &card.NameEs, &card.NameKey, &card.Rarity)
 		for index := range card.Prices {
 			pool.intern(&card.Prices[index].Source)

@@ -61,7 +61,8 @@ func (record *Record) getID() string {
 	return cmp.Or(record.ID, record.GameID+"-"+record.ProviderID)
 }
 
-func (record *Record) validate(now time.Time) error {
+// Validate returns the reason why SaveRecords would reject the record at the time now.
+func (record *Record) Validate(now time.Time) error {
 	if !slices.Contains(gameIDs, record.GameID) {
 		return fmt.Errorf("gameId %q is not one of %s", record.GameID, strings.Join(gameIDs, ", "))
 	}

@@ -17,22 +17,30 @@ const largeIndexCardCount = 10_000
 
 // Service reads and writes the catalog. Its methods are safe for concurrent use.
 type Service struct {
-	db    *gorm.DB
-	clock database.Clock
+	db           *gorm.DB
+	clock        database.Clock
+	restrictions Restrictions
 	// indexes has a fixed entry for each game; only the pointers change.
 	indexes map[string]*atomic.Pointer[gameIndex]
 	// refreshMutex keeps a slow rebuild from replacing a newer index.
 	refreshMutex sync.Mutex
 }
 
+// Option configures a Service.
+type Option func(*Service)
+
 // NewService returns a service whose indexes are empty until the first Refresh or write.
-func NewService(db *gorm.DB, clock database.Clock) *Service {
+func NewService(db *gorm.DB, clock database.Clock, options ...Option) *Service {
 	indexes := make(map[string]*atomic.Pointer[gameIndex], len(gameIDs))
 	for _, gameID := range gameIDs {
 		indexes[gameID] = new(atomic.Pointer[gameIndex])
 		indexes[gameID].Store(buildGameIndex(0, nil))
 	}
-	return &Service{db: db, clock: clock, indexes: indexes}
+	service := &Service{db: db, clock: clock, indexes: indexes}
+	for _, applyOption := range options {
+		applyOption(service)
+	}
+	return service
 }
 
 type catalogVersion struct {
@@ -55,7 +63,7 @@ func (service *Service) Refresh(ctx context.Context) error {
 		if !isSupported || index.Load().version == stored.Version {
 			continue
 		}
-		cards, err := readCards(service.db.WithContext(ctx), "card.game_id = ?", stored.GameID)
+		cards, err := service.readCards(service.db.WithContext(ctx), "card.game_id = ?", stored.GameID)
 		if err != nil {
 			return fmt.Errorf("index game %s: %w", stored.GameID, err)
 		}
@@ -93,7 +101,7 @@ func (service *Service) getCards(db *gorm.DB, ids []string) (map[string]*Card, e
 		return cardsByID, nil
 	}
 
-	cards, err := readCards(db, "card.id IN ?", missingIDs)
+	cards, err := service.readCards(db, "card.id IN ?", missingIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -88,7 +88,7 @@ func (service *Service) stageRecords(ctx context.Context, tx pgx.Tx, records ite
 		if sourceErr = err; !hasRecord || err != nil {
 			return nil, err
 		}
-		if err := record.validate(now); err != nil {
+		if err := record.Validate(now); err != nil {
 			sourceErr = &RecordError{Position: record.Position, Cause: err}
 			return nil, sourceErr
 		}

@@ -1,0 +1,50 @@
+package catalogsync
+
+import (
+	"context"
+	"errors"
+
+	"gorm.io/gorm"
+
+	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/database"
+)
+
+// Service writes each download completely or not at all.
+type Service struct {
+	db      *gorm.DB
+	catalog *catalog.Service
+	clock   database.Clock
+}
+
+func NewService(db *gorm.DB, catalogService *catalog.Service, clock database.Clock) *Service {
+	return &Service{db: db, catalog: catalogService, clock: clock}
+}
+
+// SyncExchangeRates stores the rates of source and returns their number.
+func (service *Service) SyncExchangeRates(ctx context.Context, source RateSource) (int, error) {
+	rates, err := source.FetchRates(ctx)
+	if err != nil {
+		return 0, err
+	}
+	if len(rates) == 0 {
+		return 0, errors.New("the provider returned no exchange rate")
+	}
+	fetchedAt := service.clock()
+	for index := range rates {
+		rates[index].FetchedAt = fetchedAt
+	}
+	return len(rates), service.catalog.SaveExchangeRates(ctx, rates)
+}
+
+// SyncSpanishNames stores the names of source and returns the number of changed cards.
+func (service *Service) SyncSpanishNames(ctx context.Context, source SpanishNameSource, gameID string) (int64, error) {
+	spanishNames, err := source.FetchSpanishNames(ctx)
+	if err != nil {
+		return 0, err
+	}
+	if len(spanishNames) == 0 {
+		return 0, errors.New("the provider returned no Spanish name")
+	}
+	return service.catalog.SaveSpanishNames(ctx, gameID, spanishNames)
+}

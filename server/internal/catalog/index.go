@@ -55,14 +55,22 @@ func buildGameIndex(version int64, cards []*Card) *gameIndex {
 }
 
 // rankCards puts one printing of every name before the second printing of any, so that one name
-// does not fill a page. Shorter names come first. It groups by spelling and not by name key,
-// because names that differ only in case or punctuation can be different cards.
+// does not fill a page. Shorter names come first, then bundled printings. It groups by spelling and
+// not by name key, because names that differ only in case or punctuation can be different cards.
 func rankCards(cards []*Card) []*Card {
+	isStarter := getStarterIDs()
 	compareNames := func(left, right *Card) int {
 		if difference := len(left.Name) - len(right.Name); difference != 0 {
 			return difference
 		}
-		return strings.Compare(left.ID, right.ID)
+		switch isLeftStarter := isStarter[left.ID]; {
+		case isLeftStarter == isStarter[right.ID]:
+			return strings.Compare(left.ID, right.ID)
+		case isLeftStarter:
+			return -1
+		default:
+			return 1
+		}
 	}
 
 	var cardsByOrdinal [][]*Card

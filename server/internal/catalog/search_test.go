@@ -167,3 +167,14 @@ func TestListSetsCountsDistinctNumbers(t *testing.T) {
 
 	assert.Equal(t, []catalog.Set{{Code: "ZZ", Name: "Aquapolis", CardCount: 1}, {Code: "BS", Name: "Base Set", CardCount: 2}}, actual)
 }
+
+func TestSearchRanksBundledPrintingBeforeOtherPrintings(t *testing.T) {
+	t.Parallel()
+	service, _ := openService(t)
+	saveRecords(t, service, buildRecord("pokemon-1", "11/108", "Charizard"), buildRecord("pokemon-bs-4", "004/102", "Charizard"))
+
+	page, err := service.SearchCards(catalog.SearchQuery{GameID: catalog.GamePokemon, Text: "char"})
+
+	require.NoError(t, err)
+	assert.Equal(t, "pokemon-bs-4", page.Items[0].ID)
+}

@@ -6,6 +6,7 @@ import (
 	_ "embed" // Required by the go:embed directive.
 	"fmt"
 	"iter"
+	"sync"
 )
 
 //go:embed starter.jsonl
@@ -15,6 +16,15 @@ var starterCatalog []byte
 func ReadStarterRecords() iter.Seq2[Record, error] {
 	return ReadRecords(bytes.NewReader(starterCatalog))
 }
+
+// getStarterIDs returns the ids of the bundled cards, which are the best-known printings.
+var getStarterIDs = sync.OnceValue(func() map[string]bool {
+	ids := map[string]bool{}
+	for record := range ReadStarterRecords() {
+		ids[record.ID] = true
+	}
+	return ids
+})
 
 // EnsureStarterCatalog adds the bundled cards that the database lacks, and refreshes the index.
 // It never overwrites what an import or a provider wrote, so it is safe on every start.

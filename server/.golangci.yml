@@ -31,6 +31,7 @@ linters:
             - '**/internal/encryption/**'
             - '**/internal/events/**'
             - '**/internal/geo/**'
+            - '**/internal/jobrun/**'
             - '**/internal/money/**'
           deny:
             - pkg: trocarta/server/internal/account$
@@ -45,6 +46,7 @@ linters:
             - pkg: trocarta/server/internal/listing$
             - pkg: trocarta/server/internal/trade$
             - pkg: trocarta/server/internal/accountdata$
+            - pkg: trocarta/server/internal/catalogsync$
             - pkg: trocarta/server/internal/collectionsync$
             - pkg: trocarta/server/internal/importer$
             - pkg: trocarta/server/internal/match$
@@ -72,6 +74,7 @@ linters:
             - pkg: trocarta/server/internal/listing$
             - pkg: trocarta/server/internal/trade$
             - pkg: trocarta/server/internal/accountdata$
+            - pkg: trocarta/server/internal/catalogsync$
             - pkg: trocarta/server/internal/collectionsync$
             - pkg: trocarta/server/internal/importer$
             - pkg: trocarta/server/internal/match$
@@ -96,6 +99,7 @@ linters:
             - pkg: trocarta/server/internal/listing$
             - pkg: trocarta/server/internal/trade$
             - pkg: trocarta/server/internal/accountdata$
+            - pkg: trocarta/server/internal/catalogsync$
             - pkg: trocarta/server/internal/collectionsync$
             - pkg: trocarta/server/internal/importer$
             - pkg: trocarta/server/internal/match$
@@ -115,6 +119,7 @@ linters:
           deny:
             - pkg: trocarta/server/internal/trade$
             - pkg: trocarta/server/internal/accountdata$
+            - pkg: trocarta/server/internal/catalogsync$
             - pkg: trocarta/server/internal/collectionsync$
             - pkg: trocarta/server/internal/importer$
             - pkg: trocarta/server/internal/match$
@@ -132,6 +137,7 @@ linters:
             - '**/internal/trade/**'
           deny:
             - pkg: trocarta/server/internal/accountdata$
+            - pkg: trocarta/server/internal/catalogsync$
             - pkg: trocarta/server/internal/collectionsync$
             - pkg: trocarta/server/internal/importer$
             - pkg: trocarta/server/internal/match$
@@ -147,6 +153,7 @@ linters:
           files:
             - '!$test'
             - '**/internal/accountdata/**'
+            - '**/internal/catalogsync/**'
             - '**/internal/collectionsync/**'
             - '**/internal/importer/**'
             - '**/internal/match/**'

@@ -91,7 +91,7 @@ func runServer(ctx context.Context, config devConfig) error {
 		Mailer: mailer,
 	}
 	if config.IsProviderSyncEnabled {
-		dependencies.CatalogSources = config.Providers.BuildSources()
+		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)
 	}
 	server, err := app.New(ctx, app.Config{
 		Database:            app.DatabaseConfig{URL: config.DatabaseURL, MaxConnectionCount: maxConnectionCount},

@@ -32,7 +32,7 @@ func runCatalogSync(ctx context.Context, command *cli.Command) error {
 	logger := slog.New(slog.NewTextHandler(command.Root().Writer, nil))
 	return runWithDatabase(ctx, func(db *gorm.DB) error {
 		catalogService := catalog.NewService(db, database.GetSystemTime, catalog.WithRestrictions(config.Restrictions))
-		queue := catalogsync.NewService(db, catalogService, database.GetSystemTime).BuildQueue(*config.Providers.BuildSources(), logger)
+		queue := catalogsync.NewService(db, catalogService, database.GetSystemTime).BuildQueue(*config.Providers.BuildSources(logger), logger)
 		if queue.Jobs, err = selectJobs(queue.Jobs, command.Args().Slice()); err != nil {
 			return err
 		}

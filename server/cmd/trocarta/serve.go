@@ -40,7 +40,7 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 		Mailer: mailer,
 	}
 	if config.IsProviderSyncEnabled {
-		dependencies.CatalogSources = config.Providers.BuildSources()
+		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)
 	}
 	server, err := app.New(ctx, config.App, dependencies)
 	if err != nil {

@@ -26,30 +26,38 @@ type Server struct {
 	httpClient *http.Client
 }
 
-// StartServer starts a server that stops when the test ends.
-func StartServer(t testing.TB) *Server {
+// Option changes a server's settings before it starts.
+type Option func(*app.Config, *app.Dependencies)
+
+// StartServer starts a server that stops when the test ends. By default it calls no provider.
+func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	return startServer(t, databasetest.CreateDatabase(t), &standin.Clock{})
+	return startServer(t, databasetest.CreateDatabase(t), &standin.Clock{}, options)
 }
 
 // StartReplica starts another server on the same database and clock.
-func (s *Server) StartReplica() *Server {
+func (s *Server) StartReplica(options ...Option) *Server {
 	s.t.Helper()
-	return startServer(s.t, s.App.Database.URL, s.Clock)
+	return startServer(s.t, s.App.Database.URL, s.Clock, options)
 }
 
-func startServer(t testing.TB, databaseURL string, clock *standin.Clock) *Server {
+func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options []Option) *Server {
 	t.Helper()
 	mailer := standin.NewMailer()
-	application, err := app.New(t.Context(), app.Config{
+	config := app.Config{
 		Database:      app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
 		JWTSecret:     sha256.Sum256([]byte("test JWT secret")),
 		EncryptionKey: sha256.Sum256([]byte("test encryption key")),
-	}, app.Dependencies{
+	}
+	dependencies := app.Dependencies{
 		Clock:  clock.Now,
 		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Mailer: mailer,
-	})
+	}
+	for _, applyOption := range options {
+		applyOption(&config, &dependencies)
+	}
+	application, err := app.New(t.Context(), config, dependencies)
 	require.NoError(t, err)
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)

@@ -2,6 +2,7 @@ package app
 
 import (
 	"fmt"
+	"log/slog"
 	"net/url"
 	"strings"
 
@@ -21,10 +22,10 @@ type ProviderConfig struct {
 }
 
 // BuildSources returns the real clients. It sends no request.
-func (c ProviderConfig) BuildSources() *catalogsync.Sources {
+func (c ProviderConfig) BuildSources(logger *slog.Logger) *catalogsync.Sources {
 	downloader := download.NewClient(download.GetDefaultOptions())
 	scryfallClient := scryfall.NewClient(string(c.ScryfallURL), downloader)
-	tcgcsvClient := tcgcsv.NewClient(string(c.TCGCSVURL), downloader)
+	tcgcsvClient := tcgcsv.NewClient(string(c.TCGCSVURL), downloader, logger)
 	return &catalogsync.Sources{
 		Rates: frankfurter.NewClient(string(c.FrankfurterURL), downloader),
 		Games: []catalogsync.GameSource{

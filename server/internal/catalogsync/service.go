@@ -3,11 +3,13 @@ package catalogsync
 import (
 	"context"
 	"errors"
+	"slices"
 
 	"gorm.io/gorm"
 
 	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/money"
 )
 
 // Service writes each download completely or not at all.
@@ -21,14 +23,15 @@ func NewService(db *gorm.DB, catalogService *catalog.Service, clock database.Clo
 	return &Service{db: db, catalog: catalogService, clock: clock}
 }
 
-// SyncExchangeRates stores the rates of source and returns their number.
+// SyncExchangeRates stores the rates of the supported currencies and returns their number.
 func (service *Service) SyncExchangeRates(ctx context.Context, source RateSource) (int, error) {
 	rates, err := source.FetchRates(ctx)
 	if err != nil {
 		return 0, err
 	}
+	rates = slices.DeleteFunc(rates, func(rate catalog.ExchangeRate) bool { return !money.IsSupportedCurrency(rate.Currency) })
 	if len(rates) == 0 {
-		return 0, errors.New("the provider returned no exchange rate")
+		return 0, errors.New("the provider returned no rate of a supported currency")
 	}
 	fetchedAt := service.clock()
 	for index := range rates {

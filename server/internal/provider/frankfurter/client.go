@@ -3,7 +3,6 @@ package frankfurter
 
 import (
 	"context"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -13,8 +12,6 @@ import (
 	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/provider/download"
 )
-
-var currencyPattern = regexp.MustCompile(`^[A-Z]{3}$`)
 
 type rateRow struct {
 	Date  string          `json:"date"`
@@ -43,7 +40,7 @@ func (client *Client) FetchRates(ctx context.Context) ([]catalog.ExchangeRate, e
 
 	var rates []catalog.ExchangeRate
 	for _, row := range rows {
-		if row.Base == "USD" && currencyPattern.MatchString(row.Quote) && row.Rate.IsPositive() {
+		if row.Base == "USD" && row.Rate.IsPositive() {
 			rates = append(rates, catalog.ExchangeRate{Currency: row.Quote, UnitsPerUSD: row.Rate})
 		}
 	}

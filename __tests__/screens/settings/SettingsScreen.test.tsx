@@ -30,6 +30,18 @@ test('choosing a currency saves it', async () => {
   );
 });
 
+test('the currency shows its exchange rate and date', async () => {
+  await renderScreen(SettingsScreen, {api});
+
+  expect(await screen.findByText('1 USD = 0,90 EUR · hoy')).toBeOnTheScreen();
+});
+
+test('a currency without a rate says that prices are in dollars', async () => {
+  await renderScreen(SettingsScreen, {api, user: buildUser({currency: 'CUP'})});
+
+  expect(await screen.findByText(/precios en dólares/)).toBeOnTheScreen();
+});
+
 test('a failed currency change is shown', async () => {
   api.handle('PATCH /me', () => NETWORK_ERROR);
   await renderScreen(SettingsScreen, {api});

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useExchangeRateText} from '../../hooks/useExchangeRateText';
 import {useToast} from '../../hooks/useToast';
 import {useUpdateMeMutation, type Currency} from '../../services/generatedApi';
 import {CURRENCIES} from '../../utils/currencies';
@@ -18,6 +19,7 @@ function MarketSettings() {
   const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
   const homeRegion = findHomeRegion(user);
+  const exchangeRateText = useExchangeRateText(user.currency);
   const [updateMe, {isLoading}] = useUpdateMeMutation();
   const [isRegionVisible, setIsRegionVisible] = useState(false);
 
@@ -52,6 +54,7 @@ function MarketSettings() {
       <PickerRow
         icon="cash-multiple"
         title={t('currency.title')}
+        subtitle={exchangeRateText}
         searchPlaceholder={t('currency.search')}
         options={CURRENCIES.map(currency => ({
           value: currency,

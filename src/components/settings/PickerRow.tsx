@@ -6,6 +6,7 @@ import PickerSheet from '../shared/PickerSheet';
 interface PickerRowProps<Value extends string> {
   icon: IconName;
   title: string;
+  subtitle?: string;
   options: {value: Value; label: string; description?: string}[];
   value: Value;
   searchPlaceholder?: string;
@@ -17,6 +18,7 @@ interface PickerRowProps<Value extends string> {
 /** A row that shows the selected option and opens a sheet to change it. */
 function PickerRow<Value extends string>({
   icon,
+  subtitle,
   isDisabled,
   hasDivider,
   ...pickerProps
@@ -29,6 +31,7 @@ function PickerRow<Value extends string>({
       <ListRow
         icon={icon}
         title={title}
+        subtitle={subtitle}
         value={options.find(option => option.value === value)?.label}
         isDisabled={isDisabled}
         hasDivider={hasDivider}

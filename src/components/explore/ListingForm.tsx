@@ -4,22 +4,21 @@ import {useListingForm} from '../../hooks/useListingForm';
 import {useTheme} from '../../hooks/useTheme';
 import type {CollectionItem} from '../../services/collection/types';
 import type {Listing} from '../../services/generatedApi';
-import {LISTING_MODES, MAX_NOTE_LENGTH} from '../../utils/listingForm';
+import {MAX_NOTE_LENGTH} from '../../utils/listingForm';
 import {countCodePoints} from '../../utils/validation';
 import ActionBar from '../shared/ActionBar';
 import Banner from '../shared/Banner';
 import Button from '../shared/Button';
 import ConfirmDialog from '../shared/ConfirmDialog';
-import FormField from '../shared/FormField';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
 import ScreenScroll from '../shared/ScreenScroll';
-import SegmentedControl from '../shared/SegmentedControl';
 import Stepper from '../shared/Stepper';
 import TextField from '../shared/TextField';
 import AskPriceField from './AskPriceField';
 import Footnote from './Footnote';
 import ListingCardPanel from './ListingCardPanel';
+import ListingModeField from './ListingModeField';
 
 interface ListingFormProps {
   item: CollectionItem;
@@ -46,19 +45,10 @@ function ListingForm({item, listing, onSaved}: ListingFormProps) {
     <>
       <ScreenScroll contentContainerStyle={{gap: spacing.lg}}>
         <ListingCardPanel item={item} />
-        <FormField
-          label={t('publish.mode')}
-          hint={t(`publish.modeHints.${values.mode}`)}>
-          <SegmentedControl
-            label={t('publish.mode')}
-            options={LISTING_MODES.map(mode => ({
-              value: mode,
-              label: t(`publish.modes.${mode}`),
-            }))}
-            value={values.mode}
-            onChange={mode => setFieldValue('mode', mode)}
-          />
-        </FormField>
+        <ListingModeField
+          mode={values.mode}
+          onChange={mode => setFieldValue('mode', mode)}
+        />
         <Panel padding="none">
           <ListRow
             title={t('card:fields.quantity')}

@@ -26,9 +26,9 @@ function ActionMenu({isVisible, onClose, title, actions}: ActionMenuProps) {
       onClose={onClose}
       title={title ?? t('actions.more')}
       layout="rows">
-      {actions.map(({label, icon, isDestructive, onPress}) => (
+      {actions.map(({label, icon, isDestructive, onPress}, index) => (
         <ListRow
-          key={label}
+          key={index}
           title={label}
           icon={icon}
           trailing={null}

@@ -1,43 +1,27 @@
-import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import CardGrid from '../../components/collection/CardGrid';
 import CollectionGate from '../../components/collection/CollectionGate';
-import FolderMenu from '../../components/collection/FolderMenu';
-import FolderSummaryBar from '../../components/collection/FolderSummaryBar';
 import SyncBanner from '../../components/collection/SyncBanner';
+import FolderCards from '../../components/folder/FolderCards';
+import FolderHeader from '../../components/folder/FolderHeader';
+import FolderToolbar from '../../components/folder/FolderToolbar';
+import SelectionBar from '../../components/folder/SelectionBar';
 import EmptyState from '../../components/shared/EmptyState';
 import FloatingButton from '../../components/shared/FloatingButton';
 import Screen from '../../components/shared/Screen';
-import ScreenHeader from '../../components/shared/ScreenHeader';
-import SearchField from '../../components/shared/SearchField';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {useCardSelection} from '../../hooks/useCardSelection';
+import {useFolderBrowsing} from '../../hooks/useFolderBrowsing';
 import {useFolderName} from '../../hooks/useFolderName';
-import {usePricing} from '../../hooks/usePricing';
-import {useThemedStyles} from '../../hooks/useThemedStyles';
-import {useVisibleItems} from '../../hooks/useVisibleItems';
 import type {RootScreenProps} from '../../navigation/routes';
-import {
-  ALL_CARDS_KEY,
-  UNFILED_KEY,
-  type SortOrder,
-} from '../../services/collection/browsing';
-import {summarizeItems} from '../../services/collection/summary';
+import {ALL_CARDS_KEY, UNFILED_KEY} from '../../services/collection/browsing';
 import {
   selectFolderItems,
   selectFoldersById,
 } from '../../store/collection/selectors';
-import type {Theme} from '../../theme/theme';
 
 function FolderScreen({navigation, route}: RootScreenProps<'Folder'>) {
-  const {isSearchFocused} = route.params;
   const {t} = useTranslation('collection');
-  const styles = useThemedStyles(createStyles);
   const getFolderName = useFolderName();
-  const pricing = usePricing();
-  const [query, setQuery] = useState('');
-  const [sortOrder, setSortOrder] = useState<SortOrder>('recent');
-
   const folder = useAppSelector(
     state => selectFoldersById(state)[route.params.folderKey],
   );
@@ -45,12 +29,12 @@ function FolderScreen({navigation, route}: RootScreenProps<'Folder'>) {
   // If the folder is deleted or rejected while open, the screen follows its cards to Unfiled.
   const folderKey = isAllCards ? ALL_CARDS_KEY : (folder?.id ?? UNFILED_KEY);
   const items = useAppSelector(state => selectFolderItems(state, folderKey));
-  const visibleItems = useVisibleItems(items, query, sortOrder);
-  const summary = useMemo(
-    () => summarizeItems(visibleItems, pricing),
-    [visibleItems, pricing],
-  );
+  const browsing = useFolderBrowsing(items);
+  const selection = useCardSelection(browsing.sortedItems);
   const hasCards = items.length > 0;
+  // A binder page does not scroll, so the button would cover a pocket.
+  const hasAddButton =
+    hasCards && !selection.isSelecting && browsing.view !== 'binder';
 
   const addAction = {
     label: t('addCard'),
@@ -61,40 +45,26 @@ function FolderScreen({navigation, route}: RootScreenProps<'Folder'>) {
 
   return (
     <Screen>
-      <ScreenHeader
+      <FolderHeader
         title={getFolderName(folderKey)}
-        actions={folder && <FolderMenu folder={folder} />}>
+        folder={folder}
+        selection={selection}
+        visibleItems={browsing.visibleItems}
+        addAction={addAction}>
         {hasCards && (
-          <>
-            <SearchField
-              placeholder={t(isAllCards ? 'search.all' : 'search.folder')}
-              autoFocus={isSearchFocused}
-              value={query}
-              onChangeText={setQuery}
-              style={styles.search}
-            />
-            <FolderSummaryBar
-              summary={summary}
-              sortOrder={sortOrder}
-              onSortOrderChange={setSortOrder}
-            />
-          </>
+          <FolderToolbar
+            browsing={browsing}
+            searchPlaceholder={t(isAllCards ? 'search.all' : 'search.folder')}
+            isSearchFocused={route.params.isSearchFocused}
+          />
         )}
-      </ScreenHeader>
+      </FolderHeader>
       <CollectionGate>
         <SyncBanner />
         {hasCards ? (
-          <CardGrid
-            // A new order starts at the top.
-            key={sortOrder}
-            items={visibleItems}
-            emptyState={
-              <EmptyState
-                icon="magnify-close"
-                title={t('search.noMatchTitle', {query: query.trim()})}
-                message={t('search.noMatchMessage')}
-              />
-            }
+          <FolderCards
+            browsing={browsing}
+            interaction={selection.interaction}
           />
         ) : (
           <EmptyState
@@ -104,13 +74,11 @@ function FolderScreen({navigation, route}: RootScreenProps<'Folder'>) {
             action={addAction}
           />
         )}
-        {hasCards && <FloatingButton {...addAction} hasBottomInset />}
+        {hasAddButton && <FloatingButton {...addAction} hasBottomInset />}
       </CollectionGate>
+      {selection.isSelecting && <SelectionBar selection={selection} />}
     </Screen>
   );
 }
-
-const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({search: {marginHorizontal: spacing.lg}});
 
 export default FolderScreen;

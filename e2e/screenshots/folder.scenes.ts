@@ -1,0 +1,62 @@
+import {captureScene} from '../support/captureScene';
+import {addCard, publishCard} from '../support/cards';
+import {openFolder} from '../support/collection';
+import {chooseView, selectAllCards} from '../support/folder';
+import {expect, test} from '../support/test';
+import {createUser, signIn} from '../support/users';
+
+test('folder views', async ({openApp}) => {
+  const page = await openApp(await signIn('marta@trocarta.test'));
+  await openFolder(page, 'Todas las cartas');
+  await chooseView(page, 'Lista');
+  await captureScene(page, 'folder-list', {includeSmall: true});
+
+  await chooseView(page, 'Álbum');
+  await page.getByRole('button', {name: 'Página siguiente'}).click();
+  await expect(page.getByText(/^Página 2 de/)).toBeVisible();
+  await captureScene(page, 'folder-binder', {includeSmall: true});
+});
+
+test('folder filters and selection', async ({openApp}) => {
+  const page = await openApp(await signIn('marta@trocarta.test'));
+  await openFolder(page, 'Todas las cartas');
+  await page.getByRole('button', {name: 'Filtros'}).click();
+  await page.getByRole('button', {name: 'Pokémon', exact: true}).click();
+  await captureScene(page, 'folder-filters', {includeSmall: true});
+
+  await page.getByRole('button', {name: /^Ver \d/}).click();
+  await selectAllCards(page);
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScene(page, 'folder-selection', {includeSmall: true});
+
+  await page.getByRole('searchbox').fill('zzzz');
+  await captureScene(page, 'folder-no-match');
+});
+
+test('publishing up to the free limit', async ({
+  openApp,
+  allowedConsoleMessages,
+}) => {
+  allowedConsoleMessages.push(/status of (402|409)/);
+  const user = await createUser();
+  const {limits} = await user.api.get('/me');
+  for (let index = 0; index <= limits.listings; index += 1) {
+    await addCard(user);
+  }
+  await publishCard(user, await addCard(user, {query: 'Pikachu'}));
+  const page = await openApp(user);
+  await openFolder(page, 'Sin carpeta');
+  await selectAllCards(page);
+  await page.getByRole('button', {name: 'Publicar', exact: true}).click();
+  const submitButton = page.getByRole('button', {name: /^Publicar \d+ cartas/});
+  await expect(submitButton).toBeVisible();
+  await captureScene(page, 'folder-publish', {includeSmall: true});
+
+  await submitButton.click();
+  await page.getByRole('heading', {name: /Pro/}).first().waitFor();
+  await captureScene(page, 'folder-publish-limit');
+
+  await page.getByRole('button', {name: 'Cerrar'}).click();
+  await expect(page.getByText('1 carta omitida')).toBeVisible();
+  await captureScene(page, 'folder-publish-report');
+});

@@ -1,17 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
-import {useOfferPricing} from '../../hooks/useOfferPricing';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Listing} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import {buildListedItem} from '../../utils/offerDraft';
 import {joinDetails} from '../../utils/text';
 import CardLine from '../card/CardLine';
-import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
 import QuantityRow from './QuantityRow';
+import ItemValueLabel from './ItemValueLabel';
 
 interface ListingOptionProps {
   listing: Listing;
@@ -23,7 +22,6 @@ function ListingOption({listing, quantity, onChange}: ListingOptionProps) {
   const {t} = useTranslation('market');
   const styles = useThemedStyles(createStyles);
   const {describeCopy, getCardName} = useCardText();
-  const {getItemValue, formatAmount} = useOfferPricing();
   const {card, availableQty} = listing;
   const isSelected = quantity > 0;
   const subtitle = [
@@ -46,9 +44,7 @@ function ListingOption({listing, quantity, onChange}: ListingOptionProps) {
           subtitle={subtitle}
           trailing={
             <>
-              <AppText variant="rowTitle">
-                {formatAmount(getItemValue(buildListedItem(listing)))}
-              </AppText>
+              <ItemValueLabel item={buildListedItem(listing)} />
               <Icon
                 name={isSelected ? 'check-circle' : 'circle-outline'}
                 color={isSelected ? 'accent' : 'secondary'}

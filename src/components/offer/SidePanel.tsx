@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
-import {useOfferPricing} from '../../hooks/useOfferPricing';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
 import type {DraftItem} from '../../utils/offerDraft';
@@ -12,6 +11,7 @@ import Icon from '../shared/Icon';
 import Panel from '../shared/Panel';
 import SectionLabel from '../shared/SectionLabel';
 import Touchable from '../shared/Touchable';
+import ItemValueLabel from './ItemValueLabel';
 
 interface SidePanelProps {
   label: string;
@@ -36,7 +36,6 @@ function SidePanel({
   const {t} = useTranslation(['offer', 'errors']);
   const styles = useThemedStyles(createStyles);
   const {describeCopy} = useCardText();
-  const {getItemValue, formatAmount} = useOfferPricing();
 
   return (
     <Panel style={styles.panel}>
@@ -56,9 +55,7 @@ function SidePanel({
               subtitle={describeCopy(item)}
               trailing={
                 <>
-                  <AppText variant="rowTitle">
-                    {formatAmount(getItemValue(item))}
-                  </AppText>
+                  <ItemValueLabel item={item} />
                   <Icon name="chevron-right" size="md" color="secondary" />
                 </>
               }

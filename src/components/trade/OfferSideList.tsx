@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useOfferPricing} from '../../hooks/useOfferPricing';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {TradeItem} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
@@ -12,6 +11,7 @@ import CardLine from '../card/CardLine';
 import AppText from '../shared/AppText';
 import IconTile from '../shared/IconTile';
 import SectionLabel from '../shared/SectionLabel';
+import ItemValueLabel from '../offer/ItemValueLabel';
 
 interface OfferSideListProps {
   label: string;
@@ -28,7 +28,6 @@ function OfferSideList({
   const styles = useThemedStyles(createStyles);
   const {describeCopy, describePrinting} = useCardText();
   const {formatMoney} = useFormatters();
-  const {getItemValue, formatAmount} = useOfferPricing();
 
   return (
     <View style={styles.list}>
@@ -42,13 +41,7 @@ function OfferSideList({
             describeCopy(item),
             describePrinting(item.card),
           ])}
-          trailing={
-            hasPrices && (
-              <AppText variant="rowTitle">
-                {formatAmount(getItemValue(item))}
-              </AppText>
-            )
-          }
+          trailing={hasPrices && <ItemValueLabel item={item} />}
         />
       ))}
       {cash && (

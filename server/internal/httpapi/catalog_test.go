@@ -10,6 +10,7 @@ import (
 
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apitest"
+	"trocarta/server/internal/app"
 	"trocarta/server/internal/catalog"
 )
 
@@ -33,6 +34,23 @@ func TestSearchCatalogReturnsCardWithPrices(t *testing.T) {
 	expected := `{"nextCursor":null,"items":[{"id":"pokemon-bs-4","gameId":"pokemon","setCode":"BS","setName":"Base Set",
 		"number":"004/102","name":"Charizard","nameEs":null,"imageUrl":null,"rarity":"Holo Rare","prices":[` + charizardPriceJSON + `]}]}`
 	assert.JSONEq(t, expected, string(actual.Body))
+}
+
+func TestResponsesOmitStoredPricesOfRestrictedGame(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t, func(config *app.Config, _ *app.Dependencies) {
+		config.CatalogRestrictions.GamesWithoutPrices = catalog.GameList{catalog.GamePokemon}
+	})
+	importCharizardPrice(t, server)
+	user := server.CreateUser()
+	user.AddCard(apitest.CharizardID, 1)
+
+	for _, path := range []string{"/catalog/search?game=pokemon&q=charizard", "/collection", "/collection/prices"} {
+		actual := user.Get(path)
+
+		actual.RequireStatus(http.StatusOK)
+		assert.NotContains(t, string(actual.Body), "310.00", path)
+	}
 }
 
 func TestSearchCatalogFiltersSpanishNameBySet(t *testing.T) {

@@ -3,6 +3,8 @@ package jobrun
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"time"
 )
 
@@ -34,4 +36,12 @@ type Queue struct {
 
 func (job Job) getPeriodStart(now time.Time) time.Time {
 	return now.Add(-job.Offset).Truncate(job.Period).Add(job.Offset)
+}
+
+// wrapErrors adds the job's name to the errors that are not nil.
+func (job Job) wrapErrors(failures ...error) error {
+	if err := errors.Join(failures...); err != nil {
+		return fmt.Errorf("job %s: %w", job.Name, err)
+	}
+	return nil
 }

@@ -3,7 +3,6 @@ package jobrun
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"github.com/samber/lo"
@@ -54,11 +53,11 @@ func NewRunner(db *gorm.DB, clock database.Clock) *Runner {
 func (runner *Runner) RunDueJobs(ctx context.Context, queue Queue) error {
 	var failures []error
 	for _, job := range queue.Jobs {
-		err := runner.runJob(ctx, queue.Name, job, jobRun.isDue)
-		if errors.Is(err, ErrQueueBusy) {
+		claimErr, jobErr := runner.runJob(ctx, queue.Name, job, jobRun.isDue)
+		if errors.Is(claimErr, ErrQueueBusy) {
 			break
 		}
-		failures = append(failures, err)
+		failures = append(failures, job.wrapErrors(claimErr, jobErr))
 	}
 	return errors.Join(failures...)
 }
@@ -67,25 +66,23 @@ func (runner *Runner) RunDueJobs(ctx context.Context, queue Queue) error {
 func (runner *Runner) RunAllJobs(ctx context.Context, queue Queue) error {
 	var failures []error
 	for _, job := range queue.Jobs {
-		failures = append(failures, runner.runJob(ctx, queue.Name, job, func(jobRun, time.Time) bool { return true }))
+		claimErr, jobErr := runner.runJob(ctx, queue.Name, job, func(jobRun, time.Time) bool { return true })
+		failures = append(failures, job.wrapErrors(claimErr, jobErr))
 	}
 	return errors.Join(failures...)
 }
 
-func (runner *Runner) runJob(ctx context.Context, queueName string, job Job, isDue func(jobRun, time.Time) bool) error {
+func (runner *Runner) runJob(ctx context.Context, queueName string, job Job, isDue func(jobRun, time.Time) bool) (claimErr, jobErr error) {
 	// The timeout starts before the lease, so the job is cancelled before another process can take over.
 	ctx, cancel := context.WithTimeout(ctx, job.Timeout)
 	defer cancel()
 
 	run, err := runner.claimRun(ctx, queueName, job, isDue)
-	if err == nil && run != nil {
-		jobErr := job.Run(ctx)
-		err = errors.Join(jobErr, runner.releaseRun(ctx, run, jobErr))
+	if err != nil || run == nil {
+		return err, nil
 	}
-	if err != nil {
-		return fmt.Errorf("job %s: %w", job.Name, err)
-	}
-	return nil
+	err = job.Run(ctx)
+	return nil, errors.Join(err, runner.releaseRun(ctx, run, err))
 }
 
 // claimRun records a new attempt and takes the queue's lease. It returns nil when the job is not due.

@@ -33,7 +33,8 @@ function CollectionHero() {
   const summary = useAppSelector(state =>
     selectFolderSummary(state, ALL_CARDS_KEY),
   );
-  const {cardCountText, unpricedText, valueText} = useSummaryText(summary);
+  const {cardCountText, unpricedText, staleText, valueText, isValueStale} =
+    useSummaryText(summary);
   const {priceDate} = summary;
 
   if (status === 'error') {
@@ -59,6 +60,7 @@ function CollectionHero() {
               variant={
                 valueText.length > MAX_LARGE_TOTAL_LENGTH ? 'title' : 'total'
               }
+              color={isValueStale ? 'secondary' : 'text'}
               adjustsFontSizeToFit
               numberOfLines={1}>
               {valueText}
@@ -67,6 +69,7 @@ function CollectionHero() {
               {joinDetails([
                 cardCountText,
                 unpricedText,
+                staleText,
                 priceDate &&
                   t('summary.priceDate', {
                     day: formatDayInline(priceDate, now),

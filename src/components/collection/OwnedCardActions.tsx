@@ -5,6 +5,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import type {Listing, OwnedCard} from '../../services/generatedApi';
 import {getAvailableQuantity} from '../../utils/ownedCardRules';
 import ActionBar from '../shared/ActionBar';
+import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 
 interface OwnedCardActionsProps {
@@ -13,26 +14,16 @@ interface OwnedCardActionsProps {
   listing?: Listing;
 }
 
-/** Offers Publish only when it can succeed: online, unlisted and with an unreserved copy. */
+/** Where publishing would fail, the reason replaces the Publish button. */
 function OwnedCardActions({item, listing}: OwnedCardActionsProps) {
   const {t} = useTranslation(['collection', 'cardDetail', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const params = {ownedCardId: item.id};
-  const isPublishable =
-    isOnline && listing === undefined && getAvailableQuantity(item) > 0;
-  const isEditOnly = listing === undefined && !isPublishable;
 
-  return (
-    <ActionBar direction="row">
-      <Button
-        label={t('common:actions.edit')}
-        icon="pencil-outline"
-        variant={isEditOnly ? 'primary' : 'secondary'}
-        onPress={() => navigation.navigate('EditCard', params)}
-        style={isEditOnly && styles.mainAction}
-      />
-      {listing && (
+  function renderMainAction() {
+    if (listing !== undefined) {
+      return (
         <Button
           label={t('cardDetail:listing.open')}
           onPress={() =>
@@ -40,19 +31,46 @@ function OwnedCardActions({item, listing}: OwnedCardActionsProps) {
           }
           style={styles.mainAction}
         />
-      )}
-      {isPublishable && (
+      );
+    }
+    const isAvailable = getAvailableQuantity(item) > 0;
+    if (isAvailable && isOnline) {
+      return (
         <Button
           label={t('detail.publish')}
           icon="storefront-outline"
           onPress={() => navigation.navigate('PublishListing', params)}
           style={styles.mainAction}
         />
-      )}
+      );
+    }
+    return (
+      <AppText variant="secondary" color="secondary" style={styles.reason}>
+        {t(
+          isAvailable
+            ? 'cardDetail:publish.offline'
+            : 'cardDetail:publish.unavailable',
+        )}
+      </AppText>
+    );
+  }
+
+  return (
+    <ActionBar direction="row">
+      <Button
+        label={t('common:actions.edit')}
+        icon="pencil-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate('EditCard', params)}
+      />
+      {renderMainAction()}
     </ActionBar>
   );
 }
 
-const styles = StyleSheet.create({mainAction: {flex: 1}});
+const styles = StyleSheet.create({
+  mainAction: {flex: 1},
+  reason: {flex: 1, alignSelf: 'center'},
+});
 
 export default OwnedCardActions;

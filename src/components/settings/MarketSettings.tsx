@@ -54,7 +54,7 @@ function MarketSettings() {
       <PickerRow
         icon="cash-multiple"
         title={t('currency.title')}
-        subtitle={exchangeRateText}
+        hasDivider={exchangeRateText !== undefined}
         searchPlaceholder={t('currency.search')}
         options={CURRENCIES.map(currency => ({
           value: currency,
@@ -65,6 +65,13 @@ function MarketSettings() {
         isDisabled={isLoading}
         onSelect={saveCurrency}
       />
+      {exchangeRateText !== undefined && (
+        <ListRow
+          icon="swap-horizontal"
+          title={t('currency.rateTitle')}
+          subtitle={exchangeRateText}
+        />
+      )}
     </Panel>
   );
 }

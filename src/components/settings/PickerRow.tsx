@@ -6,7 +6,6 @@ import PickerSheet from '../shared/PickerSheet';
 interface PickerRowProps<Value extends string> {
   icon: IconName;
   title: string;
-  subtitle?: string;
   options: {value: Value; label: string; description?: string}[];
   value: Value;
   searchPlaceholder?: string;
@@ -18,7 +17,6 @@ interface PickerRowProps<Value extends string> {
 /** A row that shows the selected option and opens a sheet to change it. */
 function PickerRow<Value extends string>({
   icon,
-  subtitle,
   isDisabled,
   hasDivider,
   ...pickerProps
@@ -31,7 +29,6 @@ function PickerRow<Value extends string>({
       <ListRow
         icon={icon}
         title={title}
-        subtitle={subtitle}
         value={options.find(option => option.value === value)?.label}
         isDisabled={isDisabled}
         hasDivider={hasDivider}

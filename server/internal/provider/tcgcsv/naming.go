@@ -48,6 +48,10 @@ func buildSets(groups []group) []set {
 
 // stripCardNumber removes the " - <number>" part of a product name and keeps its variant suffixes.
 func stripCardNumber(name, number string) string {
+	// A card in two halves has a number of several words, such as "101/102 + 102/102".
+	if strings.Contains(number, " ") {
+		name = strings.Replace(name, " - "+number, "", 1)
+	}
 	return nameSegment.ReplaceAllStringFunc(name, func(segment string) string {
 		if word := nameSegment.FindStringSubmatch(segment)[1]; word == number || fractionNumber.MatchString(word) {
 			return ""

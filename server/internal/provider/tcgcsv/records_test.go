@@ -101,6 +101,7 @@ func TestFetchRecordsRemovesNumberFromName(t *testing.T) {
 		{"Eevee -  SM184", "SM184", "Eevee"},
 		{"Eevee- 51/64", "051/064", "Eevee"},
 		{"Eevee - 051/064 - 2024 (Ana R.)", "051/064", "Eevee - 2024 (Ana R.)"},
+		{"Lugia - 11/12 + 12/12 (Jumbo)", "11/12 + 12/12", "Lugia (Jumbo)"},
 		{"Eevee - 2016", "20", "Eevee - 2016"},
 		{"Ho-Oh - Rainbow", "1", "Ho-Oh - Rainbow"},
 	} {

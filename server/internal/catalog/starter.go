@@ -20,8 +20,11 @@ func ReadStarterRecords() iter.Seq2[Record, error] {
 // getStarterIDs returns the ids of the bundled cards, which are the best-known printings.
 var getStarterIDs = sync.OnceValue(func() map[string]bool {
 	ids := map[string]bool{}
-	for record := range ReadStarterRecords() {
-		ids[record.ID] = true
+	for record, err := range ReadStarterRecords() {
+		// EnsureStarterCatalog reports an invalid line.
+		if err == nil {
+			ids[record.ID] = true
+		}
 	}
 	return ids
 })

@@ -211,7 +211,8 @@ func TestFetchRecordsStopsDownloadingWhenConsumerStops(t *testing.T) {
 	t.Parallel()
 	provider := startTwoGroupProvider(t)
 
-	for range provider.createClient().FetchRecords(t.Context(), catalog.GamePokemon, builtAt) {
+	for _, err := range provider.createClient().FetchRecords(t.Context(), catalog.GamePokemon, builtAt) {
+		require.NoError(t, err)
 		break
 	}
 

@@ -63,10 +63,16 @@ func HasStatus(err error, statusCode int) bool {
 type Client struct {
 	options Options
 	limiter *rate.Limiter
+	// transport is the client's own, because any code can close the connections of http.DefaultTransport.
+	transport *http.Transport
 }
 
 func NewClient(options Options) *Client {
-	return &Client{options: options, limiter: rate.NewLimiter(rate.Every(options.RequestInterval), 1)}
+	return &Client{
+		options:   options,
+		limiter:   rate.NewLimiter(rate.Every(options.RequestInterval), 1),
+		transport: http.DefaultTransport.(*http.Transport).Clone(),
+	}
 }
 
 // FetchBytes returns the complete body at url.
@@ -134,5 +140,5 @@ func (client *Client) sendRequest(ctx context.Context, url string, timeout time.
 	}
 	request.Header.Set("User-Agent", userAgent)
 	request.Header.Set("Accept", "application/json, */*;q=0.8")
-	return (&http.Client{Timeout: timeout}).Do(request)
+	return (&http.Client{Transport: client.transport, Timeout: timeout}).Do(request)
 }

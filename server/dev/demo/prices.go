@@ -63,9 +63,11 @@ func SavePrices(ctx context.Context, server *app.App) error {
 	return server.Catalog.SaveExchangeRates(ctx, rates)
 }
 
-// DeletePrices removes the demo prices, whose date would win over a provider's build of yesterday.
+// DeletePrices removes the demo prices and the rates saved with them, whose date would win over a
+// provider's data of yesterday.
 func DeletePrices(ctx context.Context, server *app.App) error {
-	err := server.DB.WithContext(ctx).Exec(`WITH deleted AS (DELETE FROM reference_prices WHERE source = ? RETURNING 1)
+	err := server.DB.WithContext(ctx).Exec(`WITH deleted AS (DELETE FROM reference_prices WHERE source = ? RETURNING 1),
+		deleted_rates AS (DELETE FROM exchange_rates WHERE EXISTS (TABLE deleted))
 		UPDATE catalog_versions SET version = version + 1 WHERE EXISTS (TABLE deleted)`, PriceSource).Error
 	if err != nil {
 		return err

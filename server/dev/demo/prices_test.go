@@ -43,3 +43,15 @@ func TestDeletePricesRemovesDemoPrices(t *testing.T) {
 
 	assert.Empty(t, listCharizardPrices(t, server))
 }
+
+func TestDeletePricesRemovesDemoRates(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	require.NoError(t, demo.SavePrices(t.Context(), server.App))
+
+	require.NoError(t, demo.DeletePrices(t.Context(), server.App))
+
+	actual, err := server.App.Catalog.ListExchangeRates(t.Context())
+	require.NoError(t, err)
+	assert.Empty(t, actual)
+}

@@ -23,7 +23,8 @@ func NewService(db *gorm.DB, catalogService *catalog.Service, clock database.Clo
 	return &Service{db: db, catalog: catalogService, clock: clock}
 }
 
-// SyncExchangeRates stores the rates of the supported currencies and returns their number.
+// SyncExchangeRates stores the rates of the supported currencies and returns their number. A rate
+// keeps the provider's date, since the provider repeats an old rate for days, but is never dated ahead.
 func (service *Service) SyncExchangeRates(ctx context.Context, source RateSource) (int, error) {
 	rates, err := source.FetchRates(ctx)
 	if err != nil {
@@ -33,9 +34,11 @@ func (service *Service) SyncExchangeRates(ctx context.Context, source RateSource
 	if len(rates) == 0 {
 		return 0, errors.New("the provider returned no rate of a supported currency")
 	}
-	fetchedAt := service.clock()
-	for index := range rates {
-		rates[index].FetchedAt = fetchedAt
+	now := service.clock()
+	for index, rate := range rates {
+		if rate.FetchedAt.IsZero() || rate.FetchedAt.After(now) {
+			rates[index].FetchedAt = now
+		}
 	}
 	return len(rates), service.catalog.SaveExchangeRates(ctx, rates)
 }

@@ -4,6 +4,7 @@ import (
 	"io"
 	"log/slog"
 	"testing"
+	"time"
 
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
@@ -166,4 +167,20 @@ func TestOnlySupportedCurrenciesAreStored(t *testing.T) {
 	actual, err := f.catalog.ListExchangeRates(t.Context())
 	require.NoError(t, err)
 	assert.Equal(t, []catalog.ExchangeRate{{Currency: "MXN", UnitsPerUSD: decimal.NewFromInt(18), FetchedAt: today}}, actual)
+}
+
+func TestRateKeepsProviderDateUnlessItIsAhead(t *testing.T) {
+	f := newFixture(t)
+	source := fakeSource{rates: []catalog.ExchangeRate{
+		{Currency: "EUR", UnitsPerUSD: decimal.NewFromInt(1), FetchedAt: today.AddDate(0, 0, 1)},
+		{Currency: "VES", UnitsPerUSD: decimal.NewFromInt(300), FetchedAt: yesterday},
+	}}
+
+	_, err := f.service.SyncExchangeRates(t.Context(), source)
+
+	require.NoError(t, err)
+	actual, err := f.catalog.ListExchangeRates(t.Context())
+	require.NoError(t, err)
+	require.Len(t, actual, 2)
+	assert.Equal(t, []time.Time{today, yesterday}, []time.Time{actual[0].FetchedAt, actual[1].FetchedAt})
 }

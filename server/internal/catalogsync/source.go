@@ -28,6 +28,7 @@ type SpanishNameSource interface {
 
 // RateSource provides exchange rates.
 type RateSource interface {
-	// FetchRates returns at most one positive rate for each currency, without FetchedAt.
+	// FetchRates returns at most one positive rate for each currency. FetchedAt is the provider's
+	// date of the rate, or zero when it gives none.
 	FetchRates(ctx context.Context) ([]catalog.ExchangeRate, error)
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
@@ -13,11 +14,23 @@ import (
 	"trocarta/server/internal/provider/download"
 )
 
+// middayOffset keeps a row's date on the same calendar day in Europe and the Americas.
+const middayOffset = 12 * time.Hour
+
 type rateRow struct {
 	Date  string          `json:"date"`
 	Base  string          `json:"base"`
 	Quote string          `json:"quote"`
 	Rate  decimal.Decimal `json:"rate"`
+}
+
+// getRateTime returns the zero time when Date is missing or malformed.
+func (row rateRow) getRateTime() time.Time {
+	date, err := time.Parse(time.DateOnly, row.Date)
+	if err != nil {
+		return time.Time{}
+	}
+	return date.Add(middayOffset)
 }
 
 type Client struct {
@@ -41,7 +54,7 @@ func (client *Client) FetchRates(ctx context.Context) ([]catalog.ExchangeRate, e
 	var rates []catalog.ExchangeRate
 	for _, row := range rows {
 		if row.Base == "USD" && row.Rate.IsPositive() {
-			rates = append(rates, catalog.ExchangeRate{Currency: row.Quote, UnitsPerUSD: row.Rate})
+			rates = append(rates, catalog.ExchangeRate{Currency: row.Quote, UnitsPerUSD: row.Rate, FetchedAt: row.getRateTime()})
 		}
 	}
 	return lo.UniqBy(rates, func(rate catalog.ExchangeRate) string { return rate.Currency }), nil

@@ -8,6 +8,7 @@ import (
 	"path/filepath"
 	"strconv"
 	"testing"
+	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
@@ -19,7 +20,7 @@ import (
 	"trocarta/server/internal/provider/frankfurter"
 )
 
-func fetchRates(t *testing.T, statusCode int, body string) (map[string]string, error) {
+func fetchRateList(t *testing.T, statusCode int, body string) ([]catalog.ExchangeRate, error) {
 	t.Helper()
 	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		assert.Equal(t, "/v2/rates?base=USD", request.RequestURI)
@@ -27,7 +28,12 @@ func fetchRates(t *testing.T, statusCode int, body string) (map[string]string, e
 		_, _ = io.WriteString(writer, body)
 	}))
 	defer server.Close()
-	rates, err := frankfurter.NewClient(server.URL, download.NewClient(download.Options{})).FetchRates(t.Context())
+	return frankfurter.NewClient(server.URL, download.NewClient(download.Options{})).FetchRates(t.Context())
+}
+
+func fetchRates(t *testing.T, statusCode int, body string) (map[string]string, error) {
+	t.Helper()
+	rates, err := fetchRateList(t, statusCode, body)
 	return lo.SliceToMap(rates, func(rate catalog.ExchangeRate) (string, string) { return rate.Currency, rate.UnitsPerUSD.String() }), err
 }
 
@@ -46,6 +52,14 @@ func TestFetchRatesKeepsNewestRowOfCurrency(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, map[string]string{"EUR": "0.9"}, actual)
+}
+
+func TestFetchRatesDatesRateByItsRow(t *testing.T) {
+	actual, err := fetchRateList(t, http.StatusOK, `[{"date":"2026-12-30","base":"USD","quote":"VES","rate":300}]`)
+
+	require.NoError(t, err)
+	require.Len(t, actual, 1)
+	assert.Equal(t, time.Date(2026, time.December, 30, 12, 0, 0, 0, time.UTC), actual[0].FetchedAt)
 }
 
 func TestFetchRatesReportsErrorStatus(t *testing.T) {

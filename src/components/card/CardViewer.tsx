@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCardText} from '../../hooks/useCardText';
-import {useModalPresentation} from '../../hooks/useModalPresentation';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Finish} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
+import AppModal from '../shared/AppModal';
 import AppText from '../shared/AppText';
 import IconButton from '../shared/IconButton';
 import CardImage, {type CardImageData} from './CardImage';
@@ -33,7 +33,6 @@ function CardViewer({isVisible, card, finish, onClose}: CardViewerProps) {
   const {width, height} = useWindowDimensions();
   const {getCardName} = useCardText();
   const isMotionReduced = useReducedMotion();
-  const isPresented = useModalPresentation(isVisible);
   const CardComponent = isMotionReduced ? CardImage : TiltCard;
   const cardWidth = Math.min(
     width * MAX_WIDTH_FRACTION,
@@ -41,13 +40,7 @@ function CardViewer({isVisible, card, finish, onClose}: CardViewerProps) {
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      visible={isPresented}
-      onRequestClose={onClose}>
+    <AppModal isVisible={isVisible} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[
@@ -83,7 +76,7 @@ function CardViewer({isVisible, card, finish, onClose}: CardViewerProps) {
           </AppText>
         )}
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

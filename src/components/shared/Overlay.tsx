@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useModalPresentation} from '../../hooks/useModalPresentation';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
+import AppModal from './AppModal';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -16,16 +16,9 @@ interface OverlayProps {
 function Overlay({isVisible, onClose, placement, children}: OverlayProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isPresented = useModalPresentation(isVisible);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      visible={isPresented}
-      onRequestClose={onClose}>
+    <AppModal isVisible={isVisible} onClose={onClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -39,7 +32,7 @@ function Overlay({isVisible, onClose, placement, children}: OverlayProps) {
         style={[styles.content, styles[placement], {paddingTop: insets.top}]}>
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -7,6 +7,7 @@ import {
   buildFolder,
   buildListing,
   buildOwnedCard,
+  buildReferencePrice,
 } from '../../support/factories';
 import {
   buildErrorResponse,
@@ -35,12 +36,12 @@ async function pressButton(name) {
 const getSentListings = () =>
   api.getRequests('POST /listings').map(({body}) => body);
 
-async function renderAllSelected() {
+async function renderAllSelected(pricedCatalogCard = buildCatalogCard()) {
   serveCollection(api, {
     folders: [folder],
     cards: [reservedCard, pricedCard, unpricedCard],
     catalogCards: [
-      buildCatalogCard(),
+      pricedCatalogCard,
       buildCatalogCard({id: 'pikachu', name: 'Pikachu', prices: []}),
     ],
   });
@@ -117,6 +118,19 @@ test('publishing asks the reference price where there is one', async () => {
     },
     {ownedCardId: unpricedCard.id, quantity: 1, askPrice: null},
   ]);
+});
+
+test('publishing leaves a card with a stale price open to offers', async () => {
+  const stalePrice = buildReferencePrice({fetchedAt: '2020-01-01T00:00:00Z'});
+  await renderAllSelected(buildCatalogCard({prices: [stalePrice]}));
+
+  await publishSelection();
+
+  await screen.findByText('2 anuncios publicados');
+  expect(getSentListings()[0]).toMatchObject({
+    ownedCardId: pricedCard.id,
+    askPrice: null,
+  });
 });
 
 test('publishing sends the chosen terms', async () => {

@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {getErrorCode, type RequestErrorCode} from '../../services/apiError';
 import type {CollectionItem} from '../../services/collection/types';
 import {generatedApi, type ListingMode} from '../../services/generatedApi';
+import {isPriceStale} from '../../utils/cardAttributes';
 import {getAvailableQuantity} from '../../utils/ownedCardRules';
 import {selectPricing} from '../collection/selectors';
 import {syncCollection} from '../collection/syncCollection';
@@ -41,16 +42,19 @@ const publishCard =
     item: CollectionItem,
     {mode, priceSource}: BatchTerms,
   ): AppThunk<Promise<RequestErrorCode | null>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, {serverClock}) => {
     if (getAvailableQuantity(item) === 0) {
       return 'card_reserved';
     }
-    const {money} = selectPricing(getState()).getReferencePrice(
+    const {money, reference} = selectPricing(getState()).getReferencePrice(
       item.card,
       item.finish,
     );
+    // The user does not review each price, so a stale one must not become an asking price.
     const hasAskPrice =
       priceSource === 'reference' &&
+      reference !== null &&
+      !isPriceStale(reference, serverClock.getTime()) &&
       money !== null &&
       new Big(money.amount).gt(0);
     const newListing = {

@@ -26,7 +26,9 @@ test('a card added from the catalog appears in its folder and raises the value',
   const page = await openApp(user);
 
   await searchCatalog(page, 'char');
-  await page.getByRole('button', {name: /^Charizard Base Set · 004\/102/}).click();
+  await page
+    .getByRole('button', {name: /^Charizard Base Set · 004\/102/})
+    .click();
   await page.getByRole('radio', {name: 'NM'}).click();
   await page.getByRole('radio', {name: 'Foil / holo'}).click();
   await page.getByRole('button', {name: 'Español'}).click();

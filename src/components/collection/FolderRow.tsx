@@ -54,7 +54,11 @@ function FolderRow({folderKey}: FolderRowProps) {
           <AppText variant="secondary" color="secondary">
             {cardCountText}
           </AppText>
-          <AppText variant="secondaryStrong" color={isValueStale ? 'secondary' : 'text'}>{valueText}</AppText>
+          <AppText
+            variant="secondaryStrong"
+            color={isValueStale ? 'secondary' : 'text'}>
+            {valueText}
+          </AppText>
         </View>
       </View>
       <Icon name="chevron-right" size="md" color="secondary" />

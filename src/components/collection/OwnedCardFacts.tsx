@@ -51,7 +51,13 @@ function OwnedCardFacts({item}: OwnedCardFactsProps) {
       )}
       <ListRow
         title={t('detail.totalValue')}
-        trailing={<AppText variant="bodyStrong" color={isValueStale ? 'secondary' : 'text'}>{valueText}</AppText>}
+        trailing={
+          <AppText
+            variant="bodyStrong"
+            color={isValueStale ? 'secondary' : 'text'}>
+            {valueText}
+          </AppText>
+        }
         hasDivider
       />
       <ListRow

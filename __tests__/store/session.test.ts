@@ -159,6 +159,9 @@ test.each([
 
     const store = await startStore();
 
-    expect(store.getState().settings).toEqual(expected);
+    expect(store.getState().settings).toEqual({
+      ...expected,
+      folderView: 'grid',
+    });
   },
 );

@@ -69,7 +69,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateMe
-      tags: [Me]
+      tags: [Me, Explore, Listings]
       requestBody:
         required: true
         content: {application/json: {schema: {$ref: '#/components/schemas/UserChanges'}}}
@@ -103,6 +103,28 @@ paths:
         '200':
           description: The updated user.
           content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteRegion
+      tags: [Me, Explore]
+      description: |
+        The home region cannot be deleted.
+      responses:
+        '200':
+          description: The updated user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/push-token:
+    put:
+      operationId: savePushToken
+      description: |
+        Binds the device's token to this session, so that signing out stops its pushes.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PushRegistration'}}}
+      responses:
+        '204':
+          description: The token is stored.
         default: {$ref: '#/components/responses/Error'}
 
   /users/{id}:
@@ -286,11 +308,38 @@ paths:
         - {$ref: '#/components/parameters/FinishFilter'}
         - {$ref: '#/components/parameters/SetCode'}
         - {$ref: '#/components/parameters/RegionFilter'}
+        - name: lat
+          in: query
+          description: With `lng`, keeps only the listings at that position of `/explore/map`.
+          schema: {$ref: '#/components/schemas/Latitude'}
+        - {name: lng, in: query, schema: {$ref: '#/components/schemas/Longitude'}}
         - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: Other users' active listings in range, boosted first, then newest.
           content: {application/json: {schema: {$ref: '#/components/schemas/ListingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /explore/map:
+    get:
+      operationId: getExploreMap
+      tags: [Explore]
+      description: |
+        Takes the filters of `/explore`. Across the antimeridian, `west` is greater than `east`.
+      parameters:
+        - {$ref: '#/components/parameters/GameFilter'}
+        - {$ref: '#/components/parameters/NameQuery'}
+        - {$ref: '#/components/parameters/ConditionFilter'}
+        - {$ref: '#/components/parameters/FinishFilter'}
+        - {$ref: '#/components/parameters/SetCode'}
+        - {$ref: '#/components/parameters/RegionFilter'}
+        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+      responses:
+        '200':
+          description: The number of listings at each rounded position in the viewport.
+          content: {application/json: {schema: {$ref: '#/components/schemas/MapPinPage'}}}
         default: {$ref: '#/components/responses/Error'}
 
   /safe-zones:
@@ -306,6 +355,15 @@ paths:
         '200':
           description: Up to 50 approved zones within 100 km, nearest first.
           content: {application/json: {schema: {$ref: '#/components/schemas/NearbySafeZonePage'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: suggestSafeZone
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SafeZoneSuggestion'}}}
+      responses:
+        '204':
+          description: The zone waits for the moderator.
         default: {$ref: '#/components/responses/Error'}
 
   /trades:
@@ -419,12 +477,96 @@ paths:
     parameters: [{$ref: '#/components/parameters/Id'}]
     post:
       operationId: markChatRead
-      tags: [Trades]
+      tags: [Trades, Notifications]
       requestBody:
         required: true
         content: {application/json: {schema: {$ref: '#/components/schemas/ReadMarker'}}}
       responses:
         '204': {description: Messages up to `sequence` no longer count as unread.}
+        default: {$ref: '#/components/responses/Error'}
+
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags: [Notifications]
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The inbox, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/NotificationPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      tags: [Notifications]
+      responses:
+        '200':
+          description: The number on the badge.
+          content: {application/json: {schema: {$ref: '#/components/schemas/UnreadCount'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags: [Notifications]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/NotificationReadMarker'}}}
+      responses:
+        '204':
+          description: They no longer count as unread.
+        default: {$ref: '#/components/responses/Error'}
+
+  /blocks:
+    get:
+      operationId: listBlockedUsers
+      tags: [Blocks]
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The users whom this user blocked, latest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PublicUserPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /blocks/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    put:
+      operationId: blockUser
+      tags: [Blocks, Explore, Listings, Trades, Me, Profiles, Notifications]
+      description: |
+        Also cancels the open trades between the two users.
+      responses:
+        '204':
+          description: The user is blocked.
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: unblockUser
+      tags: [Blocks, Explore, Listings, Profiles]
+      responses:
+        '204':
+          description: The user is not blocked.
+        default: {$ref: '#/components/responses/Error'}
+  /reports:
+    get:
+      operationId: listReports
+      tags: [Reports]
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The reports that this user filed, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ReportPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createReport
+      tags: [Reports]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/NewReport'}}}
+      responses:
+        '200':
+          description: The report.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Report'}}}
         default: {$ref: '#/components/responses/Error'}
 
   /socket.io/:
@@ -577,6 +719,7 @@ components:
         displayName: {$ref: '#/components/schemas/DisplayName'}
         gameIds: {$ref: '#/components/schemas/GameIds'}
         currency: {$ref: '#/components/schemas/Currency'}
+        homeRegionId: {type: string, format: uuid, description: One of the user's regions. Their listings move to it.}
     PublicUser:
       type: object
       required: [id, displayName, avatarUrl, isPro, isDeleted, ratingAvg, ratingCount, tradeCount, createdAt]
@@ -836,12 +979,26 @@ components:
         regionLat: {$ref: '#/components/schemas/Latitude'}
         regionLng: {$ref: '#/components/schemas/Longitude'}
         distanceKm: {type: integer, description: 'From the viewer''s nearest region, between rounded positions.'}
+        ownerListingCount: {type: integer, description: 'The owner''s active listings. Only `GET /listings/{id}` sets it.'}
         createdAt: {type: string, format: date-time}
     ListingPage:
       type: object
       required: [items, nextCursor]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Listing'}}
+        nextCursor: {type: string, nullable: true}
+    MapPin:
+      type: object
+      required: [lat, lng, count]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        count: {type: integer}
+    MapPinPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MapPin'}}
         nextCursor: {type: string, nullable: true}
 
     # Safe zones
@@ -853,6 +1010,15 @@ components:
         id: {type: string, format: uuid}
         name: {type: string}
         placeRef: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+        category: {$ref: '#/components/schemas/SafeZoneCategory'}
+    SafeZoneSuggestion:
+      type: object
+      required: [id, name, lat, lng, category]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, minLength: 3, maxLength: 80}
         lat: {$ref: '#/components/schemas/Latitude'}
         lng: {$ref: '#/components/schemas/Longitude'}
         category: {$ref: '#/components/schemas/SafeZoneCategory'}
@@ -1059,20 +1225,117 @@ components:
       properties:
         sequence: {type: integer, minimum: 0}
 
+    # Notifications
+    NotificationKind:
+      type: string
+      enum:
+        - trade_proposed
+        - trade_countered
+        - trade_accepted
+        - trade_declined
+        - trade_cancelled
+        - trade_expired
+        - trade_checked_in
+        - trade_completed
+        - meeting_reminder
+        - message
+        - rating_received
+    NotificationTarget:
+      description: What a tap opens. It is also the data of a push.
+      type: object
+      required: [id, kind, tradeId, listingId]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/NotificationKind'}
+        tradeId: {type: string, format: uuid, nullable: true}
+        listingId: {type: string, format: uuid, nullable: true}
+    Notification:
+      allOf:
+        - {$ref: '#/components/schemas/NotificationTarget'}
+        - type: object
+          required: [actor, card, isRead, createdAt]
+          properties:
+            actor: {description: The other user., nullable: true, allOf: [{$ref: '#/components/schemas/PublicUser'}]}
+            card: {nullable: true, allOf: [{$ref: '#/components/schemas/CatalogCard'}]}
+            isRead: {type: boolean}
+            createdAt: {type: string, format: date-time}
+    NotificationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Notification'}}
+        nextCursor: {type: string, nullable: true}
+    UnreadCount:
+      type: object
+      required: [unreadCount]
+      properties:
+        unreadCount: {type: integer}
+    NotificationReadMarker:
+      description: Names the notifications by id, or all those created up to a time.
+      type: object
+      properties:
+        ids: {type: array, maxItems: 100, items: {type: string, format: uuid}}
+        createdUntil: {type: string, format: date-time}
+    PushRegistration:
+      type: object
+      required: [token, language]
+      properties:
+        token: {type: string, minLength: 1, maxLength: 4096}
+        language: {$ref: '#/components/schemas/AppLanguage'}
+
+    # Safety
+    PublicUserPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PublicUser'}}
+        nextCursor: {type: string, nullable: true}
+    ReportReason: {type: string, enum: [no_show, counterfeit, not_as_described, scam, harassment, spam, inappropriate, other]}
+    NewReport:
+      description: Each of the four optional ids names content of the target user that the reporter can see.
+      type: object
+      required: [id, targetUserId, reason]
+      properties:
+        id: {type: string, format: uuid}
+        targetUserId: {type: string, format: uuid}
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        details: {type: string, maxLength: 500}
+        listingId: {type: string, format: uuid}
+        tradeId: {type: string, format: uuid}
+        messageId: {type: string, format: uuid}
+        ratingId: {type: string, format: uuid}
+    Report:
+      type: object
+      required: [id, targetUser, reason, details, state, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        targetUser: {$ref: '#/components/schemas/PublicUser'}
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        details: {type: string}
+        state: {type: string, enum: [open, upheld, dismissed]}
+        createdAt: {type: string, format: date-time}
+    ReportPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Report'}}
+        nextCursor: {type: string, nullable: true}
+
     # Socket.IO
     SocketEvents:
       description: |
         The client emits `join` and `message:send`, both acknowledged with `ack`, and `typing`. The server
         emits `ready` and `collection:changed` without a payload, `message:new` and `trade:state` to every
-        socket of both parties, and `typing` to the other party's sockets that joined the channel.
+        socket of both parties, `notification:new` to its recipient's sockets, and `typing` to the other party's sockets that joined the channel.
       type: object
-      required: [join, typing, 'message:send', 'message:new', 'trade:state', ack]
+      required: [join, typing, 'message:send', 'message:new', 'trade:state', 'notification:new', ack]
       properties:
         join: {$ref: '#/components/schemas/ChannelReference'}
         typing: {$ref: '#/components/schemas/ChannelReference'}
         'message:send': {$ref: '#/components/schemas/NewMessage'}
         'message:new': {$ref: '#/components/schemas/Message'}
         'trade:state': {$ref: '#/components/schemas/TradeStateEvent'}
+        'notification:new': {$ref: '#/components/schemas/Notification'}
         ack: {$ref: '#/components/schemas/SocketAck'}
     ChannelReference:
       type: object

@@ -5,10 +5,12 @@ import {
   createMemoryKeyValueStorage,
   createMemoryTokenStorage,
 } from './memoryStorage';
+import {createFakePushService} from './push';
 import {
   createRecordingCrashReporter,
   createRecordingHaptics,
 } from './recorders';
+import {createRecordingShareService} from './share';
 import StandInCachedImage from './StandInCachedImage';
 import StandInDateTimePicker from './StandInDateTimePicker';
 
@@ -24,6 +26,8 @@ export function createStandInServices(apiBaseUrl: string) {
     locale: {getLocale: () => ({languageCode: 'es', countryCode: 'ES'})},
     location: createStandInLocationService(),
     haptics: createRecordingHaptics(),
+    share: createRecordingShareService(),
+    push: createFakePushService(),
     crashReporter: createRecordingCrashReporter(),
     CachedImage: StandInCachedImage,
     DateTimePicker: StandInDateTimePicker,

@@ -8,7 +8,9 @@ import IosDateTimePicker from './IosDateTimePicker';
 import {hapticsService} from './haptics';
 import {localeService} from './locale';
 import {createLocationService} from './location';
+import {shareService} from './share';
 import {tokenStorage} from './tokenStorage';
+import {unavailablePushService} from './unavailablePush';
 
 const STORAGE_DATABASE_NAME = 'trocarta';
 
@@ -24,6 +26,8 @@ export function createNativeServices({
     locale: localeService,
     location: createLocationService(),
     haptics: hapticsService,
+    share: shareService,
+    push: unavailablePushService,
     crashReporter,
     CachedImage,
     DateTimePicker:

@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {CatalogCard, LimitName} from '../services/generatedApi';
+import type {CatalogCard, LimitName, NewReport} from '../services/generatedApi';
 
 export type TabParamList = {
   Collection: undefined;
@@ -24,11 +24,20 @@ export type RootStackParamList = {
   /** Without `ownedCardId`, the user picks the card first. */
   PublishListing: {ownedCardId?: string};
   ListingDetail: {listingId: string};
+  MyListings: undefined;
 
   Propose: {listingId: string};
   Counteroffer: {tradeId: string};
+  /** Starts a new proposal from the terms of a closed trade. */
+  ProposeAgain: {tradeId: string};
   TradeRoom: {tradeId: string};
+  TradeCompleted: {tradeId: string};
   Rate: {tradeId: string};
+  Inbox: undefined;
+
+  Report: Omit<NewReport, 'id' | 'reason' | 'details'>;
+  ReportHistory: undefined;
+  BlockedUsers: undefined;
 
   Profile: {userId: string};
   Settings: undefined;

@@ -6,6 +6,9 @@ export const addTagTypes = [
   "Profiles",
   "SafeZones",
   "Trades",
+  "Notifications",
+  "Blocks",
+  "Reports",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -59,7 +62,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.userChanges,
         }),
-        invalidatesTags: ["Me"],
+        invalidatesTags: ["Me", "Explore", "Listings"],
       }),
       completeOnboarding: build.mutation<
         CompleteOnboardingApiResponse,
@@ -79,6 +82,26 @@ const injectedRtkApi = api
           body: queryArg.regionInput,
         }),
         invalidatesTags: ["Me", "Explore", "Listings"],
+      }),
+      deleteRegion: build.mutation<DeleteRegionApiResponse, DeleteRegionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/regions/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Me", "Explore"],
+        },
+      ),
+      savePushToken: build.mutation<
+        SavePushTokenApiResponse,
+        SavePushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/push-token`,
+          method: "PUT",
+          body: queryArg.pushRegistration,
+        }),
+        invalidatesTags: [],
       }),
       getUser: build.query<GetUserApiResponse, GetUserApiArg>({
         query: (queryArg) => ({
@@ -250,11 +273,33 @@ const injectedRtkApi = api
             finish: queryArg.finish,
             set: queryArg["set"],
             regionId: queryArg.regionId,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
             cursor: queryArg.cursor,
           },
         }),
         providesTags: ["Explore"],
       }),
+      getExploreMap: build.query<GetExploreMapApiResponse, GetExploreMapApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/explore/map`,
+            params: {
+              game: queryArg.game,
+              q: queryArg.q,
+              condition: queryArg.condition,
+              finish: queryArg.finish,
+              set: queryArg["set"],
+              regionId: queryArg.regionId,
+              south: queryArg.south,
+              north: queryArg.north,
+              west: queryArg.west,
+              east: queryArg.east,
+            },
+          }),
+          providesTags: ["Explore"],
+        },
+      ),
       listSafeZones: build.query<ListSafeZonesApiResponse, ListSafeZonesApiArg>(
         {
           query: (queryArg) => ({
@@ -268,6 +313,17 @@ const injectedRtkApi = api
           providesTags: ["SafeZones"],
         },
       ),
+      suggestSafeZone: build.mutation<
+        SuggestSafeZoneApiResponse,
+        SuggestSafeZoneApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/safe-zones`,
+          method: "POST",
+          body: queryArg.safeZoneSuggestion,
+        }),
+        invalidatesTags: [],
+      }),
       listTrades: build.query<ListTradesApiResponse, ListTradesApiArg>({
         query: (queryArg) => ({
           url: `/trades`,
@@ -363,7 +419,90 @@ const injectedRtkApi = api
             method: "POST",
             body: queryArg.readMarker,
           }),
-          invalidatesTags: ["Trades"],
+          invalidatesTags: ["Trades", "Notifications"],
+        },
+      ),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      getUnreadNotificationCount: build.query<
+        GetUnreadNotificationCountApiResponse,
+        GetUnreadNotificationCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["Notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.notificationReadMarker,
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Blocks"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: [
+          "Blocks",
+          "Explore",
+          "Listings",
+          "Trades",
+          "Me",
+          "Profiles",
+          "Notifications",
+        ],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Blocks", "Explore", "Listings", "Profiles"],
+      }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+          }),
+          invalidatesTags: ["Reports"],
         },
       ),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
@@ -405,6 +544,14 @@ export type SaveRegionApiResponse = /** status 200 The updated user. */ User;
 export type SaveRegionApiArg = {
   id: string;
   regionInput: RegionInput;
+};
+export type DeleteRegionApiResponse = /** status 200 The updated user. */ User;
+export type DeleteRegionApiArg = {
+  id: string;
+};
+export type SavePushTokenApiResponse = unknown;
+export type SavePushTokenApiArg = {
+  pushRegistration: PushRegistration;
 };
 export type GetUserApiResponse = /** status 200 A public profile. */ PublicUser;
 export type GetUserApiArg = {
@@ -493,7 +640,24 @@ export type ExploreListingsApiArg = {
   finish?: Finish;
   set?: string;
   regionId?: string;
+  /** With `lng`, keeps only the listings at that position of `/explore/map`. */
+  lat?: Latitude;
+  lng?: Longitude;
   cursor?: string;
+};
+export type GetExploreMapApiResponse =
+  /** status 200 The number of listings at each rounded position in the viewport. */ MapPinPage;
+export type GetExploreMapApiArg = {
+  game?: GameId;
+  q?: string;
+  condition?: Condition;
+  finish?: Finish;
+  set?: string;
+  regionId?: string;
+  south: Latitude;
+  north: Latitude;
+  west: Longitude;
+  east: Longitude;
 };
 export type ListSafeZonesApiResponse =
   /** status 200 Up to 50 approved zones within 100 km, nearest first. */ NearbySafeZonePage;
@@ -501,6 +665,10 @@ export type ListSafeZonesApiArg = {
   lat: Latitude;
   lng: Longitude;
   counterpartyId?: string;
+};
+export type SuggestSafeZoneApiResponse = unknown;
+export type SuggestSafeZoneApiArg = {
+  safeZoneSuggestion: SafeZoneSuggestion;
 };
 export type ListTradesApiResponse =
   /** status 200 The user's trades, most recently changed first. */ TradePage;
@@ -555,6 +723,40 @@ export type MarkChatReadApiResponse = unknown;
 export type MarkChatReadApiArg = {
   id: string;
   readMarker: ReadMarker;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 The inbox, newest first. */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+};
+export type GetUnreadNotificationCountApiResponse =
+  /** status 200 The number on the badge. */ UnreadCount;
+export type GetUnreadNotificationCountApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  notificationReadMarker: NotificationReadMarker;
+};
+export type ListBlockedUsersApiResponse =
+  /** status 200 The users whom this user blocked, latest first. */ PublicUserPage;
+export type ListBlockedUsersApiArg = {
+  cursor?: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  id: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  id: string;
+};
+export type ListReportsApiResponse =
+  /** status 200 The reports that this user filed, newest first. */ ReportPage;
+export type ListReportsApiArg = {
+  cursor?: string;
+};
+export type CreateReportApiResponse = /** status 200 The report. */ Report;
+export type CreateReportApiArg = {
+  newReport: NewReport;
 };
 export type OpenSocketApiResponse =
   /** status 200 The payload of each event, by event name. */ SocketEvents;
@@ -680,6 +882,8 @@ export type UserChanges = {
   displayName?: DisplayName;
   gameIds?: GameIds;
   currency?: Currency;
+  /** One of the user's regions. Their listings move to it. */
+  homeRegionId?: string;
 };
 export type OnboardingRequest = {
   displayName: DisplayName;
@@ -688,6 +892,10 @@ export type OnboardingRequest = {
   /** The user accepts the terms, and is an adult or meets only with a responsible adult. */
   hasAcceptedTerms: boolean;
   region: RegionInput;
+};
+export type PushRegistration = {
+  token: string;
+  language: AppLanguage;
 };
 export type Rating = {
   id: string;
@@ -767,6 +975,8 @@ export type Listing = {
   regionLng: Longitude;
   /** From the viewer's nearest region, between rounded positions. */
   distanceKm: number;
+  /** The owner's active listings. Only `GET /listings/{id}` sets it. */
+  ownerListingCount?: number;
   createdAt: string;
 };
 export type ListingPage = {
@@ -873,6 +1083,15 @@ export type NewListing = ListingTerms & {
   id: string;
   ownedCardId: string;
 };
+export type MapPin = {
+  lat: Latitude;
+  lng: Longitude;
+  count: number;
+};
+export type MapPinPage = {
+  items: MapPin[];
+  nextCursor: string | null;
+};
 export type SafeZoneCategory = "store" | "mall" | "police" | "library";
 export type SafeZone = {
   id: string;
@@ -889,6 +1108,13 @@ export type NearbySafeZone = SafeZone & {
 export type NearbySafeZonePage = {
   items: NearbySafeZone[];
   nextCursor: string | null;
+};
+export type SafeZoneSuggestion = {
+  id: string;
+  name: string;
+  lat: Latitude;
+  lng: Longitude;
+  category: SafeZoneCategory;
 };
 export type TradeItem = {
   ownedCardId: string;
@@ -1009,6 +1235,77 @@ export type MessagePage = {
 export type ReadMarker = {
   sequence: number;
 };
+export type NotificationKind =
+  | "trade_proposed"
+  | "trade_countered"
+  | "trade_accepted"
+  | "trade_declined"
+  | "trade_cancelled"
+  | "trade_expired"
+  | "trade_checked_in"
+  | "trade_completed"
+  | "meeting_reminder"
+  | "message"
+  | "rating_received";
+export type NotificationTarget = {
+  id: string;
+  kind: NotificationKind;
+  tradeId: string | null;
+  listingId: string | null;
+};
+export type Notification = NotificationTarget & {
+  /** The other user. */
+  actor: PublicUser | null;
+  card: CatalogCard | null;
+  isRead: boolean;
+  createdAt: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type NotificationReadMarker = {
+  ids?: string[];
+  createdUntil?: string;
+};
+export type PublicUserPage = {
+  items: PublicUser[];
+  nextCursor: string | null;
+};
+export type ReportReason =
+  | "no_show"
+  | "counterfeit"
+  | "not_as_described"
+  | "scam"
+  | "harassment"
+  | "spam"
+  | "inappropriate"
+  | "other";
+export type Report = {
+  id: string;
+  targetUser: PublicUser;
+  reason: ReportReason;
+  details: string;
+  state: "open" | "upheld" | "dismissed";
+  createdAt: string;
+};
+export type ReportPage = {
+  items: Report[];
+  nextCursor: string | null;
+};
+export type NewReport = {
+  id: string;
+  targetUserId: string;
+  reason: ReportReason;
+  details?: string;
+  listingId?: string;
+  tradeId?: string;
+  messageId?: string;
+  ratingId?: string;
+};
 export type ChannelReference = {
   channelId: string;
 };
@@ -1032,6 +1329,7 @@ export type SocketEvents = {
   "message:send": NewMessage;
   "message:new": Message;
   "trade:state": TradeStateEvent;
+  "notification:new": Notification;
   ack: SocketAck;
 };
 export const {
@@ -1044,6 +1342,8 @@ export const {
   useUpdateMeMutation,
   useCompleteOnboardingMutation,
   useSaveRegionMutation,
+  useDeleteRegionMutation,
+  useSavePushTokenMutation,
   useGetUserQuery,
   useListUserRatingsQuery,
   useListUserListingsQuery,
@@ -1060,7 +1360,9 @@ export const {
   useUpdateListingMutation,
   useCloseListingMutation,
   useExploreListingsQuery,
+  useGetExploreMapQuery,
   useListSafeZonesQuery,
+  useSuggestSafeZoneMutation,
   useListTradesQuery,
   useProposeTradeMutation,
   useGetTradeQuery,
@@ -1072,5 +1374,13 @@ export const {
   useRateTradeMutation,
   useListMessagesQuery,
   useMarkChatReadMutation,
+  useListNotificationsQuery,
+  useGetUnreadNotificationCountQuery,
+  useMarkNotificationsReadMutation,
+  useListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useListReportsQuery,
+  useCreateReportMutation,
   useOpenSocketQuery,
 } = injectedRtkApi;

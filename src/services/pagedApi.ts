@@ -2,13 +2,19 @@ import {
   generatedApi,
   type CatalogCardPage,
   type ExploreListingsApiArg,
+  type ListBlockedUsersApiArg,
   type ListCardPrintingsApiArg,
-  type ListingPage,
   type ListMyListingsApiArg,
+  type ListNotificationsApiArg,
+  type ListReportsApiArg,
   type ListTradesApiArg,
   type ListUserListingsApiArg,
   type ListUserRatingsApiArg,
+  type ListingPage,
+  type NotificationPage,
+  type PublicUserPage,
   type RatingPage,
+  type ReportPage,
   type SearchCatalogApiArg,
   type TradePage,
 } from './generatedApi';
@@ -118,6 +124,36 @@ export const pagedApi = generatedApi.injectEndpoints({
         buildPageRequest('/trades', queryArg, pageParam),
       providesTags: ['Trades'],
     }),
+    notificationPages: build.infiniteQuery<
+      NotificationPage,
+      Filters<ListNotificationsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/notifications', queryArg, pageParam),
+      providesTags: ['Notifications'],
+    }),
+    blockedUserPages: build.infiniteQuery<
+      PublicUserPage,
+      Filters<ListBlockedUsersApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/blocks', queryArg, pageParam),
+      providesTags: ['Blocks'],
+    }),
+    reportPages: build.infiniteQuery<
+      ReportPage,
+      Filters<ListReportsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/reports', queryArg, pageParam),
+      providesTags: ['Reports'],
+    }),
   }),
 });
 
@@ -129,4 +165,7 @@ export const {
   useUserListingPagesInfiniteQuery,
   useUserRatingPagesInfiniteQuery,
   useTradePagesInfiniteQuery,
+  useNotificationPagesInfiniteQuery,
+  useBlockedUserPagesInfiniteQuery,
+  useReportPagesInfiniteQuery,
 } = pagedApi;

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {ImageStyle, StyleProp} from 'react-native';
+import type {NotificationTarget} from '../services/generatedApi';
 
 export type Unsubscribe = () => void;
 
@@ -77,6 +78,23 @@ export interface HapticsService {
   triggerFeedback(type: 'selection' | 'success' | 'warning' | 'error'): void;
 }
 
+export interface ShareService {
+  /** Resolves when the share sheet closes, also if the user cancels. */
+  shareText(text: string): Promise<void>;
+}
+
+export interface PushMessage {
+  target: NotificationTarget;
+  /** False when the push arrived while the app was in the foreground. */
+  wasTapped: boolean;
+}
+
+export interface PushService {
+  /** Resolves with the device's token, or null when push is unavailable or denied. */
+  registerDevice(): Promise<string | null>;
+  onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+}
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
@@ -90,6 +108,8 @@ export interface PlatformServices {
   locale: LocaleService;
   location: LocationService;
   haptics: HapticsService;
+  share: ShareService;
+  push: PushService;
   crashReporter: CrashReporter;
   CachedImage: ComponentType<CachedImageProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -7,12 +7,17 @@ import collection from './collection.json';
 import common from './common.json';
 import errors from './errors.json';
 import folders from './folders.json';
+import listings from './listings.json';
+import map from './map.json';
 import market from './market.json';
+import notifications from './notifications.json';
 import offer from './offer.json';
 import pro from './pro.json';
 import profile from './profile.json';
+import safety from './safety.json';
 import settings from './settings.json';
 import trade from './trade.json';
+import zones from './zones.json';
 
 export default {
   auth,
@@ -24,10 +29,15 @@ export default {
   common,
   errors,
   folders,
+  listings,
+  map,
   market,
+  notifications,
   offer,
   pro,
   profile,
+  safety,
   settings,
   trade,
+  zones,
 };

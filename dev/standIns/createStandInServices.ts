@@ -1,6 +1,7 @@
 import type {PlatformServices} from '../../src/types/platformServices';
 import {createStandInConnectivity} from './connectivity';
 import {createStandInLocationService} from './location';
+import StandInMapView from './map/StandInMapView';
 import {
   createMemoryKeyValueStorage,
   createMemoryTokenStorage,
@@ -30,6 +31,7 @@ export function createStandInServices(apiBaseUrl: string) {
     push: createFakePushService(),
     crashReporter: createRecordingCrashReporter(),
     CachedImage: StandInCachedImage,
+    MapView: StandInMapView,
     DateTimePicker: StandInDateTimePicker,
   } satisfies PlatformServices;
 }

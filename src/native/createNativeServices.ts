@@ -4,6 +4,7 @@ import type {PlatformServices} from '../types/platformServices';
 import AndroidDateTimePicker from './AndroidDateTimePicker';
 import CachedImage from './CachedImage';
 import {createConnectivityService} from './connectivity';
+import GoogleMapView from './GoogleMapView';
 import IosDateTimePicker from './IosDateTimePicker';
 import {hapticsService} from './haptics';
 import {localeService} from './locale';
@@ -30,6 +31,7 @@ export function createNativeServices({
     push: unavailablePushService,
     crashReporter,
     CachedImage,
+    MapView: GoogleMapView,
     DateTimePicker:
       Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };

@@ -36,6 +36,8 @@ export const sizes = {
 
   multilineInput: 96,
   illustration: 88,
+  mapPin: 36,
+  mapPreviewWidth: 340,
   floatingClearance: 88,
   sheetHandle: 36,
   dialogWidth: 400,

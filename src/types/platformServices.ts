@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, ReactNode} from 'react';
 import type {ImageStyle, StyleProp} from 'react-native';
 import type {NotificationTarget} from '../services/generatedApi';
 
@@ -74,6 +74,33 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface GeoCircle extends Coordinates {
+  radiusMeters: number;
+}
+
+export interface MapMarker extends Coordinates {
+  id: string;
+  /** The accessible name. */
+  label: string;
+  /** Centered on the position. It is drawn as an image, so it takes no touches. */
+  content: ReactNode;
+  /** Raises the marker above the others. */
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+/** The map fills its parent and follows the theme. */
+export interface MapViewProps {
+  /** The largest circle that the map shows whole. Another object moves the camera. */
+  viewport: GeoCircle;
+  /** Called when a gesture ends. The parent passes the same object back as `viewport`. */
+  onViewportChange: (viewport: GeoCircle) => void;
+  markers?: MapMarker[];
+  circles?: GeoCircle[];
+  /** Called for a tap outside every marker. */
+  onPress?: () => void;
+}
+
 export interface HapticsService {
   triggerFeedback(type: 'selection' | 'success' | 'warning' | 'error'): void;
 }
@@ -112,5 +139,6 @@ export interface PlatformServices {
   push: PushService;
   crashReporter: CrashReporter;
   CachedImage: ComponentType<CachedImageProps>;
+  MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

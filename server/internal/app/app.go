@@ -21,6 +21,7 @@ import (
 	"trocarta/server/internal/httpapi"
 	"trocarta/server/internal/jobrun"
 	"trocarta/server/internal/listing"
+	"trocarta/server/internal/moderation"
 	"trocarta/server/internal/rating"
 	"trocarta/server/internal/realtime"
 	"trocarta/server/internal/safezone"
@@ -47,6 +48,7 @@ type App struct {
 	Chat           *chat.Service
 	Trades         *trade.Service
 	Ratings        *rating.Service
+	Moderation     *moderation.Service
 }
 
 // New migrates the database and builds the services. The caller calls Close.
@@ -91,6 +93,7 @@ func (a *App) wireServices() error {
 	a.Chat = chat.NewService(a.DB, cipher, publisher)
 	a.Trades = trade.NewService(a.DB, a.Inventory, a.Chat, publisher, a.Clock, a.Logger)
 	a.Ratings = rating.NewService(a.DB, a.Clock)
+	a.Moderation = moderation.NewService(a.DB, a.Clock, a.Trades.SweepUserTrades)
 	a.Listings = listing.NewService(a.DB, a.Catalog, a.Clock, a.Trades.SweepUserTrades)
 	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
@@ -109,6 +112,7 @@ func (a *App) wireRouter() error {
 		TradeHandlers:      httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},
 		ChatHandlers:       httpapi.ChatHandlers{Chats: a.Chat},
 		RatingHandlers:     httpapi.RatingHandlers{Ratings: a.Ratings, Clock: a.Clock},
+		ModerationHandlers: httpapi.ModerationHandlers{Moderation: a.Moderation, Clock: a.Clock},
 	}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {

@@ -35,6 +35,7 @@ type Handlers struct {
 	TradeHandlers
 	ChatHandlers
 	RatingHandlers
+	ModerationHandlers
 }
 
 type RouterConfig struct {

@@ -3,6 +3,9 @@ import SignInCodeScreen from '../screens/auth/SignInCodeScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import GoProScreen from '../screens/pro/GoProScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
+import BlockedUsersScreen from '../screens/safety/BlockedUsersScreen';
+import ReportHistoryScreen from '../screens/safety/ReportHistoryScreen';
+import ReportScreen from '../screens/safety/ReportScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
@@ -24,6 +27,13 @@ export function renderAccountScreens() {
     <RootStack.Group>
       <RootStack.Screen name="Profile" component={ProfileScreen} />
       <RootStack.Screen name="Settings" component={SettingsScreen} />
+      <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <RootStack.Screen name="ReportHistory" component={ReportHistoryScreen} />
+      <RootStack.Screen
+        name="Report"
+        component={ReportScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
       <RootStack.Screen
         name="GoPro"
         component={GoProScreen}

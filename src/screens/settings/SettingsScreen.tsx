@@ -14,7 +14,7 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {RootScreenProps} from '../../navigation/routes';
 
 function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'safety']);
   const user = useCurrentUser();
 
   return (
@@ -40,6 +40,20 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
         </Panel>
         <SectionLabel label={t('sections.market')} />
         <MarketSettings />
+        <SectionLabel label={t('safety:settingsSection')} />
+        <Panel padding="none">
+          <ListRow
+            hasDivider
+            icon="account-cancel-outline"
+            title={t('safety:blocked.title')}
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+          <ListRow
+            icon="flag-outline"
+            title={t('safety:history.title')}
+            onPress={() => navigation.navigate('ReportHistory')}
+          />
+        </Panel>
         <SectionLabel label={t('sections.app')} />
         <DeviceSettings />
         <Panel padding="none">

@@ -612,6 +612,7 @@ components:
         message: {type: string, description: Technical English. The app translates `code`.}
         field: {type: string}
         limit: {$ref: '#/components/schemas/LimitName'}
+        ownedCardId: {type: string, format: uuid, description: The card of an offer that caused the refusal.}
     ErrorCode:
       type: string
       enum:

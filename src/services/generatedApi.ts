@@ -801,6 +801,8 @@ export type ApiError = {
   message: string;
   field?: string;
   limit?: LimitName;
+  /** The card of an offer that caused the refusal. */
+  ownedCardId?: string;
 };
 export type AppLanguage = "es" | "en";
 export type SignInCodeRequest = {

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"time"
+
+	"github.com/google/uuid"
 )
 
 // Kind is the class of an error. The transport maps it to a status.
@@ -30,9 +32,16 @@ type Error struct {
 	Field      string
 	Limit      string
 	RetryAfter time.Duration
+	// OwnedCardID is the card of an offer that caused the refusal.
+	OwnedCardID *uuid.UUID
 }
 
 func (e *Error) Error() string { return e.Code + ": " + e.Message }
+
+func (e *Error) WithOwnedCardID(ownedCardID uuid.UUID) *Error {
+	e.OwnedCardID = &ownedCardID
+	return e
+}
 
 // New returns an error with a specific code. Prefer the constructors below where one fits.
 func New(kind Kind, code, format string, args ...any) *Error {

@@ -118,7 +118,7 @@ func getOwnListing(db *gorm.DB, userID, listingID uuid.UUID) (*Listing, error) {
 // RequireOpen fails when the listing is closed.
 func (l *Listing) RequireOpen() error {
 	if l.State == StateClosed {
-		return apperror.Conflict("listing_unavailable", "listing %s is closed", l.ID)
+		return apperror.Conflict("listing_unavailable", "listing %s is closed", l.ID).WithOwnedCardID(l.OwnedCardID)
 	}
 	return nil
 }

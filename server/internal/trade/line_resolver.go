@@ -116,9 +116,11 @@ func getListingIDs(items []Item) []uuid.UUID {
 }
 
 func newQuantityError(ownedCardID uuid.UUID, quantity int) error {
-	return apperror.Conflict("insufficient_quantity", "owned card %s has fewer than %d available copies", ownedCardID, quantity)
+	return apperror.Conflict("insufficient_quantity", "owned card %s has fewer than %d available copies", ownedCardID, quantity).
+		WithOwnedCardID(ownedCardID)
 }
 
 func newCardChangedError(ownedCardID uuid.UUID) error {
-	return apperror.Conflict("card_changed", "owned card %s is no longer what the offer shows", ownedCardID)
+	return apperror.Conflict("card_changed", "owned card %s is no longer what the offer shows", ownedCardID).
+		WithOwnedCardID(ownedCardID)
 }

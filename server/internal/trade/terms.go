@@ -95,10 +95,12 @@ func validateListingModes(offer *Offer, listings map[uuid.UUID]*listing.Listing)
 		}
 		mode := listings[*item.ListingID].Mode
 		if mode == listing.ModeSell && !offer.hasCashFrom(offer.AuthorID) {
-			return apperror.New(apperror.KindInvalid, "cash_required", "listing %s has mode sell and needs cash", item.ListingID)
+			return apperror.New(apperror.KindInvalid, "cash_required", "listing %s has mode sell and needs cash", item.ListingID).
+				WithOwnedCardID(item.OwnedCardID)
 		}
 		if mode == listing.ModeTrade && offer.countItemsFrom(offer.AuthorID) == 0 {
-			return apperror.New(apperror.KindInvalid, "cards_required", "listing %s has mode trade and needs cards", item.ListingID)
+			return apperror.New(apperror.KindInvalid, "cards_required", "listing %s has mode trade and needs cards", item.ListingID).
+				WithOwnedCardID(item.OwnedCardID)
 		}
 	}
 	return nil

@@ -13,18 +13,23 @@ import (
 	"trocarta/server/internal/database"
 )
 
-const channelName = "trocarta_events"
+const (
+	channelName = "trocarta_events"
+	// MaxRecipientCount keeps an event within NOTIFY's payload limit of 8,000 bytes.
+	MaxRecipientCount = 190
+)
 
 type Kind string
 
 // The comment on each kind names its SubjectID.
 const (
-	KindMessageCreated    Kind = "messageCreated"    // the message
-	KindTyping            Kind = "typing"            // the chat channel
-	KindTradeChanged      Kind = "tradeChanged"      // the trade
-	KindCollectionChanged Kind = "collectionChanged" // none
-	KindSessionRevoked    Kind = "sessionRevoked"    // the session
-	KindUserDisabled      Kind = "userDisabled"      // none
+	KindMessageCreated       Kind = "messageCreated"       // the message
+	KindTyping               Kind = "typing"               // the chat channel
+	KindTradeChanged         Kind = "tradeChanged"         // the trade
+	KindCollectionChanged    Kind = "collectionChanged"    // none
+	KindNotificationsCreated Kind = "notificationsCreated" // the batch
+	KindSessionRevoked       Kind = "sessionRevoked"       // the session
+	KindUserDisabled         Kind = "userDisabled"         // none
 )
 
 type Event struct {

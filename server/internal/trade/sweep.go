@@ -30,6 +30,7 @@ var (
 	closingRules = []closingRule{
 		expiryRule,
 		{filter: filterUnfulfillable, state: StateCancelled, eventKind: chat.KindUnfulfillable},
+		{filter: filterWithRemovedListing, state: StateCancelled, eventKind: chat.KindUnfulfillable},
 		{filter: filterWithoutContact, state: StateCancelled, eventKind: chat.KindCancelled},
 	}
 )
@@ -48,6 +49,13 @@ func filterUnfulfillable(trades *gorm.DB, _ time.Time) *gorm.DB {
 			card.quantity < item.quantity OR listing.is_withdrawn OR listing.quantity < item.quantity
 			OR (card.catalog_card_id, card.condition, card.finish, card.language)
 				<> (item.catalog_card_id, item.condition, item.finish, item.language)))`)
+}
+
+// filterWithRemovedListing selects the open trades that include a listing which the moderator removed.
+func filterWithRemovedListing(trades *gorm.DB, _ time.Time) *gorm.DB {
+	return trades.Where("state IN ?", openStates).Where(`EXISTS (
+		SELECT FROM trade_items item JOIN listings listing ON listing.id = item.listing_id
+		WHERE item.trade_id = trades.id AND item.revision = trades.revision AND listing.removed_at IS NOT NULL)`)
 }
 
 // filterWithoutContact selects the open trades with a block between the parties or a disabled party.

@@ -52,3 +52,6 @@ CREATE INDEX listings_explore_condition ON listings (condition, cell, boosted DE
 CREATE INDEX listings_explore_set ON listings (set_code, cell, boosted DESC, created_at DESC, id DESC)
     INCLUDE (lat, lng, user_id, game_id, condition, finish) WHERE state = 'active';
 CREATE INDEX listings_explore_name ON listings (name_key, cell) WHERE state = 'active';
+
+-- Explore hides the listings of these owners.
+CREATE INDEX users_inactive ON users (id) WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL;

@@ -72,3 +72,27 @@ func getOrBuildRegion(tx *database.Tx, user *User, regionID uuid.UUID, now time.
 	}
 	return &Region{ID: regionID, UserID: user.ID, IsHome: len(regions) == 0, CreatedAt: now}, nil
 }
+
+// SetHomeRegion makes regionID the home region of the locked user, and returns it.
+func SetHomeRegion(tx *database.Tx, userID, regionID uuid.UUID) (*Region, error) {
+	// regions_one_home is checked for each row, so a single statement could fail halfway.
+	if err := tx.Exec("UPDATE regions SET is_home = false WHERE user_id = ? AND is_home", userID).Error; err != nil {
+		return nil, err
+	}
+	if err := tx.Exec("UPDATE regions SET is_home = true WHERE user_id = ? AND id = ?", userID, regionID).Error; err != nil {
+		return nil, err
+	}
+	return GetHomeRegion(tx.DB, userID)
+}
+
+// DeleteRegion deletes a region of the locked user, other than the home region.
+func DeleteRegion(tx *database.Tx, userID, regionID uuid.UUID) error {
+	region, err := database.TakeRow[Region](tx.Where("user_id = ? AND id = ?", userID, regionID), "region")
+	if err != nil {
+		return err
+	}
+	if region.IsHome {
+		return apperror.Invalid("id", "region %s is the home region; set another homeRegionId first", regionID)
+	}
+	return tx.Delete(region).Error
+}

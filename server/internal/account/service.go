@@ -78,7 +78,7 @@ func (s *Service) CompleteOnboarding(ctx context.Context, userID uuid.UUID, prof
 			return err
 		}
 		user.TermsAcceptedAt = new(s.clock())
-		if err := saveProfile(tx, user, profile); err != nil {
+		if err := SaveProfile(tx, user, profile); err != nil {
 			return err
 		}
 		_, err = SaveRegion(tx, user, uuid.New(), homeRegion, s.clock())
@@ -86,17 +86,8 @@ func (s *Service) CompleteOnboarding(ctx context.Context, userID uuid.UUID, prof
 	})
 }
 
-func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, changes ProfileChanges) error {
-	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		user, err := LockUser(tx, userID)
-		if err != nil {
-			return err
-		}
-		return saveProfile(tx, user, changes)
-	})
-}
-
-func saveProfile(tx *database.Tx, user *User, changes ProfileChanges) error {
+// SaveProfile applies changes to the locked user.
+func SaveProfile(tx *database.Tx, user *User, changes ProfileChanges) error {
 	if changes.DisplayName != nil {
 		user.DisplayName = strings.Join(strings.Fields(*changes.DisplayName), " ")
 		if utf8.RuneCountInString(user.DisplayName) < minDisplayNameLength {

@@ -27,3 +27,12 @@ func (s *Service) SaveRegion(ctx context.Context, userID, regionID uuid.UUID, in
 		return listing.MoveListings(tx, userID, region.Center)
 	})
 }
+
+func (s *Service) DeleteRegion(ctx context.Context, userID, regionID uuid.UUID) error {
+	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		if _, err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
+		return account.DeleteRegion(tx, userID, regionID)
+	})
+}

@@ -33,6 +33,14 @@ type Box struct {
 	South, North, West, East float64
 }
 
+// NewViewport returns the box of a map, whose west is greater than its east across the antimeridian.
+func NewViewport(south, north, west, east float64) Box {
+	if west > east {
+		east += 360
+	}
+	return Box{South: south, North: north, West: west, East: east}
+}
+
 // GetBoundingBox returns the smallest box that holds every point within radiusMeters of center.
 func GetBoundingBox(center Point, radiusMeters float64) Box {
 	angle := radiusMeters / EarthRadiusMeters
@@ -51,6 +59,12 @@ func (b Box) SplitAtAntimeridian() []Box {
 	default:
 		return []Box{b}
 	}
+}
+
+// Intersect returns the overlap of two boxes whose longitudes are within ±180, and whether there is one.
+func (b Box) Intersect(other Box) (Box, bool) {
+	overlap := Box{max(b.South, other.South), min(b.North, other.North), max(b.West, other.West), min(b.East, other.East)}
+	return overlap, overlap.South <= overlap.North && overlap.West <= overlap.East
 }
 
 func toRadians(degrees float64) float64 { return degrees * math.Pi / 180 }

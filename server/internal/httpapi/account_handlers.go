@@ -25,7 +25,7 @@ func (h AccountHandlers) UpdateMe(ctx context.Context, request api.UpdateMeReque
 	if request.Body.GameIds != nil {
 		changes.GameIDs = convertStrings[string](*request.Body.GameIds)
 	}
-	if err := h.Accounts.UpdateProfile(ctx, getUserID(ctx), changes); err != nil {
+	if err := h.AccountData.UpdateProfile(ctx, getUserID(ctx), changes, request.Body.HomeRegionID); err != nil {
 		return nil, err
 	}
 	user, err := h.getSignedInUser(ctx)
@@ -48,6 +48,14 @@ func (h AccountHandlers) SaveRegion(ctx context.Context, request api.SaveRegionR
 	}
 	user, err := h.getSignedInUser(ctx)
 	return api.SaveRegion200JSONResponse(user), err
+}
+
+func (h AccountHandlers) DeleteRegion(ctx context.Context, request api.DeleteRegionRequestObject) (api.DeleteRegionResponseObject, error) {
+	if err := h.AccountData.DeleteRegion(ctx, getUserID(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	user, err := h.getSignedInUser(ctx)
+	return api.DeleteRegion200JSONResponse(user), err
 }
 
 func (h AccountHandlers) GetUser(ctx context.Context, request api.GetUserRequestObject) (api.GetUserResponseObject, error) {

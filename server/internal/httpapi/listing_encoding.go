@@ -33,6 +33,8 @@ func encodeListing(detail *listing.Detail, now time.Time) api.Listing {
 		RegionLng:    detail.Position.Lng,
 		DistanceKm:   int(math.Round(detail.DistanceMeters / 1000)),
 		CreatedAt:    detail.CreatedAt,
+
+		OwnerListingCount: detail.OwnerListingCount,
 	}
 }
 

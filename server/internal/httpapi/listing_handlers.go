@@ -58,17 +58,3 @@ func (h ListingHandlers) ListUserListings(ctx context.Context, request api.ListU
 	page, err := h.Listings.ListUserListings(ctx, getUserID(ctx), request.ID, lo.FromPtr(request.Params.Q), request.Params.Cursor)
 	return api.ListUserListings200JSONResponse(encodeListingPage(page, h.Clock())), err
 }
-
-func (h ListingHandlers) ExploreListings(ctx context.Context, request api.ExploreListingsRequestObject) (api.ExploreListingsResponseObject, error) {
-	params := request.Params
-	page, err := h.Listings.ExploreListings(ctx, getUserID(ctx), listing.ExploreQuery{
-		GameID:    string(lo.FromPtr(params.Game)),
-		NameQuery: lo.FromPtr(params.Q),
-		Condition: string(lo.FromPtr(params.Condition)),
-		Finish:    string(lo.FromPtr(params.Finish)),
-		SetCode:   lo.FromPtr(params.Set),
-		RegionID:  params.RegionID,
-		Cursor:    params.Cursor,
-	})
-	return api.ExploreListings200JSONResponse(encodeListingPage(page, h.Clock())), err
-}

@@ -19,6 +19,13 @@ func (h SafeZoneHandlers) ListSafeZones(ctx context.Context, request api.ListSaf
 	return api.ListSafeZones200JSONResponse{Items: encodeList(zones, encodeNearbySafeZone)}, err
 }
 
+func (h SafeZoneHandlers) SuggestSafeZone(ctx context.Context, request api.SuggestSafeZoneRequestObject) (api.SuggestSafeZoneResponseObject, error) {
+	body := request.Body
+	return api.SuggestSafeZone204Response{}, h.SafeZones.SuggestZone(ctx, getUserID(ctx), safezone.Suggestion{
+		ID: body.ID, Name: body.Name, Position: geo.Point{Lat: body.Lat, Lng: body.Lng}, Category: safezone.Category(body.Category),
+	})
+}
+
 func encodeSafeZone(zone *safezone.Zone) api.SafeZone {
 	return api.SafeZone{
 		ID:       zone.ID,

@@ -21,6 +21,8 @@ type Detail struct {
 	Card  *catalog.Card
 	// DistanceMeters is from the center of the viewer's nearest region.
 	DistanceMeters float64
+	// OwnerListingCount is the number of the owner's active listings. Only GetListing sets it.
+	OwnerListingCount *int
 }
 
 // viewer is the onboarded user who reads listings.
@@ -60,6 +62,16 @@ func (v *viewer) getDistanceMeters(position geo.Point) float64 {
 
 // GetListing returns a listing in any state, unless a block or a suspension hides its owner.
 func (s *Service) GetListing(ctx context.Context, viewerID, listingID uuid.UUID) (*Detail, error) {
+	detail, err := s.getDetail(ctx, viewerID, listingID)
+	if err != nil {
+		return nil, err
+	}
+	ownerListingCount, err := database.CountRows(selectActiveListings(s.db.WithContext(ctx), detail.UserID))
+	detail.OwnerListingCount = &ownerListingCount
+	return detail, err
+}
+
+func (s *Service) getDetail(ctx context.Context, viewerID, listingID uuid.UUID) (*Detail, error) {
 	viewer, err := s.getViewer(ctx, viewerID)
 	if err != nil {
 		return nil, err

@@ -17,16 +17,16 @@ import (
 const (
 	exploreOrder = "boosted DESC, created_at DESC, id DESC"
 
-	// exploreSQL takes a page of candidates from each search area, then the best of them all.
+	// matchesSQL takes the first candidates of each search area, then the first of them all.
 	// DISTINCT removes the listings that overlapping regions find twice.
-	exploreSQL = `
-SELECT listings.* FROM (
-	SELECT DISTINCT candidate.*
-	FROM jsonb_to_recordset(?) AS area(cell integer, south float8, north float8, west float8, east float8,
-		center_lat float8, center_lng float8, radius_meters float8)
-	CROSS JOIN LATERAL (?) AS candidate
-	ORDER BY ` + exploreOrder + ` LIMIT ?
-) AS page JOIN listings USING (id)
+	matchesSQL = `
+SELECT DISTINCT candidate.*
+FROM jsonb_to_recordset(?) AS area(cell integer, south float8, north float8, west float8, east float8,
+	center_lat float8, center_lng float8, radius_meters float8)
+CROSS JOIN LATERAL (?) AS candidate
+ORDER BY ` + exploreOrder + ` LIMIT ?`
+
+	explorePageSQL = `SELECT listings.* FROM (?) AS page JOIN listings USING (id)
 ORDER BY page.boosted DESC, page.created_at DESC, id DESC`
 
 	// isInAreaSQL tests the bounding box before the haversine distance, which costs more. CASE also hides
@@ -46,19 +46,9 @@ type ExploreQuery struct {
 	SetCode   string
 	// RegionID is nil for all of the viewer's regions.
 	RegionID *uuid.UUID
+	// Viewport is nil for the whole of those regions.
+	Viewport *geo.Box
 	Cursor   *string
-}
-
-// searchArea is the part of one region that lies in one grid cell.
-type searchArea struct {
-	Cell         int     `json:"cell"`
-	South        float64 `json:"south"`
-	North        float64 `json:"north"`
-	West         float64 `json:"west"`
-	East         float64 `json:"east"`
-	CenterLat    float64 `json:"center_lat"`
-	CenterLng    float64 `json:"center_lng"`
-	RadiusMeters float64 `json:"radius_meters"`
 }
 
 // ExploreListings returns other users' active listings in the viewer's regions: boosted first, then newest.
@@ -67,19 +57,20 @@ func (s *Service) ExploreListings(ctx context.Context, viewerID uuid.UUID, query
 	if err != nil {
 		return database.Page[Detail]{}, err
 	}
-	if query.Condition != "" || query.Finish != "" || query.SetCode != "" {
-		if err := viewer.RequirePro(s.clock(), "filtering by condition, finish or set"); err != nil {
-			return database.Page[Detail]{}, err
-		}
-	}
-	statement, err := s.buildExploreStatement(ctx, viewer, query)
+	matches, err := s.selectMatches(viewer, query, PageSize+1)
 	if err != nil {
 		return database.Page[Detail]{}, err
 	}
-	return s.fetchPage(ctx, viewer, statement)
+	return s.fetchPage(ctx, viewer, s.db.WithContext(ctx).Raw(explorePageSQL, matches))
 }
 
-func (s *Service) buildExploreStatement(ctx context.Context, viewer *viewer, query ExploreQuery) (*gorm.DB, error) {
+// selectMatches builds the subquery of the list and the map: the first maxCount listings that viewer finds.
+func (s *Service) selectMatches(viewer *viewer, query ExploreQuery, maxCount int) (*gorm.DB, error) {
+	if query.Condition != "" || query.Finish != "" || query.SetCode != "" {
+		if err := viewer.RequirePro(s.clock(), "filtering by condition, finish or set"); err != nil {
+			return nil, err
+		}
+	}
 	regions := viewer.regions
 	if query.RegionID != nil {
 		regions = lo.Filter(regions, func(region account.Region, _ int) bool { return region.ID == *query.RegionID })
@@ -87,7 +78,7 @@ func (s *Service) buildExploreStatement(ctx context.Context, viewer *viewer, que
 	if len(regions) == 0 {
 		return nil, apperror.NotFound("region")
 	}
-	encodedAreas, err := json.Marshal(listSearchAreas(regions))
+	encodedAreas, err := json.Marshal(listSearchAreas(regions, lo.FromPtrOr(query.Viewport, worldViewport)))
 	if err != nil {
 		return nil, err
 	}
@@ -95,36 +86,21 @@ func (s *Service) buildExploreStatement(ctx context.Context, viewer *viewer, que
 	if err != nil {
 		return nil, err
 	}
-	candidates := s.selectCandidates(viewer, query, lastKey)
-	return s.db.WithContext(ctx).Raw(exploreSQL, string(encodedAreas), candidates, PageSize+1), nil
+	candidates := s.selectCandidates(viewer, query, lastKey).Order(exploreOrder).Limit(maxCount)
+	return s.db.Raw(matchesSQL, string(encodedAreas), candidates, maxCount), nil
 }
 
-// selectCandidates builds the subquery that exploreSQL runs for each area.
+// selectCandidates builds the subquery that matchesSQL runs for each area.
 func (s *Service) selectCandidates(viewer *viewer, query ExploreQuery, lastKey *sortKey) *gorm.DB {
-	candidates := s.db.Model(&Listing{}).Select("boosted, created_at, id").
+	candidates := s.db.Model(&Listing{}).Select("boosted, created_at, id, lat, lng").
 		Where("state = 'active'").
 		Where(isInAreaSQL, geo.EarthRadiusMeters).
-		Where("user_id NOT IN ?", append([]uuid.UUID{viewer.ID}, viewer.separatedUserIDs...))
+		Where("user_id NOT IN ?", append([]uuid.UUID{viewer.ID}, viewer.separatedUserIDs...)).
+		Where("user_id NOT IN (SELECT id FROM users WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL)")
 	filters := map[string]any{"game_id": query.GameID, "condition": query.Condition, "finish": query.Finish, "set_code": query.SetCode}
 	candidates = candidates.Where(lo.OmitByValues(filters, []any{""}))
 	if lastKey != nil {
 		candidates = candidates.Where("(boosted, created_at, id) < (?, ?, ?)", lastKey.Boosted, lastKey.CreatedAt, lastKey.ID)
 	}
-	return s.filterByName(candidates, query.GameID, query.NameQuery).Order(exploreOrder).Limit(PageSize + 1)
-}
-
-func listSearchAreas(regions []account.Region) []searchArea {
-	var areas []searchArea
-	for _, region := range regions {
-		radiusMeters := float64(region.RadiusKm) * 1000
-		for _, box := range geo.GetBoundingBox(region.Center, radiusMeters).SplitAtAntimeridian() {
-			for _, cell := range listCells(box) {
-				areas = append(areas, searchArea{
-					Cell: cell, South: box.South, North: box.North, West: box.West, East: box.East,
-					CenterLat: region.Center.Lat, CenterLng: region.Center.Lng, RadiusMeters: radiusMeters,
-				})
-			}
-		}
-	}
-	return areas
+	return s.filterByName(candidates, query.GameID, query.NameQuery)
 }

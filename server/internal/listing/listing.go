@@ -111,6 +111,10 @@ func selectOpenListings(db *gorm.DB) *gorm.DB {
 	return db.Model(&Listing{}).Where("state <> 'closed'")
 }
 
+func selectActiveListings(db *gorm.DB, ownerID uuid.UUID) *gorm.DB {
+	return db.Model(&Listing{}).Where("user_id = ? AND state = 'active'", ownerID)
+}
+
 func getOwnListing(db *gorm.DB, userID, listingID uuid.UUID) (*Listing, error) {
 	return database.TakeRow[Listing](db.Where("id = ? AND user_id = ?", listingID, userID), "listing")
 }

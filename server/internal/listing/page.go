@@ -50,7 +50,7 @@ func (s *Service) ListUserListings(ctx context.Context, viewerID, ownerID uuid.U
 	if !viewer.canSee(owner) {
 		return database.Page[Detail]{}, apperror.NotFound("user")
 	}
-	query := s.db.WithContext(ctx).Where("user_id = ? AND state = 'active'", ownerID)
+	query := selectActiveListings(s.db.WithContext(ctx), ownerID)
 	return s.listNewestFirst(ctx, viewer, s.filterByName(query, "", nameQuery), cursor)
 }
 

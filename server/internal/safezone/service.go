@@ -70,11 +70,11 @@ func (z NearbyZone) getLongerDistance() float64 {
 	return max(z.DistanceMeters, lo.FromPtr(z.CounterpartyDistanceMeters))
 }
 
-// ListNearbyZones returns the approved zones around position, nearest first. With counterpartyID it
+// ListNearbyZones returns the approved zones around the rounded position, nearest first. With counterpartyID it
 // ranks by the longer of the two parties' distances, so the first zone is the fairest.
 func (s *Service) ListNearbyZones(ctx context.Context, userID uuid.UUID, position geo.Point, counterpartyID *uuid.UUID) ([]NearbyZone, error) {
 	db := s.db.WithContext(ctx)
-	zones, err := findZonesInRadius(db, position)
+	zones, err := findZonesInRadius(db, position.Round())
 	if err != nil {
 		return nil, err
 	}

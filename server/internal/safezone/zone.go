@@ -37,7 +37,9 @@ type Zone struct {
 	Position      geo.Point `gorm:"embedded"`
 	Category      Category
 	ApprovalState ApprovalState
-	CreatedAt     time.Time
+	// SuggestedBy is nil for an imported zone.
+	SuggestedBy *uuid.UUID
+	CreatedAt   time.Time
 }
 
 func (Zone) TableName() string { return "safe_zones" }

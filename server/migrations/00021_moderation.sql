@@ -52,3 +52,9 @@ FROM reports JOIN users ON users.id = reports.target_user_id
 WHERE state <> 'dismissed' AND users.deleted_at IS NULL
 GROUP BY users.id
 HAVING count(DISTINCT reporter_id) >= 2 OR count(*) FILTER (WHERE state = 'upheld') >= 2;
+
+CREATE VIEW suggested_zones AS
+SELECT id, created_at, name, category, lat, lng, suggested_by,
+       format('https://www.openstreetmap.org/?mlat=%s&mlon=%s', lat, lng) AS map_url
+FROM safe_zones
+WHERE approval_state = 'pending';

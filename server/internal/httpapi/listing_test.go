@@ -31,7 +31,7 @@ func TestCreateListingReturnsTermsAndCard(t *testing.T) {
 		Condition: api.ConditionNM, Finish: api.FinishNormal, Language: api.CardLanguageEs,
 		Mode: api.ListingModeSell, State: api.ListingStateActive, Quantity: 2, AvailableQty: 2,
 		AskPrice: &api.Money{Amount: "12.50", Currency: api.CurrencyEUR}, Note: "En funda",
-		RegionLat: apitest.Madrid.Lat, RegionLng: apitest.Madrid.Lng,
+		OwnerListingCount: new(1), RegionLat: apitest.Madrid.Lat, RegionLng: apitest.Madrid.Lng,
 	}
 	assert.Equal(t, expected, actual)
 }

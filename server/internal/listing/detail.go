@@ -21,7 +21,7 @@ type Detail struct {
 	Card  *catalog.Card
 	// DistanceMeters is from the center of the viewer's nearest region.
 	DistanceMeters float64
-	// OwnerListingCount is the number of the owner's active listings. Only GetListing sets it.
+	// OwnerListingCount is the number of the owner's active listings. A page of listings leaves it nil.
 	OwnerListingCount *int
 }
 
@@ -62,16 +62,6 @@ func (v *viewer) getDistanceMeters(position geo.Point) float64 {
 
 // GetListing returns a listing in any state, unless a block or a suspension hides its owner.
 func (s *Service) GetListing(ctx context.Context, viewerID, listingID uuid.UUID) (*Detail, error) {
-	detail, err := s.getDetail(ctx, viewerID, listingID)
-	if err != nil {
-		return nil, err
-	}
-	ownerListingCount, err := database.CountRows(selectActiveListings(s.db.WithContext(ctx), detail.UserID))
-	detail.OwnerListingCount = &ownerListingCount
-	return detail, err
-}
-
-func (s *Service) getDetail(ctx context.Context, viewerID, listingID uuid.UUID) (*Detail, error) {
 	viewer, err := s.getViewer(ctx, viewerID)
 	if err != nil {
 		return nil, err
@@ -87,7 +77,9 @@ func (s *Service) getDetail(ctx context.Context, viewerID, listingID uuid.UUID) 
 	if len(details) == 0 {
 		return nil, apperror.NotFound("listing")
 	}
-	return &details[0], nil
+	ownerListingCount, err := database.CountRows(selectActiveListings(s.db.WithContext(ctx), listing.UserID))
+	details[0].OwnerListingCount = &ownerListingCount
+	return &details[0], err
 }
 
 // buildDetails keeps the order of listings, and omits those whose owner the viewer cannot see.

@@ -66,7 +66,7 @@ func (s *Service) CreateListing(ctx context.Context, userID, listingID, ownedCar
 	if err != nil {
 		return nil, err
 	}
-	return s.getDetail(ctx, userID, listingID)
+	return s.GetListing(ctx, userID, listingID)
 }
 
 func (s *Service) insertListing(tx *database.Tx, user *account.User, listingID, ownedCardID uuid.UUID, terms Terms) error {
@@ -161,5 +161,5 @@ func (s *Service) editListing(ctx context.Context, userID, listingID uuid.UUID, 
 	if err != nil {
 		return nil, err
 	}
-	return s.getDetail(ctx, userID, listingID)
+	return s.GetListing(ctx, userID, listingID)
 }

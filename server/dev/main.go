@@ -85,10 +85,12 @@ func runServer(ctx context.Context, config devConfig) error {
 		return err
 	}
 	clock, mailer := &standin.Clock{}, standin.NewMailer()
+	pushSender := standin.NewPushSender(slog.New(slog.NewTextHandler(os.Stdout, nil)))
 	dependencies := app.Dependencies{
-		Clock:  clock.Now,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
-		Mailer: mailer,
+		Clock:      clock.Now,
+		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Mailer:     mailer,
+		PushSender: pushSender,
 	}
 	if config.IsProviderSyncEnabled {
 		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)
@@ -106,7 +108,7 @@ func runServer(ctx context.Context, config devConfig) error {
 	if err := loadData(ctx, server, clock, config); err != nil {
 		return errors.Join(err, server.Close())
 	}
-	devRoutes{server: server, clock: clock, mailer: mailer}.registerRoutes()
+	devRoutes{server: server, clock: clock, mailer: mailer, pushSender: pushSender}.registerRoutes()
 
 	address := net.JoinHostPort(config.Host, config.Port)
 	fmt.Printf("Trocarta dev server: http://%s\n", address)

@@ -11,13 +11,15 @@ import (
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/auth"
+	"trocarta/server/internal/notification"
 )
 
 // devRoutes lets the preview's panel and the end-to-end tests control the stand-ins.
 type devRoutes struct {
-	server *app.App
-	clock  *standin.Clock
-	mailer *standin.Mailer
+	server     *app.App
+	clock      *standin.Clock
+	mailer     *standin.Mailer
+	pushSender *standin.PushSender
 }
 
 type accountRequest struct {
@@ -36,6 +38,7 @@ func (r devRoutes) registerRoutes() {
 	router.GET("/dev/sign-in-code", r.getSignInCode)
 	router.POST("/dev/session", r.createSession)
 	router.POST("/dev/pro", r.setPro)
+	router.GET("/dev/pushes", r.takePushes)
 	router.GET("/dev/clock", r.getClock)
 	router.POST("/dev/clock", r.setClock)
 }
@@ -90,6 +93,10 @@ func (r devRoutes) setPro(c *echo.Context) error {
 		return err
 	}
 	return c.NoContent(http.StatusNoContent)
+}
+
+func (r devRoutes) takePushes(c *echo.Context) error {
+	return c.JSON(http.StatusOK, map[string][]notification.Push{"items": r.pushSender.TakePushes(c.QueryParam("token"))})
 }
 
 func (r devRoutes) getClock(c *echo.Context) error {

@@ -12,6 +12,7 @@ import (
 
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/notification"
 	"trocarta/server/internal/provider/smtp"
 )
 
@@ -35,9 +36,10 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 		return err
 	}
 	dependencies := app.Dependencies{
-		Clock:  database.GetSystemTime,
-		Logger: slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
-		Mailer: mailer,
+		Clock:      database.GetSystemTime,
+		Logger:     slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Mailer:     mailer,
+		PushSender: notification.UnavailablePushSender{},
 	}
 	if config.IsProviderSyncEnabled {
 		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)

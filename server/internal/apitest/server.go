@@ -17,10 +17,11 @@ import (
 )
 
 type Server struct {
-	App    *app.App
-	URL    string
-	Clock  *standin.Clock
-	Mailer *standin.Mailer
+	App        *app.App
+	URL        string
+	Clock      *standin.Clock
+	Mailer     *standin.Mailer
+	PushSender *standin.PushSender
 
 	t          testing.TB
 	httpClient *http.Client
@@ -43,16 +44,17 @@ func (s *Server) StartReplica(options ...Option) *Server {
 
 func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options []Option) *Server {
 	t.Helper()
-	mailer := standin.NewMailer()
+	mailer, pushSender := standin.NewMailer(), standin.NewPushSender(slog.New(slog.DiscardHandler))
 	config := app.Config{
 		Database:      app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
 		JWTSecret:     sha256.Sum256([]byte("test JWT secret")),
 		EncryptionKey: sha256.Sum256([]byte("test encryption key")),
 	}
 	dependencies := app.Dependencies{
-		Clock:  clock.Now,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Mailer: mailer,
+		Clock:      clock.Now,
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Mailer:     mailer,
+		PushSender: pushSender,
 	}
 	for _, applyOption := range options {
 		applyOption(&config, &dependencies)
@@ -72,5 +74,5 @@ func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options
 		require.NoError(t, <-serveResult)
 		require.NoError(t, application.Close())
 	})
-	return &Server{App: application, URL: "http://" + listener.Addr().String(), Clock: clock, Mailer: mailer, t: t, httpClient: httpClient}
+	return &Server{App: application, URL: "http://" + listener.Addr().String(), Clock: clock, Mailer: mailer, PushSender: pushSender, t: t, httpClient: httpClient}
 }

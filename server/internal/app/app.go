@@ -22,6 +22,7 @@ import (
 	"trocarta/server/internal/jobrun"
 	"trocarta/server/internal/listing"
 	"trocarta/server/internal/moderation"
+	"trocarta/server/internal/notification"
 	"trocarta/server/internal/rating"
 	"trocarta/server/internal/realtime"
 	"trocarta/server/internal/safezone"
@@ -45,6 +46,8 @@ type App struct {
 	CatalogSync    *catalogsync.Service
 	Jobs           *jobrun.Runner
 	SafeZones      *safezone.Service
+	Notifications  *notification.Service
+	Pushes         *notification.PushService
 	Chat           *chat.Service
 	Trades         *trade.Service
 	Ratings        *rating.Service
@@ -90,9 +93,11 @@ func (a *App) wireServices() error {
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
 	a.Inventory = listing.NewInventory(publisher, a.Clock)
 	a.SafeZones = safezone.NewService(a.DB)
-	a.Chat = chat.NewService(a.DB, cipher, publisher)
-	a.Trades = trade.NewService(a.DB, a.Inventory, a.Chat, publisher, a.Clock, a.Logger)
-	a.Ratings = rating.NewService(a.DB, a.Clock)
+	a.Pushes = notification.NewPushService(a.DB, cipher, a.PushSender, a.Clock, a.Logger)
+	a.Notifications = notification.NewService(a.DB, a.Catalog, a.Pushes, publisher, a.Clock)
+	a.Chat = chat.NewService(a.DB, cipher, a.Notifications, publisher)
+	a.Trades = trade.NewService(a.DB, a.Inventory, a.Chat, a.Notifications, publisher, a.Clock, a.Logger)
+	a.Ratings = rating.NewService(a.DB, a.Notifications, a.Clock)
 	a.Moderation = moderation.NewService(a.DB, a.Clock, a.Trades.SweepUserTrades)
 	a.Listings = listing.NewService(a.DB, a.Catalog, a.Clock, a.Trades.SweepUserTrades)
 	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
@@ -102,24 +107,26 @@ func (a *App) wireServices() error {
 
 func (a *App) wireRouter() error {
 	handlers := httpapi.Handlers{
-		HealthHandlers:     httpapi.HealthHandlers{DB: a.DB},
-		CatalogHandlers:    httpapi.CatalogHandlers{Catalog: a.Catalog},
-		AuthHandlers:       httpapi.AuthHandlers{Auth: a.Auth},
-		CollectionHandlers: httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
-		ListingHandlers:    httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
-		AccountHandlers:    httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
-		SafeZoneHandlers:   httpapi.SafeZoneHandlers{SafeZones: a.SafeZones},
-		TradeHandlers:      httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},
-		ChatHandlers:       httpapi.ChatHandlers{Chats: a.Chat},
-		RatingHandlers:     httpapi.RatingHandlers{Ratings: a.Ratings, Clock: a.Clock},
-		ModerationHandlers: httpapi.ModerationHandlers{Moderation: a.Moderation, Clock: a.Clock},
+		HealthHandlers:       httpapi.HealthHandlers{DB: a.DB},
+		CatalogHandlers:      httpapi.CatalogHandlers{Catalog: a.Catalog},
+		AuthHandlers:         httpapi.AuthHandlers{Auth: a.Auth},
+		CollectionHandlers:   httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
+		ListingHandlers:      httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
+		AccountHandlers:      httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
+		SafeZoneHandlers:     httpapi.SafeZoneHandlers{SafeZones: a.SafeZones},
+		TradeHandlers:        httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},
+		NotificationHandlers: httpapi.NotificationHandlers{Notifications: a.Notifications, Pushes: a.Pushes, Clock: a.Clock},
+		ChatHandlers:         httpapi.ChatHandlers{Chats: a.Chat},
+		RatingHandlers:       httpapi.RatingHandlers{Ratings: a.Ratings, Clock: a.Clock},
+		ModerationHandlers:   httpapi.ModerationHandlers{Moderation: a.Moderation, Clock: a.Clock},
 	}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {
 		return err
 	}
 	a.Realtime, err = realtime.NewServer(realtime.Config{
-		Auth: a.Auth, Chats: a.Chat, Trades: a.Trades, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed,
+		Auth: a.Auth, Chats: a.Chat, Trades: a.Trades, Notifications: a.Notifications,
+		Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed,
 	})
 	if err != nil {
 		return err

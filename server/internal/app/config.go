@@ -12,6 +12,7 @@ import (
 	"trocarta/server/internal/catalogsync"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
+	"trocarta/server/internal/notification"
 )
 
 type DatabaseConfig struct {
@@ -38,9 +39,10 @@ func (c Config) IsOriginAllowed(origin string) bool {
 
 // Dependencies are the outside services. An entry point passes real ones or stand-ins.
 type Dependencies struct {
-	Clock  database.Clock
-	Logger *slog.Logger
-	Mailer auth.Mailer
+	Clock      database.Clock
+	Logger     *slog.Logger
+	Mailer     auth.Mailer
+	PushSender notification.PushSender
 	// CatalogSources is nil for a server that calls no data provider.
 	CatalogSources *catalogsync.Sources
 }

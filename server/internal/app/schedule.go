@@ -26,6 +26,9 @@ func (a *App) listJobs() []scheduledJob {
 	jobs := []scheduledJob{
 		{name: "delete expired sign-in rows", schedule: "@hourly", run: a.Auth.DeleteExpiredRows},
 		{name: "sweep trades", schedule: "* * * * *", run: a.Trades.Sweep},
+		{name: "send meeting reminders", schedule: "* * * * *", run: a.Trades.SendReminders},
+		{name: "send due pushes", schedule: "* * * * *", run: a.Pushes.SendDuePushes},
+		{name: "delete old notifications", schedule: "@hourly", run: a.Notifications.DeleteOldNotifications},
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
 		{name: "refresh catalog columns of listings", schedule: "@hourly", run: a.Listings.RefreshCatalogColumns},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},

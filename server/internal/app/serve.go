@@ -25,6 +25,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 
 	group.Go(func() error { return a.runScheduler(ctx) })
 	group.Go(func() error {
+		a.Pushes.RunWorker(ctx)
+		return nil
+	})
+	group.Go(func() error {
 		events.Listen(ctx, a.Database.URL, a.Realtime, a.Logger)
 		return nil
 	})

@@ -41,6 +41,13 @@ func getMemberChannel(db *gorm.DB, userID, channelID uuid.UUID) (*Channel, error
 	return database.TakeRow[Channel](query, "chat channel")
 }
 
+// getTradeID returns the trade that the channel belongs to.
+func getTradeID(db *gorm.DB, channelID uuid.UUID) (uuid.UUID, error) {
+	var trade struct{ ID uuid.UUID }
+	err := db.Table("trades").Select("id").Where("chat_channel_id = ?", channelID).Take(&trade).Error
+	return trade.ID, err
+}
+
 // lockChannelRows makes a query for a channel serialize its writers, which keeps the sequence gapless.
 // A transaction that also locks users locks them first.
 func lockChannelRows(tx *database.Tx) *gorm.DB {

@@ -13,16 +13,18 @@ import (
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
 	"trocarta/server/internal/events"
+	"trocarta/server/internal/notification"
 )
 
 type Service struct {
-	db        *gorm.DB
-	cipher    *encryption.Cipher
-	publisher *events.Publisher
+	db            *gorm.DB
+	cipher        *encryption.Cipher
+	notifications *notification.Service
+	publisher     *events.Publisher
 }
 
-func NewService(db *gorm.DB, cipher *encryption.Cipher, publisher *events.Publisher) *Service {
-	return &Service{db: db, cipher: cipher, publisher: publisher}
+func NewService(db *gorm.DB, cipher *encryption.Cipher, notifications *notification.Service, publisher *events.Publisher) *Service {
+	return &Service{db: db, cipher: cipher, notifications: notifications, publisher: publisher}
 }
 
 // GetChannel answers not found unless userID is a member.
@@ -68,7 +70,10 @@ func (s *Service) SendMessage(ctx context.Context, senderID uuid.UUID, input New
 		if err := requireContactAllowed(tx.DB, channel, senderID); err != nil {
 			return err
 		}
-		return s.appendMessage(tx, channel, &message)
+		if err := s.appendMessage(tx, channel, &message); err != nil {
+			return err
+		}
+		return s.notifyRecipient(tx, channel, senderID)
 	})
 	if err != nil {
 		return nil, err
@@ -112,6 +117,15 @@ func (s *Service) appendMessage(tx *database.Tx, channel *Channel, message *Stor
 		SubjectID:    message.ID,
 	})
 	return tx.Create(message).Error
+}
+
+func (s *Service) notifyRecipient(tx *database.Tx, channel *Channel, senderID uuid.UUID) error {
+	tradeID, err := getTradeID(tx.DB, channel.ID)
+	if err != nil {
+		return err
+	}
+	content := notification.Content{Kind: notification.KindMessage, ActorID: &senderID, TradeID: &tradeID}
+	return s.notifications.NotifyUsers(tx, content, channel.GetOtherMemberID(senderID))
 }
 
 func requireContactAllowed(db *gorm.DB, channel *Channel, senderID uuid.UUID) error {

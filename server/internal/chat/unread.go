@@ -5,20 +5,33 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"trocarta/server/internal/database"
+	"trocarta/server/internal/notification"
 )
 
 // MarkRead moves the user's read marker up to sequence. It never moves back or past the newest message.
+// Reaching the newest message also marks the trade's notifications read.
 func (s *Service) MarkRead(ctx context.Context, userID, channelID uuid.UUID, sequence int) error {
-	db := s.db.WithContext(ctx)
-	channel, err := getMemberChannel(db, userID, channelID)
-	if err != nil {
-		return err
-	}
-	column := "second_read_sequence"
-	if userID == channel.FirstMemberID {
-		column = "first_read_sequence"
-	}
-	return db.Model(channel).Update(column, gorm.Expr("GREATEST("+column+", ?)", min(sequence, channel.LastSequence))).Error
+	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		channel, err := getMemberChannel(lockChannelRows(tx), userID, channelID)
+		if err != nil {
+			return err
+		}
+		column := "second_read_sequence"
+		if userID == channel.FirstMemberID {
+			column = "first_read_sequence"
+		}
+		err = tx.Model(channel).Update(column, gorm.Expr("GREATEST("+column+", ?)", min(sequence, channel.LastSequence))).Error
+		if err != nil || sequence < channel.LastSequence {
+			return err
+		}
+		tradeID, err := getTradeID(tx.DB, channelID)
+		if err != nil {
+			return err
+		}
+		return notification.MarkTradeRead(tx, userID, tradeID)
+	})
 }
 
 // Summary is what a list of conversations shows of one channel.

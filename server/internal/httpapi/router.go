@@ -34,6 +34,7 @@ type Handlers struct {
 	SafeZoneHandlers
 	TradeHandlers
 	ChatHandlers
+	NotificationHandlers
 	RatingHandlers
 	ModerationHandlers
 }

@@ -13,6 +13,7 @@ import (
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/notification"
 	"trocarta/server/internal/trade"
 )
 
@@ -35,11 +36,14 @@ type Rating struct {
 }
 
 type Service struct {
-	db    *gorm.DB
-	clock database.Clock
+	db            *gorm.DB
+	notifications *notification.Service
+	clock         database.Clock
 }
 
-func NewService(db *gorm.DB, clock database.Clock) *Service { return &Service{db: db, clock: clock} }
+func NewService(db *gorm.DB, notifications *notification.Service, clock database.Clock) *Service {
+	return &Service{db: db, notifications: notifications, clock: clock}
+}
 
 // RateTrade stores userID's rating of the other party. A blank comment is dropped.
 func (s *Service) RateTrade(ctx context.Context, userID, tradeID uuid.UUID, stars int, comment string) (*Rating, error) {
@@ -66,7 +70,11 @@ func (s *Service) RateTrade(ctx context.Context, userID, tradeID uuid.UUID, star
 		if err := tx.Omit("Rater").Create(rating).Error; err != nil {
 			return err
 		}
-		return account.AddRating(tx, rating.RateeID, stars)
+		if err := account.AddRating(tx, rating.RateeID, stars); err != nil {
+			return err
+		}
+		content := notification.Content{Kind: notification.KindRatingReceived, ActorID: &userID, TradeID: &tradeID}
+		return s.notifications.NotifyUsers(tx, content, rating.RateeID)
 	})
 	if err != nil {
 		return nil, err

@@ -18,6 +18,7 @@ import (
 	"trocarta/server/internal/auth"
 	"trocarta/server/internal/chat"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/notification"
 	"trocarta/server/internal/trade"
 )
 
@@ -40,15 +41,17 @@ const (
 	eventMessageSend       = "message:send"
 	eventMessageNew        = "message:new"
 	eventTradeState        = "trade:state"
+	eventNotificationNew   = "notification:new"
 	eventCollectionChanged = "collection:changed"
 )
 
 type Config struct {
-	Auth   *auth.Service
-	Chats  *chat.Service
-	Trades *trade.Service
-	Clock  database.Clock
-	Logger *slog.Logger
+	Auth          *auth.Service
+	Chats         *chat.Service
+	Trades        *trade.Service
+	Notifications *notification.Service
+	Clock         database.Clock
+	Logger        *slog.Logger
 	// IsOriginAllowed accepts the browser origins that may connect.
 	IsOriginAllowed func(origin string) bool
 }

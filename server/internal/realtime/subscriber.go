@@ -59,6 +59,8 @@ func (s *Server) deliverEvent(ctx context.Context, event events.Event, recipient
 			return err
 		}
 		return recipients.Emit(eventTradeState, api.TradeStateEvent{TradeID: trade.ID, State: api.TradeState(trade.State), Revision: trade.Revision})
+	case events.KindNotificationsCreated:
+		return s.deliverNotifications(ctx, event)
 	case events.KindTyping:
 		memberRooms := lo.Map(event.RecipientIDs, func(userID uuid.UUID, _ int) socket.Room { return getMemberRoom(event.SubjectID, userID) })
 		return s.io.To(memberRooms...).Emit(eventTyping, api.ChannelReference{ChannelID: event.SubjectID})
@@ -69,6 +71,21 @@ func (s *Server) deliverEvent(ctx context.Context, event events.Event, recipient
 		s.io.To(getSessionRoom(event.SubjectID)).DisconnectSockets(false)
 	case events.KindUserDisabled:
 		recipients.DisconnectSockets(false)
+	}
+	return nil
+}
+
+// deliverNotifications emits to each recipient separately, since each has a row of their own.
+func (s *Server) deliverNotifications(ctx context.Context, event events.Event) error {
+	connectedIDs := lo.Filter(event.RecipientIDs, func(userID uuid.UUID, _ int) bool { return s.hasRoom(getUserRoom(userID)) })
+	notifications, err := s.config.Notifications.ListBatch(ctx, event.SubjectID, connectedIDs)
+	if err != nil {
+		return err
+	}
+	for _, item := range notifications {
+		if err := s.io.To(getUserRoom(item.UserID)).Emit(eventNotificationNew, httpapi.EncodeNotification(item, s.config.Clock())); err != nil {
+			return err
+		}
 	}
 	return nil
 }

@@ -39,6 +39,7 @@ func (s *Service) AcceptTrade(ctx context.Context, userID, tradeID uuid.UUID, re
 		if err := s.inventory.ReserveCards(tx, offer.getInventoryLines()); err != nil {
 			return err
 		}
+		trade.scheduleReminder(s.clock())
 		return s.setState(tx, trade, StateAccepted, chat.KindAccepted, &userID)
 	})
 }

@@ -11,6 +11,7 @@ import (
 	"trocarta/server/internal/chat"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/geo"
+	"trocarta/server/internal/notification"
 )
 
 const (
@@ -49,11 +50,18 @@ func (s *Service) CheckIn(ctx context.Context, userID, tradeID uuid.UUID, fix Lo
 		if err := validateCheckIn(offer, fix, now); err != nil {
 			return err
 		}
-		if err := s.recordCheckIn(tx, trade, userID, now); err != nil {
+		isArrival, err := s.recordCheckIn(tx, trade, userID, now)
+		if err != nil {
 			return err
 		}
 		if isCheckInValid(trade.ProposerCheckInAt, now) && isCheckInValid(trade.OwnerCheckInAt, now) {
-			return s.completeTrade(tx, trade, offer, now)
+			if err := s.completeTrade(tx, trade, offer, now); err != nil {
+				return err
+			}
+			return s.notifyCounterparty(tx, trade, notification.KindTradeCompleted, userID)
+		}
+		if isArrival {
+			return s.notifyCounterparty(tx, trade, notification.KindTradeCheckedIn, userID)
 		}
 		return nil
 	})
@@ -76,8 +84,8 @@ func isCheckInValid(checkInAt *time.Time, now time.Time) bool {
 	return checkInAt != nil && now.Sub(*checkInAt) <= checkInValidity
 }
 
-// recordCheckIn adds no chat event when it only refreshes a valid check-in.
-func (s *Service) recordCheckIn(tx *database.Tx, trade *Trade, userID uuid.UUID, now time.Time) error {
+// recordCheckIn returns false, and adds no chat event, when it only refreshes a valid check-in.
+func (s *Service) recordCheckIn(tx *database.Tx, trade *Trade, userID uuid.UUID, now time.Time) (isArrival bool, err error) {
 	var previousCheckInAt *time.Time
 	if userID == trade.ProposerID {
 		previousCheckInAt, trade.ProposerCheckInAt = trade.ProposerCheckInAt, &now
@@ -85,9 +93,9 @@ func (s *Service) recordCheckIn(tx *database.Tx, trade *Trade, userID uuid.UUID,
 		previousCheckInAt, trade.OwnerCheckInAt = trade.OwnerCheckInAt, &now
 	}
 	if isCheckInValid(previousCheckInAt, now) {
-		return s.saveTrade(tx, trade)
+		return false, s.saveTrade(tx, trade)
 	}
-	return s.setState(tx, trade, StateCheckingIn, chat.KindCheckedIn, &userID)
+	return true, s.setState(tx, trade, StateCheckingIn, chat.KindCheckedIn, &userID)
 }
 
 func (s *Service) completeTrade(tx *database.Tx, trade *Trade, offer *Offer, now time.Time) error {

@@ -14,19 +14,21 @@ import (
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/events"
 	"trocarta/server/internal/listing"
+	"trocarta/server/internal/notification"
 )
 
 type Service struct {
-	db        *gorm.DB
-	inventory *listing.Inventory
-	chats     *chat.Service
-	publisher *events.Publisher
-	clock     database.Clock
-	logger    *slog.Logger
+	db            *gorm.DB
+	inventory     *listing.Inventory
+	chats         *chat.Service
+	notifications *notification.Service
+	publisher     *events.Publisher
+	clock         database.Clock
+	logger        *slog.Logger
 }
 
-func NewService(db *gorm.DB, inventory *listing.Inventory, chats *chat.Service, publisher *events.Publisher, clock database.Clock, logger *slog.Logger) *Service {
-	return &Service{db: db, inventory: inventory, chats: chats, publisher: publisher, clock: clock, logger: logger}
+func NewService(db *gorm.DB, inventory *listing.Inventory, chats *chat.Service, notifications *notification.Service, publisher *events.Publisher, clock database.Clock, logger *slog.Logger) *Service {
+	return &Service{db: db, inventory: inventory, chats: chats, notifications: notifications, publisher: publisher, clock: clock, logger: logger}
 }
 
 // Parties are a trade's two users, both locked, as seen by the one who acts.
@@ -96,13 +98,17 @@ func (s *Service) saveTrade(tx *database.Tx, trade *Trade) error {
 	return tx.Save(trade).Error
 }
 
-// setState saves the trade in state and records eventKind in its chat. actorID is nil when the server acts.
+// setState saves the trade in state, records eventKind in its chat and notifies of it.
+// actorID is nil when the server acts.
 func (s *Service) setState(tx *database.Tx, trade *Trade, state State, eventKind chat.Kind, actorID *uuid.UUID) error {
 	trade.State = state
 	if err := s.saveTrade(tx, trade); err != nil {
 		return err
 	}
-	return s.chats.AddTradeEvent(tx, trade.ChatChannelID, eventKind, actorID)
+	if err := s.chats.AddTradeEvent(tx, trade.ChatChannelID, eventKind, actorID); err != nil {
+		return err
+	}
+	return s.notifyOfEvent(tx, trade, eventKind, actorID)
 }
 
 // closeTrade ends an open trade without a handover and releases what it reserved.

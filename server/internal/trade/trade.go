@@ -48,8 +48,10 @@ type Trade struct {
 	ProposerCheckInAt *time.Time
 	OwnerCheckInAt    *time.Time
 	CompletedAt       *time.Time
-	CreatedAt         time.Time
-	UpdatedAt         time.Time
+	// RemindAt is nil before acceptance and once the reminder is sent.
+	RemindAt  *time.Time
+	CreatedAt time.Time
+	UpdatedAt time.Time
 }
 
 func (t *Trade) GetCounterpartyID(userID uuid.UUID) uuid.UUID {

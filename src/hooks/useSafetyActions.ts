@@ -32,7 +32,7 @@ export function useSafetyActions({
   const {openDialog, dialogProps} = useBlockDialog(onBlocked);
 
   if (user === undefined || user.isDeleted || user.id === currentUser.id) {
-    return {actions: [], dialogProps};
+    return {actions: [], openDialog, dialogProps};
   }
   const name = user.displayName;
   const actions: MenuAction[] = [
@@ -62,5 +62,5 @@ export function useSafetyActions({
           onPress: () => openDialog('block', user),
         },
   ];
-  return {actions, dialogProps};
+  return {actions, openDialog, dialogProps};
 }

@@ -1,4 +1,5 @@
 import ListingDetailScreen from '../screens/explore/ListingDetailScreen';
+import MyListingsScreen from '../screens/explore/MyListingsScreen';
 import PublishListingScreen from '../screens/explore/PublishListingScreen';
 import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
@@ -6,6 +7,7 @@ export function renderMarketScreens() {
   return (
     <RootStack.Group>
       <RootStack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <RootStack.Screen name="MyListings" component={MyListingsScreen} />
       <RootStack.Screen
         name="PublishListing"
         component={PublishListingScreen}

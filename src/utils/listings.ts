@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type {Money} from '../services/generatedApi';
+import type {Listing, Money} from '../services/generatedApi';
 
 /**
  * The whole percentage by which `ask` exceeds `reference`; negative when it is
@@ -21,4 +21,21 @@ export function getPriceDifferencePercent(
     new Big(ask.amount).div(reference.amount).times(100).round().toNumber() -
     100
   );
+}
+
+/** The owner can edit or close only the copies that no accepted trade holds. */
+export function canCloseListing({
+  state,
+  quantity,
+  reservedQty,
+}: Listing): boolean {
+  return state !== 'closed' && quantity > reservedQty;
+}
+
+/** `ownerListingCount` includes `listing` itself only while it is active. */
+export function countOtherListings({
+  ownerListingCount = 0,
+  state,
+}: Listing): number {
+  return Math.max(0, ownerListingCount - (state === 'active' ? 1 : 0));
 }

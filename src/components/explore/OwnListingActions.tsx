@@ -2,16 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useToast} from '../../hooks/useToast';
-import {
-  type Listing,
-  useCloseListingMutation,
-} from '../../services/generatedApi';
+import type {Listing} from '../../services/generatedApi';
+import CloseListingDialog from '../listings/CloseListingDialog';
 import ActionBar from '../shared/ActionBar';
 import Button from '../shared/Button';
-import ConfirmDialog from '../shared/ConfirmDialog';
 
 interface OwnListingActionsProps {
   listing: Listing;
@@ -21,20 +16,7 @@ function OwnListingActions({listing}: OwnListingActionsProps) {
   const {t} = useTranslation(['market', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
-  const {showToast} = useToast();
-  const [closeListing] = useCloseListingMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function confirmClose() {
-    const {error} = await closeListing({id: listing.id});
-    setIsConfirming(false);
-    showToast(
-      error
-        ? {tone: 'error', message: getErrorMessage(error)}
-        : {message: t('close.done')},
-    );
-  }
 
   return (
     <ActionBar direction="row">
@@ -58,14 +40,10 @@ function OwnListingActions({listing}: OwnListingActionsProps) {
           style={styles.button}
         />
       )}
-      <ConfirmDialog
+      <CloseListingDialog
         isVisible={isConfirming}
-        title={t('close.title')}
-        message={t('close.message')}
-        confirmLabel={t('close.confirm')}
-        isDestructive
-        onConfirm={confirmClose}
-        onCancel={() => setIsConfirming(false)}
+        listingId={listing.id}
+        onClose={() => setIsConfirming(false)}
       />
     </ActionBar>
   );

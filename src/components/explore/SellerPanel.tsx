@@ -7,7 +7,9 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Listing} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
+import {countOtherListings} from '../../utils/listings';
 import AppText from '../shared/AppText';
+import Button from '../shared/Button';
 import Icon from '../shared/Icon';
 import Panel from '../shared/Panel';
 import Touchable from '../shared/Touchable';
@@ -21,7 +23,7 @@ interface SellerPanelProps {
 }
 
 function SellerPanel({listing, isOwn}: SellerPanelProps) {
-  const {t} = useTranslation(['market', 'common']);
+  const {t} = useTranslation(['market', 'common', 'listings']);
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const {describeDistance} = useListingText();
@@ -29,12 +31,14 @@ function SellerPanel({listing, isOwn}: SellerPanelProps) {
   const now = useServerTime();
   const {owner, note} = listing;
   const tradeCount = t('common:user.trades', {count: owner.tradeCount});
+  const otherListingCount = countOtherListings(listing);
+  const openProfile = () => navigation.navigate('Profile', {userId: owner.id});
 
   return (
     <Panel style={styles.panel}>
       <Touchable
         accessibilityHint={t('detail.viewProfile')}
-        onPress={() => navigation.navigate('Profile', {userId: owner.id})}
+        onPress={openProfile}
         style={styles.seller}>
         <Avatar user={owner} size="lg" />
         <View style={styles.identity}>
@@ -54,6 +58,14 @@ function SellerPanel({listing, isOwn}: SellerPanelProps) {
       <AppText variant="metadata" color="secondary">
         {t('detail.published', {time: formatTimeAgo(listing.createdAt, now)})}
       </AppText>
+      {!isOwn && otherListingCount > 0 && (
+        <Button
+          label={t('listings:otherListings', {count: otherListingCount})}
+          variant="tinted"
+          icon="cards-outline"
+          onPress={openProfile}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,20 +1,26 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import CardHero from '../../components/card/CardHero';
 import ListingDetailSkeleton from '../../components/explore/ListingDetailSkeleton';
 import ListingSummary from '../../components/explore/ListingSummary';
 import OwnListingActions from '../../components/explore/OwnListingActions';
 import ActionBar from '../../components/shared/ActionBar';
+import ActionMenu from '../../components/shared/ActionMenu';
 import Button from '../../components/shared/Button';
+import ConfirmDialog from '../../components/shared/ConfirmDialog';
 import EmptyState from '../../components/shared/EmptyState';
 import ErrorState from '../../components/shared/ErrorState';
 import HeroScroll from '../../components/shared/HeroScroll';
+import IconButton from '../../components/shared/IconButton';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useSafetyActions} from '../../hooks/useSafetyActions';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getErrorCode} from '../../services/apiError';
 import {useGetListingQuery} from '../../services/generatedApi';
+import {canCloseListing} from '../../utils/listings';
 
 function ListingDetailScreen({
   navigation,
@@ -30,6 +36,12 @@ function ListingDetailScreen({
     isFetching,
     refetch,
   } = useGetListingQuery({id: listingId}, {refetchOnMountOrArgChange: true});
+  const safety = useSafetyActions({
+    user: listing?.owner,
+    listingId,
+    onBlocked: () => navigation.goBack(),
+  });
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const errorCode =
     error === undefined || isFetching ? null : getErrorCode(error);
 
@@ -66,17 +78,28 @@ function ListingDetailScreen({
   }
 
   const isOwn = listing.userId === user.id;
-  const hasOwnActions =
-    isOwn &&
-    listing.state !== 'closed' &&
-    listing.quantity > listing.reservedQty;
   return (
     <Screen tone="hero">
       <HeroScroll>
-        <CardHero card={listing.card} finish={listing.finish} />
+        <CardHero
+          card={listing.card}
+          finish={listing.finish}
+          actions={
+            safety.actions.length > 0 && (
+              <IconButton
+                icon="dots-vertical"
+                color="onHero"
+                label={t('common:actions.more')}
+                onPress={() => setIsMenuVisible(true)}
+              />
+            )
+          }
+        />
         <ListingSummary listing={listing} isOwn={isOwn} />
       </HeroScroll>
-      {hasOwnActions && <OwnListingActions listing={listing} />}
+      {isOwn && canCloseListing(listing) && (
+        <OwnListingActions listing={listing} />
+      )}
       {!isOwn && (
         <ActionBar>
           <Button
@@ -87,6 +110,12 @@ function ListingDetailScreen({
           />
         </ActionBar>
       )}
+      <ActionMenu
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        actions={safety.actions}
+      />
+      <ConfirmDialog {...safety.dialogProps} />
     </Screen>
   );
 }

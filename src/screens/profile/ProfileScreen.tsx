@@ -1,37 +1,50 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ListingRow from '../../components/listings/ListingRow';
+import BlockedNotice from '../../components/profile/BlockedNotice';
+import ProfileListPlaceholder from '../../components/profile/ProfileListPlaceholder';
+import ProfileSections from '../../components/profile/ProfileSections';
 import ProfileSkeleton from '../../components/profile/ProfileSkeleton';
 import ProfileSummary from '../../components/profile/ProfileSummary';
-import ReviewListPlaceholder from '../../components/profile/ReviewListPlaceholder';
 import ReviewRow from '../../components/profile/ReviewRow';
+import ActionMenu from '../../components/shared/ActionMenu';
+import ConfirmDialog from '../../components/shared/ConfirmDialog';
 import ErrorState from '../../components/shared/ErrorState';
 import HeroGradient from '../../components/shared/HeroGradient';
 import IconButton from '../../components/shared/IconButton';
 import ListFooter from '../../components/shared/ListFooter';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
-import SectionLabel from '../../components/shared/SectionLabel';
 import ThemedRefreshControl from '../../components/shared/ThemedRefreshControl';
 import {useProfile} from '../../hooks/useProfile';
+import {useSafetyActions} from '../../hooks/useSafetyActions';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getErrorCode} from '../../services/apiError';
+import type {Listing, Rating} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 
+function isListing(item: Listing | Rating): item is Listing {
+  return 'card' in item;
+}
+
 function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
-  const {t} = useTranslation(['profile', 'settings']);
+  const {t} = useTranslation(['profile', 'settings', 'common']);
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const {user, isOwnProfile, error, ratings} = useProfile(route.params.userId);
+  const {user, isOwnProfile, isBlocked, error, section, setSection, list} =
+    useProfile(route.params.userId);
+  const safety = useSafetyActions({user, isBlocked});
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const openProfile = useCallback(
     (userId: string) => navigation.push('Profile', {userId}),
     [navigation],
   );
   const hasPageError =
-    ratings.status === 'ready' && ratings.error !== undefined;
+    !isBlocked && list.status === 'ready' && list.error !== undefined;
 
   return (
     <Screen tone="hero">
@@ -40,58 +53,95 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
           tone="hero"
           title={t('title')}
           actions={
-            isOwnProfile && (
-              <IconButton
-                icon="cog-outline"
-                color="onHero"
-                label={t('settings:title')}
-                onPress={() => navigation.navigate('Settings')}
-              />
-            )
+            <>
+              {isOwnProfile && (
+                <IconButton
+                  icon="cog-outline"
+                  color="onHero"
+                  label={t('settings:title')}
+                  onPress={() => navigation.navigate('Settings')}
+                />
+              )}
+              {safety.actions.length > 0 && (
+                <IconButton
+                  icon="dots-vertical"
+                  color="onHero"
+                  label={t('common:actions.more')}
+                  onPress={() => setIsMenuVisible(true)}
+                />
+              )}
+            </>
           }
         />
       </View>
       {error === undefined ? (
         <FlashList
-          data={ratings.items}
-          keyExtractor={rating => rating.id}
+          data={isBlocked ? [] : list.items}
+          keyExtractor={item => item.id}
+          getItemType={item => (isListing(item) ? 'listing' : 'rating')}
           renderItem={({item}) => (
-            <ReviewRow rating={item} onRaterPress={openProfile} />
+            <View style={styles.row}>
+              {isListing(item) ? (
+                <ListingRow listing={item} />
+              ) : (
+                <ReviewRow rating={item} onRaterPress={openProfile} />
+              )}
+            </View>
           )}
           contentContainerStyle={{paddingBottom: insets.bottom}}
+          maintainVisibleContentPosition={{disabled: true}}
           refreshControl={
             <ThemedRefreshControl
-              refreshing={ratings.isRefreshing}
-              onRefresh={ratings.refresh}
+              refreshing={list.isRefreshing}
+              onRefresh={list.refresh}
             />
           }
-          onEndReached={ratings.loadMore}
+          onEndReached={list.loadMore}
           ListHeaderComponent={
             <>
               <HeroGradient>
                 {user ? <ProfileSummary user={user} /> : <ProfileSkeleton />}
               </HeroGradient>
-              {ratings.items.length > 0 && (
-                <View style={styles.sectionLabel}>
-                  <SectionLabel label={t('reviews.title')} />
-                </View>
+              {!isBlocked && (
+                <ProfileSections
+                  isOwnProfile={isOwnProfile}
+                  section={section}
+                  onChange={setSection}
+                />
               )}
             </>
           }
           ListEmptyComponent={
-            <ReviewListPlaceholder list={ratings} isOwnProfile={isOwnProfile} />
+            isBlocked && user ? (
+              <BlockedNotice
+                user={user}
+                onUnblock={() => safety.openDialog('unblock', user)}
+              />
+            ) : (
+              <ProfileListPlaceholder
+                section={section}
+                list={list}
+                isOwnProfile={isOwnProfile}
+              />
+            )
           }
           ListFooterComponent={
             <ListFooter
-              isLoading={ratings.isLoadingMore}
-              errorCode={hasPageError ? getErrorCode(ratings.error) : undefined}
-              onRetry={ratings.hasMore ? ratings.loadMore : ratings.refresh}
+              isLoading={list.isLoadingMore}
+              errorCode={hasPageError ? getErrorCode(list.error) : undefined}
+              onRetry={list.hasMore ? list.loadMore : list.refresh}
             />
           }
         />
       ) : (
-        <ErrorState code={getErrorCode(error)} onRetry={ratings.refresh} />
+        <ErrorState code={getErrorCode(error)} onRetry={list.refresh} />
       )}
+      <ActionMenu
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        actions={safety.actions}
+      />
+      <ConfirmDialog {...safety.dialogProps} />
     </Screen>
   );
 }
@@ -99,7 +149,7 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
 const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({
     header: {backgroundColor: colors.heroStart},
-    sectionLabel: {padding: spacing.lg, paddingBottom: spacing.md},
+    row: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
   });
 
 export default ProfileScreen;

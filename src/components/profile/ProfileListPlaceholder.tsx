@@ -1,24 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {PagedList} from '../../hooks/usePagedList';
+import type {ProfileSection} from '../../hooks/useProfile';
 import {getErrorCode} from '../../services/apiError';
-import type {Rating} from '../../services/generatedApi';
 import EmptyState from '../shared/EmptyState';
 import ErrorState from '../shared/ErrorState';
 import SkeletonList from '../shared/SkeletonList';
 
 const SKELETON_ROW_COUNT = 3;
 
-interface ReviewListPlaceholderProps {
-  list: PagedList<Rating>;
+interface ProfileListPlaceholderProps {
+  section: ProfileSection;
+  list: PagedList<unknown>;
   isOwnProfile: boolean;
 }
 
-/** The loading, error and empty states of the review list. */
-function ReviewListPlaceholder({
+/** The loading, error and empty states of a profile's listings or reviews. */
+function ProfileListPlaceholder({
+  section,
   list,
   isOwnProfile,
-}: ReviewListPlaceholderProps) {
+}: ProfileListPlaceholderProps) {
   const {t} = useTranslation('profile');
   const navigation = useNavigation();
   const exploreAction = {
@@ -35,6 +37,16 @@ function ReviewListPlaceholder({
       <ErrorState code={getErrorCode(list.error)} onRetry={list.refresh} />
     );
   }
+  if (section === 'listings') {
+    return (
+      <EmptyState
+        icon="tag-multiple-outline"
+        title={t('listings.emptyTitle')}
+        message={t('listings.emptyMessage')}
+        action={exploreAction}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="star-outline"
@@ -45,4 +57,4 @@ function ReviewListPlaceholder({
   );
 }
 
-export default ReviewListPlaceholder;
+export default ProfileListPlaceholder;

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorCode, isProError} from '../services/apiError';
+import {findCardRefusal} from '../services/cardRefusal';
 import type {Trade, TradeTerms} from '../services/generatedApi';
 import {syncCollection} from '../store/collection/syncCollection';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../utils/offerDraft';
 import {MAX_LINES_PER_SIDE} from '../utils/offerRules';
 import {useAppDispatch} from './useAppDispatch';
+import {useCardText} from './useCardText';
 import {useCurrentUser} from './useCurrentUser';
 import type {OfferForm} from './useOfferForm';
 
@@ -23,6 +25,7 @@ export function useOfferSubmission(
   onSent: (trade: Trade) => void,
 ) {
   const {t} = useTranslation(['offer', 'errors']);
+  const {getCardName} = useCardText();
   const dispatch = useAppDispatch();
   const {id: userId} = useCurrentUser();
   const [hasAttempted, setHasAttempted] = useState(false);
@@ -62,9 +65,13 @@ export function useOfferSubmission(
       return t(`problems.${problem}`, {max: MAX_LINES_PER_SIDE});
     }
     // A refusal describes the terms that were sent, so an edit dismisses it.
-    return failure !== null && hasSameTerms(failure.draft, draft)
-      ? t(`errors:${getErrorCode(failure.error)}`)
-      : null;
+    if (failure === null || !hasSameTerms(failure.draft, draft)) {
+      return null;
+    }
+    const refusal = findCardRefusal(failure.error, draft.items);
+    return refusal
+      ? t(`cardRefusals.${refusal.code}`, {name: getCardName(refusal.card)})
+      : t(`errors:${getErrorCode(failure.error)}`);
   }
 
   return {submitOffer, isSending, errorMessage: getErrorMessage()};

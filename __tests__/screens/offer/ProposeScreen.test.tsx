@@ -243,6 +243,20 @@ test.each([
   expect(await findButton(/^17,00/)).toBeVisible();
 });
 
+test('a refusal about a card names the card', async () => {
+  api.handle('POST /trades', () =>
+    buildErrorResponse(409, 'insufficient_quantity', {
+      ownedCardId: OWNED_CARD.id,
+    }),
+  );
+  await renderPropose();
+  await offerBlastoise();
+
+  await sendProposal();
+
+  expect(await screen.findByText(/disponibles de «Blastoise»/)).toBeVisible();
+});
+
 test('a retry repeats the trade id', async () => {
   api.handle('POST /trades', () => NETWORK_ERROR);
   await renderPropose();

@@ -21,6 +21,8 @@ import OfferSides from './OfferSides';
 interface OfferEditorProps {
   form: OfferForm;
   partner: PublicUser;
+  /** Scrolls with the terms, above them. */
+  header?: ReactNode;
   submitLabel: string;
   /** Explains why the offer cannot be sent, and disables sending. */
   blockingNotice?: ReactNode;
@@ -31,6 +33,7 @@ interface OfferEditorProps {
 function OfferEditor({
   form,
   partner,
+  header,
   submitLabel,
   blockingNotice,
   sendOffer,
@@ -58,6 +61,7 @@ function OfferEditor({
   return (
     <>
       <ScreenScroll style={isSending && styles.locked}>
+        {header}
         <OfferSides form={form} partner={partner} />
         <MeetupPanel form={form} partner={partner} />
       </ScreenScroll>

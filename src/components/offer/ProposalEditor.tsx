@@ -1,37 +1,43 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useOfferForm} from '../../hooks/useOfferForm';
 import type {OfferSender} from '../../hooks/useOfferSubmission';
 import {
-  type Listing,
+  type PublicUser,
   type Trade,
   useCounterTradeMutation,
   useProposeTradeMutation,
 } from '../../services/generatedApi';
-import {buildProposalDraft, hasSameTerms} from '../../utils/offerDraft';
+import {hasSameTerms, type OfferDraft} from '../../utils/offerDraft';
 import OfferEditor from './OfferEditor';
 
 interface ProposalEditorProps {
-  listing: Listing;
+  /** A listing of `partner`, through which the server identifies them. */
+  listingId: string;
+  partner: PublicUser;
+  buildInitialDraft: (serverTime: number) => OfferDraft;
+  header?: ReactNode;
   onSent: (trade: Trade) => void;
 }
 
-function ProposalEditor({listing, onSent}: ProposalEditorProps) {
+function ProposalEditor({
+  listingId,
+  partner,
+  buildInitialDraft,
+  header,
+  onSent,
+}: ProposalEditorProps) {
   const {t} = useTranslation('offer');
-  const {id: userId} = useCurrentUser();
   const [proposeTrade] = useProposeTradeMutation();
   const [counterTrade] = useCounterTradeMutation();
   // One id for every attempt, so that a retry after a timeout creates no duplicate.
   const [tradeId] = useState(() => createUuid());
-  const form = useOfferForm(listing.userId, serverTime =>
-    buildProposalDraft(listing, userId, serverTime),
-  );
+  const form = useOfferForm(partner.id, buildInitialDraft);
 
   const sendProposal: OfferSender = async terms => {
     const result = await proposeTrade({
-      newTrade: {...terms, id: tradeId, listingId: listing.id},
+      newTrade: {...terms, id: tradeId, listingId},
     });
     const trade = result.data;
     // An attempt whose response was lost created the trade, and the user has edited the terms since.
@@ -47,7 +53,8 @@ function ProposalEditor({listing, onSent}: ProposalEditorProps) {
   return (
     <OfferEditor
       form={form}
-      partner={listing.owner}
+      partner={partner}
+      header={header}
       submitLabel={t('propose.submit')}
       sendOffer={sendProposal}
       onSent={onSent}

@@ -3,21 +3,15 @@ import {useTranslation} from 'react-i18next';
 import type {SafeZoneList} from '../../hooks/useSafeZones';
 import {useTheme} from '../../hooks/useTheme';
 import {useZoneText} from '../../hooks/useZoneText';
-import type {SafeZone, SafeZoneCategory} from '../../services/generatedApi';
+import type {SafeZone} from '../../services/generatedApi';
 import AppText from '../shared/AppText';
 import Banner from '../shared/Banner';
-import type {IconName} from '../shared/Icon';
-import PickerSheet from '../shared/PickerSheet';
+import Button from '../shared/Button';
 import Skeleton from '../shared/Skeleton';
 import SkeletonGroup from '../shared/SkeletonGroup';
+import ZonePickerSheet from '../zone/ZonePickerSheet';
+import ZoneSuggestionSheet from '../zone/ZoneSuggestionSheet';
 import TermRow from './TermRow';
-
-const CATEGORY_ICONS: Record<SafeZoneCategory, IconName> = {
-  store: 'storefront-outline',
-  mall: 'shopping-outline',
-  police: 'police-badge-outline',
-  library: 'book-open-variant',
-};
 
 interface ZoneFieldProps {
   value: SafeZone | null;
@@ -26,11 +20,13 @@ interface ZoneFieldProps {
   onChange: (zone: SafeZone) => void;
 }
 
+type SheetName = 'picker' | 'suggestion';
+
 function ZoneField({value, safeZones, partnerName, onChange}: ZoneFieldProps) {
-  const {t} = useTranslation(['offer', 'common', 'errors']);
+  const {t} = useTranslation(['offer', 'zones', 'common', 'errors']);
   const {sizes} = useTheme();
   const {describeZone} = useZoneText(partnerName);
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   // The zone of a counteroffer need not be near the user.
   const [initialZone] = useState(value);
   const {zones, errorCode, refetch} = safeZones;
@@ -40,6 +36,8 @@ function ZoneField({value, safeZones, partnerName, onChange}: ZoneFieldProps) {
       (zone, index, all) => all.findIndex(({id}) => id === zone.id) === index,
     );
   const selectedZone = options.find(({id}) => id === value?.id);
+  const closeSheet = () => setOpenSheet(null);
+  const openSuggestionSheet = () => setOpenSheet('suggestion');
 
   return (
     <>
@@ -48,7 +46,7 @@ function ZoneField({value, safeZones, partnerName, onChange}: ZoneFieldProps) {
           icon="shield-check"
           title={selectedZone.name}
           subtitle={describeZone(selectedZone)}
-          onPress={() => setIsPickerVisible(true)}>
+          onPress={() => setOpenSheet('picker')}>
           <AppText variant="secondaryStrong" color="accent">
             {t('common:actions.change')}
           </AppText>
@@ -60,7 +58,18 @@ function ZoneField({value, safeZones, partnerName, onChange}: ZoneFieldProps) {
         </SkeletonGroup>
       )}
       {!selectedZone && zones && (
-        <Banner icon="map-marker-off-outline" message={t('zone.noneNearby')} />
+        <>
+          <Banner
+            icon="map-marker-off-outline"
+            message={t('zone.noneNearby')}
+          />
+          <Button
+            label={t('zones:suggestion.open')}
+            icon="map-marker-plus-outline"
+            variant="tinted"
+            onPress={openSuggestionSheet}
+          />
+        </>
       )}
       {!zones && errorCode !== null && (
         <Banner
@@ -69,24 +78,23 @@ function ZoneField({value, safeZones, partnerName, onChange}: ZoneFieldProps) {
           action={{label: t('common:actions.retry'), onPress: refetch}}
         />
       )}
-      <PickerSheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        title={t('zone.title')}
-        searchPlaceholder={t('zone.search')}
-        options={options.map(zone => ({
-          value: zone.id,
-          label: zone.name,
-          description: describeZone(zone),
-          icon: CATEGORY_ICONS[zone.category],
-        }))}
-        value={value?.id ?? null}
-        onSelect={zoneId => {
-          const zone = options.find(({id}) => id === zoneId);
-          if (zone) {
+      {selectedZone && (
+        <ZonePickerSheet
+          isVisible={openSheet === 'picker'}
+          zones={options}
+          selectedZone={selectedZone}
+          describeZone={describeZone}
+          onSelect={zone => {
+            closeSheet();
             onChange(zone);
-          }
-        }}
+          }}
+          onSuggest={openSuggestionSheet}
+          onClose={closeSheet}
+        />
+      )}
+      <ZoneSuggestionSheet
+        isVisible={openSheet === 'suggestion'}
+        onClose={closeSheet}
       />
     </>
   );

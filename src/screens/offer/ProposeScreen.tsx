@@ -4,12 +4,15 @@ import ErrorState from '../../components/shared/ErrorState';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SkeletonList from '../../components/shared/SkeletonList';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getErrorCode} from '../../services/apiError';
 import {useGetListingQuery} from '../../services/generatedApi';
+import {buildProposalDraft} from '../../utils/offerDraft';
 
 function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
   const {t} = useTranslation('offer');
+  const {id: userId} = useCurrentUser();
   const {
     currentData: listing,
     error,
@@ -21,7 +24,11 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
     if (listing) {
       return (
         <ProposalEditor
-          listing={listing}
+          listingId={listing.id}
+          partner={listing.owner}
+          buildInitialDraft={serverTime =>
+            buildProposalDraft(listing, userId, serverTime)
+          }
           onSent={trade => navigation.replace('TradeRoom', {tradeId: trade.id})}
         />
       );

@@ -111,3 +111,14 @@ export function findCityAt(
   }
   return nearestCity;
 }
+
+/** Returns the largest city of `countryCode`, or the largest of all if it has none. */
+export function findLargestCity(cities: City[], countryCode: string): City {
+  const city =
+    cities.find(candidate => candidate.countryCode === countryCode) ??
+    cities[0];
+  if (city === undefined) {
+    throw new Error('cities must not be empty');
+  }
+  return city;
+}

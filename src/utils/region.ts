@@ -1,5 +1,5 @@
 import type {Region, RegionInput, User} from '../services/generatedApi';
-import type {Coordinates} from '../types/platformServices';
+import type {Coordinates, GeoCircle} from '../types/platformServices';
 
 export const DEFAULT_RADIUS_KM = 25;
 export const RADIUS_OPTIONS_KM = [5, 10, 25, 50, 100];
@@ -35,4 +35,11 @@ export function findHomeRegion({
   homeRegionId,
 }: User): Region | undefined {
   return regions.find(region => region.id === homeRegionId);
+}
+
+export function getRegionCircle(
+  {lat, lng}: Coordinates,
+  radiusKm: number,
+): GeoCircle {
+  return {lat, lng, radiusMeters: radiusKm * 1000};
 }

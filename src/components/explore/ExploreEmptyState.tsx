@@ -1,23 +1,23 @@
 import {useTranslation} from 'react-i18next';
-import {useHomeRegion} from '../../hooks/useHomeRegion';
-import {RADIUS_OPTIONS_KM} from '../../utils/region';
+import {useRadiusWidening} from '../../hooks/useRadiusWidening';
+import type {Region} from '../../services/generatedApi';
 import Button from '../shared/Button';
 import EmptyState from '../shared/EmptyState';
 
 interface ExploreEmptyStateProps {
+  /** The region to describe and to widen. */
+  region: Region;
   hasFilters: boolean;
   onClearFilters: () => void;
 }
 
 function ExploreEmptyState({
+  region,
   hasFilters,
   onClearFilters,
 }: ExploreEmptyStateProps) {
   const {t} = useTranslation('market');
-  const {region, saveRadius} = useHomeRegion();
-  const widerRadiusKm = RADIUS_OPTIONS_KM.find(
-    radiusKm => radiusKm > region.radiusKm,
-  );
+  const widening = useRadiusWidening(region);
 
   return (
     <EmptyState
@@ -27,13 +27,7 @@ function ExploreEmptyState({
         hasFilters ? 'explore.noMatchMessage' : 'explore.emptyMessage',
         {radiusKm: region.radiusKm, region: region.name},
       )}>
-      {widerRadiusKm !== undefined && (
-        <Button
-          label={t('explore.widenRadius', {radiusKm: widerRadiusKm})}
-          icon="arrow-expand-all"
-          onPress={() => saveRadius(widerRadiusKm)}
-        />
-      )}
+      {widening && <Button {...widening} icon="arrow-expand-all" />}
       {hasFilters && (
         <Button
           label={t('explore.clearFilters')}

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -7,23 +8,28 @@ import GameChips from '../card/GameChips';
 import IconButton from '../shared/IconButton';
 import ScreenHeader from '../shared/ScreenHeader';
 import SearchField from '../shared/SearchField';
-import RegionChip from './RegionChip';
 
 const MAX_QUERY_LENGTH = 200;
 
 interface ExploreHeaderProps {
+  regionChip: ReactNode;
   searchText: string;
   onChangeSearchText: (text: string) => void;
   gameId: GameId | null;
   onChangeGameId: (gameId: GameId | null) => void;
+  isMapVisible: boolean;
+  onToggleMap: () => void;
   onOpenMyListings: () => void;
 }
 
 function ExploreHeader({
+  regionChip,
   searchText,
   onChangeSearchText,
   gameId,
   onChangeGameId,
+  isMapVisible,
+  onToggleMap,
   onOpenMyListings,
 }: ExploreHeaderProps) {
   const {t} = useTranslation('market');
@@ -33,7 +39,7 @@ function ExploreHeader({
     <ScreenHeader
       variant="large"
       title={t('explore.title')}
-      actions={<RegionChip />}>
+      actions={regionChip}>
       <View style={styles.searchRow}>
         <SearchField
           placeholder={t('explore.search')}
@@ -41,6 +47,12 @@ function ExploreHeader({
           onChangeText={onChangeSearchText}
           maxLength={MAX_QUERY_LENGTH}
           style={styles.search}
+        />
+        <IconButton
+          icon={isMapVisible ? 'view-grid-outline' : 'map-outline'}
+          variant="tinted"
+          label={t(isMapVisible ? 'explore.showList' : 'explore.showMap')}
+          onPress={onToggleMap}
         />
         <IconButton
           icon="tag-multiple-outline"

@@ -1,39 +1,40 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useHomeRegion} from '../../hooks/useHomeRegion';
-import {RADIUS_OPTIONS_KM} from '../../utils/region';
+import type {Region} from '../../services/generatedApi';
 import {joinDetails} from '../../utils/text';
+import RegionListSheet from '../region/RegionListSheet';
 import Chip from '../shared/Chip';
-import PickerSheet from '../shared/PickerSheet';
 
-function RegionChip() {
-  const {t} = useTranslation('market');
-  const {region, saveRadius} = useHomeRegion();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const label = joinDetails([
-    region.name,
-    t('radius.option', {radiusKm: region.radiusKm}),
-  ]);
+interface RegionChipProps {
+  /** Undefined while Explore shows several regions. */
+  region: Region | undefined;
+  onSelect: (regionId: string | null) => void;
+}
+
+function RegionChip({region, onSelect}: RegionChipProps) {
+  const {t} = useTranslation('map');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const label = region
+    ? joinDetails([
+        region.name,
+        t('regions.radius', {radiusKm: region.radiusKm}),
+      ])
+    : t('regions.title');
 
   return (
     <>
       <Chip
         label={label}
-        accessibilityLabel={t('radius.change', {region: label})}
-        icon="map-marker"
+        accessibilityLabel={t('regions.change', {region: label})}
+        icon={region ? 'map-marker' : 'map-marker-multiple'}
         hasMenu
-        onPress={() => setIsPickerVisible(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <PickerSheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        title={t('radius.title')}
-        options={RADIUS_OPTIONS_KM.map(radiusKm => ({
-          value: radiusKm,
-          label: t('radius.option', {radiusKm}),
-        }))}
-        value={region.radiusKm}
-        onSelect={saveRadius}
+      <RegionListSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        selectedRegionId={region?.id ?? null}
+        onSelect={onSelect}
       />
     </>
   );

@@ -5,45 +5,44 @@ import {useCurrentPlace} from '../../hooks/useCurrentPlace';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
-import {RADIUS_OPTIONS_KM, type Place} from '../../utils/region';
+import type {NamedPosition, Place} from '../../utils/region';
 import AppText from '../shared/AppText';
 import Banner from '../shared/Banner';
 import BottomSheet from '../shared/BottomSheet';
 import Button from '../shared/Button';
 import FormField from '../shared/FormField';
 import IconTile from '../shared/IconTile';
-import SegmentedControl from '../shared/SegmentedControl';
 import CityList from './CityList';
+import RadiusField from './RadiusField';
+import RegionMapPicker from './RegionMapPicker';
 
 interface RegionEditorProps {
-  placeName: string | undefined;
+  place: NamedPosition | null;
   radiusKm: number;
   error?: string;
   onPlaceChange: (place: Place) => void;
   onRadiusChange: (radiusKm: number) => void;
 }
 
-/** Picks a region's centre, from the device's location or the city list, and its radius. */
+/** Picks a region's centre, from the device's location, the city list or the map, and its radius. */
 function RegionEditor({
-  placeName,
+  place,
   radiusKm,
   error,
   onPlaceChange,
   onRadiusChange,
 }: RegionEditorProps) {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'map']);
   const styles = useThemedStyles(createStyles);
   const {location} = usePlatform();
   const {locatePlace, failure, clearFailure} = useCurrentPlace();
   const [isCityListVisible, setIsCityListVisible] = useState(false);
-  const radiusOptions = [...new Set([...RADIUS_OPTIONS_KM, radiusKm])]
-    .sort((first, second) => first - second)
-    .map(option => ({value: String(option), label: String(option)}));
+  const [isMapVisible, setIsMapVisible] = useState(false);
 
   async function selectCurrentPlace() {
-    const place = await locatePlace();
-    if (place !== null) {
-      onPlaceChange(place);
+    const currentPlace = await locatePlace();
+    if (currentPlace !== null) {
+      onPlaceChange(currentPlace);
     }
   }
 
@@ -53,17 +52,24 @@ function RegionEditor({
     onPlaceChange(city);
   }
 
+  function selectMapRegion(mapPlace: Place, mapRadiusKm: number) {
+    setIsMapVisible(false);
+    clearFailure();
+    onPlaceChange(mapPlace);
+    onRadiusChange(mapRadiusKm);
+  }
+
   return (
     <View style={styles.editor}>
       <FormField label={t('region.place')} error={error}>
         <View style={styles.place}>
           <IconTile
-            icon={placeName ? 'map-marker-check' : 'map-marker-outline'}
-            tone={placeName ? 'success' : 'neutral'}
+            icon={place ? 'map-marker-check' : 'map-marker-outline'}
+            tone={place ? 'success' : 'neutral'}
           />
           <View style={styles.placeText}>
             <AppText aria-live="polite" variant="bodyStrong">
-              {placeName ?? t('region.noPlace')}
+              {place?.name ?? t('region.noPlace')}
             </AppText>
             <AppText variant="metadata" color="secondary">
               {t('region.privacy')}
@@ -87,6 +93,14 @@ function RegionEditor({
             style={styles.action}
             onPress={() => setIsCityListVisible(true)}
           />
+          <Button
+            variant="tinted"
+            size="compact"
+            icon="map-outline"
+            label={t('map:regions.chooseOnMap')}
+            style={styles.action}
+            onPress={() => setIsMapVisible(true)}
+          />
         </View>
         {failure !== null && (
           <Banner
@@ -102,14 +116,18 @@ function RegionEditor({
           />
         )}
       </FormField>
-      <FormField label={t('region.radius')} hint={t('region.radiusHint')}>
-        <SegmentedControl
-          label={t('region.radius')}
-          options={radiusOptions}
-          value={String(radiusKm)}
-          onChange={value => onRadiusChange(Number(value))}
+      <RadiusField radiusKm={radiusKm} onChange={onRadiusChange} />
+      <BottomSheet
+        layout="fill"
+        title={t('map:regions.pickerTitle')}
+        isVisible={isMapVisible}
+        onClose={() => setIsMapVisible(false)}>
+        <RegionMapPicker
+          initialPosition={place}
+          initialRadiusKm={radiusKm}
+          onConfirm={selectMapRegion}
         />
-      </FormField>
+      </BottomSheet>
       <BottomSheet
         layout="fill"
         title={t('city.title')}

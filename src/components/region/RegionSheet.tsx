@@ -1,43 +1,57 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useToast} from '../../hooks/useToast';
+import {useSaveRegionMutation, type Region} from '../../services/generatedApi';
 import {
-  useSaveRegionMutation,
-  type Region,
-  type RegionInput,
-} from '../../services/generatedApi';
-import {buildRegionInput} from '../../utils/region';
+  buildRegionInput,
+  DEFAULT_RADIUS_KM,
+  type NamedPosition,
+} from '../../utils/region';
 import Banner from '../shared/Banner';
 import BottomSheet from '../shared/BottomSheet';
 import Button from '../shared/Button';
 import RegionEditor from './RegionEditor';
 
+interface RegionDraft {
+  place?: NamedPosition;
+  radiusKm?: number;
+}
+
 interface RegionSheetProps {
-  region: Region;
+  /** Null to add a region. */
+  region: Region | null;
   isVisible: boolean;
   onClose: () => void;
 }
 
 /** Edits and saves one of the user's regions. */
 function RegionSheet({region, isVisible, onClose}: RegionSheetProps) {
-  const {t} = useTranslation(['settings', 'common']);
+  const {t} = useTranslation(['settings', 'common', 'map']);
   const {showToast} = useToast();
   const getErrorMessage = useErrorMessage();
   const [saveRegion, {error, reset}] = useSaveRegionMutation();
-  const [changes, setChanges] = useState<Partial<RegionInput>>({});
-  const draft = {...region, ...changes};
+  const [draft, setDraft] = useState<RegionDraft>({});
+  // A retry repeats the id, so a lost response cannot create a second region.
+  const [newRegionId, setNewRegionId] = useState(() => createUuid());
+  const place = draft.place ?? region;
+  const radiusKm = draft.radiusKm ?? region?.radiusKm ?? DEFAULT_RADIUS_KM;
 
   function closeSheet() {
-    setChanges({});
+    setDraft({});
+    setNewRegionId(createUuid());
     reset();
     onClose();
   }
 
   async function saveDraft() {
+    if (place === null) {
+      return;
+    }
     const result = await saveRegion({
-      id: region.id,
-      regionInput: buildRegionInput(draft, draft.radiusKm),
+      id: region?.id ?? newRegionId,
+      regionInput: buildRegionInput(place, radiusKm),
     });
     if (result.error === undefined) {
       closeSheet();
@@ -47,21 +61,29 @@ function RegionSheet({region, isVisible, onClose}: RegionSheetProps) {
 
   return (
     <BottomSheet
-      title={t('region.title')}
+      title={region ? t('region.title') : t('map:regions.add')}
       isVisible={isVisible}
       onClose={closeSheet}
-      footer={<Button label={t('common:actions.save')} onPress={saveDraft} />}>
+      footer={
+        <>
+          {error && <Banner tone="error" message={getErrorMessage(error)} />}
+          <Button
+            label={t('common:actions.save')}
+            isDisabled={place === null}
+            onPress={saveDraft}
+          />
+        </>
+      }>
       <RegionEditor
-        placeName={draft.name}
-        radiusKm={draft.radiusKm}
-        onPlaceChange={({name, lat, lng}) =>
-          setChanges(previous => ({...previous, name, lat, lng}))
+        place={place}
+        radiusKm={radiusKm}
+        onPlaceChange={nextPlace =>
+          setDraft(previous => ({...previous, place: nextPlace}))
         }
-        onRadiusChange={radiusKm =>
-          setChanges(previous => ({...previous, radiusKm}))
+        onRadiusChange={nextRadiusKm =>
+          setDraft(previous => ({...previous, radiusKm: nextRadiusKm}))
         }
       />
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
     </BottomSheet>
   );
 }

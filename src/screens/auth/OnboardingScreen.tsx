@@ -92,7 +92,7 @@ function OnboardingScreen() {
           }}>
           <Panel style={styles.panel}>
             <RegionEditor
-              placeName={values.place?.name}
+              place={values.place}
               radiusKm={values.radiusKm}
               error={getFieldError('place')}
               onPlaceChange={place => setField('place', place)}

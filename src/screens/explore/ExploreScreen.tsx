@@ -3,27 +3,36 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ExploreEmptyState from '../../components/explore/ExploreEmptyState';
 import ExploreHeader from '../../components/explore/ExploreHeader';
-import ListingGrid from '../../components/explore/ListingGrid';
-import MyListingsSheet from '../../components/explore/MyListingsSheet';
+import ExploreList from '../../components/explore/ExploreList';
+import ExploreMap from '../../components/explore/ExploreMap';
+import RegionChip from '../../components/explore/RegionChip';
 import FloatingButton from '../../components/shared/FloatingButton';
 import Screen from '../../components/shared/Screen';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {usePagedList} from '../../hooks/usePagedList';
+import {useHomeRegion} from '../../hooks/useHomeRegion';
 import type {GameId} from '../../services/generatedApi';
-import {useExplorePagesInfiniteQuery} from '../../services/pagedApi';
 
 function ExploreScreen() {
   const {t} = useTranslation('market');
   const navigation = useNavigation();
+  const {regions} = useCurrentUser();
+  const {region: homeRegion} = useHomeRegion();
   const [searchText, setSearchText] = useState('');
   const [gameId, setGameId] = useState<GameId | null>(null);
-  const [isMyListingsVisible, setIsMyListingsVisible] = useState(false);
+  const [regionId, setRegionId] = useState<string | null>(null);
+  const [isMapVisible, setIsMapVisible] = useState(false);
   const nameQuery = useDebouncedValue(searchText.trim());
-  const pages = useExplorePagesInfiniteQuery(
-    {game: gameId ?? undefined, q: nameQuery || undefined},
-    {refetchOnMountOrArgChange: true},
-  );
-  const list = usePagedList(pages);
+  // A deleted region is not found, which selects all of them again.
+  const selectedRegion = regions.find(region => region.id === regionId);
+  const focusedRegion = selectedRegion ?? homeRegion;
+  const visibleRegions = selectedRegion ? [selectedRegion] : regions;
+  const hasFilters = gameId !== null || nameQuery !== '';
+  const filters = {
+    game: gameId ?? undefined,
+    q: nameQuery || undefined,
+    regionId: selectedRegion?.id,
+  };
 
   function clearFilters() {
     setSearchText('');
@@ -33,33 +42,48 @@ function ExploreScreen() {
   return (
     <Screen>
       <ExploreHeader
+        regionChip={
+          <RegionChip
+            region={visibleRegions.length === 1 ? focusedRegion : undefined}
+            onSelect={setRegionId}
+          />
+        }
         searchText={searchText}
         onChangeSearchText={setSearchText}
         gameId={gameId}
         onChangeGameId={setGameId}
-        onOpenMyListings={() => setIsMyListingsVisible(true)}
+        isMapVisible={isMapVisible}
+        onToggleMap={() => setIsMapVisible(!isMapVisible)}
+        onOpenMyListings={() => navigation.navigate('MyListings')}
       />
-      <ListingGrid
-        // A change of filters starts again at the top.
-        key={`${gameId} ${nameQuery}`}
-        list={list}
-        isNextPageError={pages.isFetchNextPageError}
-        emptyState={
-          <ExploreEmptyState
-            hasFilters={gameId !== null || nameQuery !== ''}
-            onClearFilters={clearFilters}
+      {isMapVisible ? (
+        <ExploreMap
+          // Another or an edited region resets the viewport.
+          key={JSON.stringify(focusedRegion)}
+          filters={filters}
+          focusedRegion={focusedRegion}
+          regions={visibleRegions}
+          onClearFilters={hasFilters ? clearFilters : undefined}
+        />
+      ) : (
+        <>
+          <ExploreList
+            filters={filters}
+            emptyState={
+              <ExploreEmptyState
+                region={focusedRegion}
+                hasFilters={hasFilters}
+                onClearFilters={clearFilters}
+              />
+            }
           />
-        }
-      />
-      <FloatingButton
-        label={t('explore.publish')}
-        icon="plus"
-        onPress={() => navigation.navigate('PublishListing', {})}
-      />
-      <MyListingsSheet
-        isVisible={isMyListingsVisible}
-        onClose={() => setIsMyListingsVisible(false)}
-      />
+          <FloatingButton
+            label={t('explore.publish')}
+            icon="plus"
+            onPress={() => navigation.navigate('PublishListing', {})}
+          />
+        </>
+      )}
     </Screen>
   );
 }

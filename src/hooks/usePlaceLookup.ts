@@ -1,6 +1,7 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../types/platformServices';
-import {findCityAt, loadCities} from '../utils/cities';
+import {findCityAt, loadCities, type City} from '../utils/cities';
 import {roundCoordinates, type Place} from '../utils/region';
 import {usePlatform} from './usePlatform';
 
@@ -8,10 +9,12 @@ import {usePlatform} from './usePlatform';
 export function usePlaceLookup() {
   const {t} = useTranslation('settings');
   const {locale} = usePlatform();
+  const citiesRef = useRef<City[]>(null);
 
   return function findPlace(position: Coordinates): Place {
     const coordinates = roundCoordinates(position);
-    const city = findCityAt(loadCities(), coordinates);
+    citiesRef.current ??= loadCities();
+    const city = findCityAt(citiesRef.current, coordinates);
     return {
       ...coordinates,
       name: city?.name ?? t('region.unnamed'),

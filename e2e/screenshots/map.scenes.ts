@@ -1,0 +1,55 @@
+import {randomUUID} from 'node:crypto';
+import {captureScene} from '../support/captureScene';
+import {failRoute, fulfillEmptyPage} from '../support/interception';
+import {openExploreMap} from '../support/map';
+import {expect, test} from '../support/test';
+import {createUser} from '../support/users';
+
+test('the map and a pin preview', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await openExploreMap(page);
+  const cluster = page.getByRole('button', {name: /^Acercar a/}).first();
+  await expect(cluster).toBeVisible();
+  await captureScene(page, 'map');
+
+  await cluster.click();
+  await page
+    .getByRole('button', {name: /^Ver \d+ anuncios/})
+    .first()
+    .click();
+  await expect(page.getByText(/a \d+ km|muy cerca/).first()).toBeVisible();
+  await captureScene(page, 'map-preview', {includeSmall: true});
+});
+
+test('the map without listings, and after a failure', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await fulfillEmptyPage(page, 'GET /explore/map');
+  await openExploreMap(page);
+  await expect(page.getByText('No hay anuncios en esta zona')).toBeVisible();
+  await captureScene(page, 'map-empty');
+
+  await failRoute(page, 'GET /explore/map');
+  await page.getByRole('button', {name: 'Alejar'}).click();
+  await expect(page.getByText('Reintentar')).toBeVisible();
+  await captureScene(page, 'map-error');
+});
+
+test('the region switcher and the map picker', async ({openApp}) => {
+  const user = await createUser({isPro: true});
+  await user.api.put(`/me/regions/${randomUUID()}`, {
+    name: 'Toledo',
+    lat: 39.86,
+    lng: -4.02,
+    radiusKm: 10,
+  });
+  const page = await openApp(user);
+  await page.getByLabel('Explorar', {exact: true}).click();
+  await page.getByRole('button', {name: /Cambiar de región/}).click();
+  await captureScene(page, 'regions');
+
+  await page.getByRole('button', {name: 'Añadir región'}).click();
+  await captureScene(page, 'region-new');
+
+  await page.getByRole('button', {name: 'Elegir en el mapa'}).click();
+  await captureScene(page, 'region-map', {includeSmall: true});
+});

@@ -2,6 +2,7 @@ package notification
 
 import (
 	"context"
+	"encoding/binary"
 	"log/slog"
 
 	"github.com/google/uuid"
@@ -27,12 +28,14 @@ func NewPushService(db *gorm.DB, cipher *encryption.Cipher, sender PushSender, c
 
 // SaveToken makes token the session's only one. Another session that held it loses it, with its queued pushes.
 func (s *PushService) SaveToken(ctx context.Context, sessionID uuid.UUID, token, language string) error {
+	hash := s.cipher.HashText(token)
 	arguments := map[string]any{
-		"sessionID": sessionID, "hash": s.cipher.HashText(token), "ciphertext": []byte(s.cipher.EncryptText(token)), "language": language,
+		"sessionID": sessionID, "language": language,
+		"hash": hash, "lockKey": binary.BigEndian.Uint32(hash), "ciphertext": []byte(s.cipher.EncryptText(token)),
 	}
 	statements := []string{
 		// Two sessions can claim a token that has no row to lock yet.
-		"SELECT pg_advisory_xact_lock(hashtextextended(encode(@hash, 'hex'), 0))",
+		"SELECT pg_advisory_xact_lock(@lockKey)",
 		"DELETE FROM push_tokens WHERE token_hash = @hash AND session_id <> @sessionID",
 		`INSERT INTO push_tokens (session_id, token_hash, token_ciphertext, language)
 		SELECT id, @hash, @ciphertext, @language FROM sessions WHERE id = @sessionID FOR KEY SHARE

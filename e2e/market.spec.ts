@@ -1,17 +1,7 @@
-import {randomInt} from 'node:crypto';
 import {addCard, publishCard} from './support/cards';
+import {createRemoteRegion} from './support/market';
 import {expect, test} from './support/test';
 import {createUser} from './support/users';
-
-/** Far from the demo data and from other tests, so that Explore starts empty. */
-function createRemoteRegion() {
-  return {
-    name: 'Isla',
-    lat: randomInt(-70, -10),
-    lng: randomInt(-170, 170),
-    radiusKm: 25,
-  };
-}
 
 test('a published card appears in Explore for a nearby collector', async ({
   openApp,

@@ -114,3 +114,38 @@ test('a missing listing is explained', async () => {
     await screen.findByText('Este anuncio ya no existe'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['active', 4, 'Ver sus otros 3 anuncios'],
+  ['active', 2, 'Ver su otro anuncio'],
+  ['reserved', 4, 'Ver sus otros 4 anuncios'],
+])(
+  'state %s with an ownerListingCount of %i reads "%s"',
+  async (state, ownerListingCount, expected) => {
+    await renderListing({state, ownerListingCount});
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
+test('the menu reports the listing', async () => {
+  const {navigationRequests} = await renderListing();
+  fireEvent.press(await screen.findByLabelText('Más opciones'));
+
+  fireEvent.press(await screen.findByText('Denunciar el anuncio'));
+
+  expect(navigationRequests).toEqual([
+    {
+      name: 'Report',
+      params: {targetUserId: COUNTERPARTY_ID, listingId: LISTING_ID},
+    },
+  ]);
+});
+
+test('an own listing has no report or block menu', async () => {
+  await renderListing(OWN_LISTING);
+
+  await screen.findByText('Cerrar anuncio');
+
+  expect(screen.queryByLabelText('Más opciones')).toBeNull();
+});

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import ProfileScreen from '../../../src/screens/profile/ProfileScreen';
 import {
+  buildListing,
   buildPage,
   buildPublicUser,
   buildRating,
@@ -20,7 +21,15 @@ const RATINGS_ROUTE = 'GET /users/:id/ratings';
 function renderProfile(userId = COUNTERPARTY_ID) {
   api.respondByDefault('GET /users/:id', buildPublicUser());
   api.respondByDefault(RATINGS_ROUTE, buildPage([]));
+  api.respondByDefault('GET /users/:id/listings', buildPage([]));
+  api.respondByDefault('GET /blocks', buildPage([]));
   return renderScreen(ProfileScreen, {api, params: {userId}});
+}
+
+async function renderReviews() {
+  const view = await renderProfile();
+  fireEvent.press(await screen.findByLabelText('Valoraciones'));
+  return view;
 }
 
 test.each([
@@ -51,7 +60,7 @@ test('the next page of reviews is appended without duplicates', async () => {
         ? buildPage([first, second])
         : buildPage([first], 'next'),
   }));
-  await renderProfile();
+  await renderReviews();
 
   fireEvent(await screen.findByText('Puntual'), 'endReached');
 
@@ -62,7 +71,7 @@ test('the next page of reviews is appended without duplicates', async () => {
 test('a review by a deleted account has no author', async () => {
   api.respond(RATINGS_ROUTE, buildPage([buildRating({rater: null})]));
 
-  await renderProfile();
+  await renderReviews();
 
   expect(await screen.findByText('Usuario eliminado')).toBeOnTheScreen();
 });
@@ -70,7 +79,7 @@ test('a review by a deleted account has no author', async () => {
 test('a failure to load reviews offers a retry', async () => {
   api.handle(RATINGS_ROUTE, () => buildErrorResponse(500, 'internal_error'));
 
-  await renderProfile();
+  await renderReviews();
 
   expect(
     await screen.findByRole('button', {name: 'Reintentar'}),
@@ -92,4 +101,41 @@ test("another user's profile has no link to Settings", async () => {
   await screen.findByText('Diego');
 
   expect(screen.queryByRole('button', {name: 'Ajustes'})).toBeNull();
+});
+
+test("another user's profile opens on their listings", async () => {
+  api.respond('GET /users/:id/listings', buildPage([buildListing()]));
+
+  await renderProfile();
+
+  expect(await screen.findByText('Base Set · 4')).toBeOnTheScreen();
+});
+
+test('reporting a review names its author', async () => {
+  const rating = buildRating();
+  api.respond(RATINGS_ROUTE, buildPage([rating]));
+  const {navigationRequests} = await renderProfile(USER_ID);
+
+  fireEvent.press(
+    await screen.findByLabelText('Denunciar la valoración de Diego'),
+  );
+
+  expect(navigationRequests).toEqual([
+    {
+      name: 'Report',
+      params: {targetUserId: COUNTERPARTY_ID, ratingId: rating.id},
+    },
+  ]);
+});
+
+test('a user on a later page of the block list is shown as blocked', async () => {
+  api.handle('GET /blocks', ({query}) => ({
+    body: query.cursor
+      ? buildPage([buildPublicUser()])
+      : buildPage([buildPublicUser({id: 'other-user'})], 'next'),
+  }));
+
+  await renderProfile();
+
+  expect(await screen.findByText('Bloqueaste a Diego')).toBeOnTheScreen();
 });

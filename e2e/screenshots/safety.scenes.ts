@@ -1,0 +1,87 @@
+import {captureScene} from '../support/captureScene';
+import {fulfillRoute} from '../support/interception';
+import {pressButtons, seedMarket} from '../support/market';
+import {expect, test} from '../support/test';
+import {signIn} from '../support/users';
+
+const SMALL = {includeSmall: true};
+
+test("a collector's profile, a report and a block", async ({
+  openApp,
+  allowedConsoleMessages,
+}) => {
+  // The open listing is refetched after the block, which hides it.
+  allowedConsoleMessages.push(/status of 404/);
+  const {buyer} = await seedMarket();
+  const page = await openApp(buyer);
+  await page.getByLabel('Explorar', {exact: true}).click();
+  await pressButtons(page, /^Blastoise/);
+  await page.getByText('Ver su otro anuncio').scrollIntoViewIfNeeded();
+  await captureScene(page, 'safety-listing');
+
+  await pressButtons(page, 'Ver su otro anuncio');
+  await expect(
+    page.getByRole('button', {name: /^Blastoise.*×2/}),
+  ).toBeVisible();
+  await captureScene(page, 'safety-profile', SMALL);
+
+  await pressButtons(page, 'Más opciones', 'Bloquear a Diego');
+  await expect(page.getByText('¿Bloquear a Diego?')).toBeVisible();
+  await captureScene(page, 'safety-block', SMALL);
+
+  await pressButtons(page, 'Cancelar', 'Más opciones', 'Denunciar a Diego');
+  await page.getByRole('radio', {name: 'Carta falsa'}).click();
+  await captureScene(page, 'safety-report', SMALL);
+
+  await page.getByLabel('Bloquear también a Diego').click();
+  await pressButtons(page, 'Enviar denuncia');
+  await expect(page.getByText('Denuncia enviada')).toBeVisible();
+  await captureScene(page, 'safety-report-sent', SMALL);
+
+  await pressButtons(page, 'Listo');
+  await expect(page.getByRole('button', {name: 'Desbloquear'})).toBeVisible();
+  await captureScene(page, 'safety-profile-blocked', SMALL);
+});
+
+test('own listings, blocked users and reports', async ({openApp}) => {
+  const {seller, buyer} = await seedMarket();
+  const page = await openApp(await signIn('lucia@trocarta.test'));
+  const longNameUser = {...buyer, displayName: 'María Fernanda Rodríguez'};
+  const reports = [
+    {
+      state: 'open',
+      reason: 'no_show',
+      targetUser: seller,
+      details: 'Esperé una hora y no respondió.',
+    },
+    {
+      state: 'upheld',
+      reason: 'counterfeit',
+      targetUser: longNameUser,
+      details: '',
+    },
+    {state: 'dismissed', reason: 'spam', targetUser: seller, details: ''},
+  ].map(report => ({...report, id: report.state, createdAt: seller.createdAt}));
+  await fulfillRoute(page, 'GET /reports', {items: reports, nextCursor: null});
+  await fulfillRoute(page, 'GET /blocks', {
+    items: [seller, longNameUser],
+    nextCursor: null,
+  });
+  await pressButtons(page, 'Mi perfil');
+  await expect(
+    page.getByLabel(/^Denunciar la valoración/).first(),
+  ).toBeVisible();
+  await captureScene(page, 'safety-reviews', SMALL);
+
+  await pressButtons(page, /^Mis anuncios/);
+  await expect(page.getByText('Activo', {exact: true}).first()).toBeVisible();
+  await captureScene(page, 'safety-my-listings', SMALL);
+
+  await pressButtons(page, 'Volver', 'Ajustes', 'Personas bloqueadas');
+  await expect(page.getByText('Desbloquear').first()).toBeVisible();
+  await captureScene(page, 'safety-blocked-users', SMALL);
+
+  await pressButtons(page, 'Volver', 'Mis denuncias');
+  await expect(page.getByText('En revisión')).toBeVisible();
+  await captureScene(page, 'safety-history', SMALL);
+});

@@ -1,19 +1,39 @@
 // First, because uuid needs `crypto.getRandomValues`, which Hermes lacks.
 import 'react-native-get-random-values';
-import {AppRegistry, NativeModules} from 'react-native';
+import {AppRegistry, DevSettings, NativeModules} from 'react-native';
 import App from '../../App';
 import {name as appName} from '../../app.json';
 import {createNativeServices} from '../../src/native/createNativeServices';
+import {pollPushes, type SentPush} from '../standIns/pollPushes';
+import {createFakePushService} from '../standIns/push';
 
 const DEV_SERVER_PORT = 8080;
 
 // The dev server runs on the machine whose Metro served this bundle.
 const metroUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 
-const platformServices = createNativeServices({
-  apiBaseUrl: `http://${metroUrl.hostname}:${DEV_SERVER_PORT}`,
-  crashReporter: {reportError: error => console.error(error)},
+const apiBaseUrl = `http://${metroUrl.hostname}:${DEV_SERVER_PORT}`;
+const push = createFakePushService();
+let latestPush: SentPush | undefined;
+
+pollPushes(apiBaseUrl, push.token, sentPush => {
+  latestPush = sentPush;
+  push.deliverMessage({target: sentPush.target, wasTapped: false});
 });
+
+DevSettings.addMenuItem('Tap the latest push', () => {
+  if (latestPush !== undefined) {
+    push.deliverMessage({target: latestPush.target, wasTapped: true});
+  }
+});
+
+const platformServices = {
+  ...createNativeServices({
+    apiBaseUrl,
+    crashReporter: {reportError: error => console.error(error)},
+  }),
+  push,
+};
 
 const Root = () => <App platformServices={platformServices} />;
 

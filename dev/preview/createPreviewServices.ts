@@ -1,20 +1,27 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {PlatformServices} from '../../src/types/platformServices';
 import {createStandInServices} from '../standIns/createStandInServices';
+import {createFakePushService} from '../standIns/push';
 import {API_BASE_URL} from './apiBaseUrl';
-import {deviceState, updateDeviceState} from './deviceState';
+import {deviceState, getPushToken, updateDeviceState} from './deviceState';
 
 /** Connects the stand-ins to the tab's device state. */
 export function createPreviewServices(): PlatformServices {
   const standIns = createStandInServices(API_BASE_URL);
+  const push = createFakePushService(getPushToken(deviceState.getValue()));
 
   deviceState.subscribe(state => {
     standIns.connectivity.setConnected(state.isConnected);
     standIns.location.setLocation(state.location);
+    if (state.pendingPush !== null) {
+      updateDeviceState({pendingPush: null});
+      push.deliverMessage(state.pendingPush);
+    }
   });
 
   return {
     ...standIns,
+    push,
     tokenStorage: {
       getToken: async () => deviceState.getValue().token,
       setToken: async token => updateDeviceState({token}),

@@ -1,4 +1,4 @@
-import type {DeviceLocale} from '../../src/types/platformServices';
+import type {DeviceLocale, PushMessage} from '../../src/types/platformServices';
 import {createObservable} from '../standIns/createObservable';
 import {MADRID_CENTER, type SimulatedLocation} from '../standIns/location';
 
@@ -10,6 +10,8 @@ export interface DeviceState {
   isConnected: boolean;
   location: SimulatedLocation;
   locale: DeviceLocale;
+  /** Set by the panel or a test; the phone delivers it and resets it to null. */
+  pendingPush: PushMessage | null;
 }
 
 declare global {
@@ -25,6 +27,10 @@ export function createStorageName(): string {
   return `trocarta-${crypto.randomUUID()}`;
 }
 
+export function getPushToken({storageName}: DeviceState): string {
+  return `fake-${storageName}`;
+}
+
 function readDeviceState(): DeviceState {
   return {
     storageName: createStorageName(),
@@ -32,6 +38,7 @@ function readDeviceState(): DeviceState {
     isConnected: true,
     location: MADRID_CENTER,
     locale: {languageCode: 'es', countryCode: 'ES'},
+    pendingPush: null,
     ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
   };
 }

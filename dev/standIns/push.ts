@@ -1,13 +1,18 @@
 import {v4 as createUuid} from 'uuid';
 import type {PushMessage, PushService} from '../../src/types/platformServices';
 
-export function createFakePushService() {
-  const token = `fake-${createUuid()}`;
+/** Like a vendor's SDK, it holds a tap that precedes the first listener: a cold start. */
+export function createFakePushService(token = `fake-${createUuid()}`) {
+  let launchMessage: PushMessage | null = null;
   const listeners = new Set<(message: PushMessage) => void>();
   const service: PushService = {
     registerDevice: async () => token,
     onMessage(listener) {
       listeners.add(listener);
+      if (launchMessage !== null) {
+        listener(launchMessage);
+        launchMessage = null;
+      }
       return () => listeners.delete(listener);
     },
   };
@@ -15,6 +20,9 @@ export function createFakePushService() {
     ...service,
     token,
     deliverMessage(message: PushMessage) {
+      if (listeners.size === 0 && message.wasTapped) {
+        launchMessage = message;
+      }
       listeners.forEach(listener => listener(message));
     },
   };

@@ -3,7 +3,8 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {addListener} from '@reduxjs/toolkit';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import NotificationHost from '../components/notifications/NotificationHost';
 import {useAppDispatch} from '../hooks/useAppDispatch';
 import {useAppSelector} from '../hooks/useAppSelector';
 import {useTheme} from '../hooks/useTheme';
@@ -29,6 +30,7 @@ function RootNavigator() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const status = useAppSelector(selectSessionStatus);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(
     () =>
@@ -42,7 +44,10 @@ function RootNavigator() {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}>
       <RootStack.Navigator screenOptions={{headerShown: false}}>
         {status === 'signedOut' && renderSignInScreens()}
         {status === 'onboarding' && renderOnboardingScreens()}
@@ -57,6 +62,9 @@ function RootNavigator() {
           </>
         )}
       </RootStack.Navigator>
+      {isReady && status === 'signedIn' && (
+        <NotificationHost navigationRef={navigationRef} />
+      )}
     </NavigationContainer>
   );
 }

@@ -10,9 +10,8 @@ import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
 import ExploreScreen from '../screens/explore/ExploreScreen';
 import CollectionScreen from '../screens/collection/CollectionScreen';
 import TradesScreen from '../screens/trade/TradesScreen';
+import {formatBadgeCount} from '../utils/badgeCount';
 import type {TabParamList} from './routes';
-
-const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -39,8 +38,7 @@ function TabNavigator() {
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadMessageCount();
   const unreadOptions = unreadCount > 0 && {
-    tabBarBadge:
-      unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadge: formatBadgeCount(unreadCount),
     tabBarAccessibilityLabel: t('tabs.tradesWithUnread', {count: unreadCount}),
   };
 

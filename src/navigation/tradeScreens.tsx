@@ -1,4 +1,6 @@
+import InboxScreen from '../screens/notifications/InboxScreen';
 import RateScreen from '../screens/trade/RateScreen';
+import TradeCompletedScreen from '../screens/trade/TradeCompletedScreen';
 import TradeRoomScreen from '../screens/trade/TradeRoomScreen';
 import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
@@ -11,6 +13,12 @@ export function renderTradeScreens() {
         component={RateScreen}
         options={SLIDE_UP_OPTIONS}
       />
+      <RootStack.Screen
+        name="TradeCompleted"
+        component={TradeCompletedScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <RootStack.Screen name="Inbox" component={InboxScreen} />
     </RootStack.Group>
   );
 }

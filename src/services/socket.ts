@@ -12,6 +12,7 @@ interface ServerEvents {
   ready: () => void;
   'collection:changed': () => void;
   'message:new': (payload: SocketEvents['message:new']) => void;
+  'notification:new': (payload: SocketEvents['notification:new']) => void;
   'trade:state': (payload: SocketEvents['trade:state']) => void;
   typing: (payload: SocketEvents['typing']) => void;
 }
@@ -99,6 +100,7 @@ export function createSocketService({
   });
   socket.on('collection:changed', () => handlers['collection:changed']());
   socket.on('message:new', handlers['message:new']);
+  socket.on('notification:new', handlers['notification:new']);
   socket.on('trade:state', handlers['trade:state']);
   socket.on('typing', handlers.typing);
 

@@ -11,10 +11,12 @@ import {createServerClock} from '../services/serverClock';
 import {createSocketService} from '../services/socket';
 import type {PlatformServices} from '../types/platformServices';
 import {registerChatListeners} from './chat/chatListeners';
+import {registerChatStorageListeners} from './chat/chatStorage';
 import {registerCollectionListeners} from './collection/collectionListeners';
 import {registerRecentCardsListeners} from './collection/recentCardsListeners';
 import {registerConnectionListeners} from './connection/connectionListeners';
 import {createSocketHandlers} from './connection/socketActions';
+import {registerNotificationListeners} from './notifications/notificationListeners';
 import {registerProListeners} from './pro/proRequired';
 import {rootReducer} from './rootReducer';
 import {registerSessionListeners} from './session/sessionListeners';
@@ -64,6 +66,8 @@ export function createStore(platform: PlatformServices): AppStore {
   registerRecentCardsListeners(startListening);
   registerTradeListeners(startListening);
   registerChatListeners(startListening);
+  registerChatStorageListeners(startListening);
+  registerNotificationListeners(startListening);
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -2,6 +2,7 @@ import ClockSection from './ClockSection';
 import DeviceSection from './DeviceSection';
 import LocationSection from './LocationSection';
 import LoginSection from './LoginSection';
+import PushSection from './PushSection';
 import SignInCodeSection from './SignInCodeSection';
 import {useDeviceState} from './useDeviceState';
 
@@ -21,6 +22,7 @@ const Workbench = () => {
         <LocationSection />
         <DeviceSection />
         <ClockSection />
+        <PushSection key={storageName} />
       </aside>
     </main>
   );

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
 import AppText from '../shared/AppText';
@@ -10,18 +10,30 @@ interface MessageBubbleProps {
   caption: string;
   senderName: string;
   isOwn: boolean;
+  /** Replaces text selection, which uses the same gesture. */
+  onLongPress?: () => void;
 }
 
-function MessageBubble({text, caption, senderName, isOwn}: MessageBubbleProps) {
+function MessageBubble({
+  text,
+  caption,
+  senderName,
+  isOwn,
+  onLongPress,
+}: MessageBubbleProps) {
   const {t} = useTranslation('chat');
   const styles = useThemedStyles(createStyles);
   return (
-    <View
-      accessible
+    <Pressable
+      onLongPress={onLongPress}
+      accessibilityActions={
+        onLongPress && [{name: 'longpress', label: t('menu.title')}]
+      }
+      onAccessibilityAction={onLongPress}
       aria-label={t('messageLabel', {sender: senderName, time: caption, text})}
       style={[styles.bubble, isOwn ? styles.own : styles.partner]}>
       <AppText
-        selectable
+        selectable={onLongPress === undefined}
         color={isOwn ? 'onAccent' : 'text'}
         style={styles.text}>
         {text}
@@ -29,7 +41,7 @@ function MessageBubble({text, caption, senderName, isOwn}: MessageBubbleProps) {
       <AppText variant="metadata" color={isOwn ? 'onAccent' : 'secondary'}>
         {caption}
       </AppText>
-    </View>
+    </Pressable>
   );
 }
 

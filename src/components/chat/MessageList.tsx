@@ -6,7 +6,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
-import type {PublicUser} from '../../services/generatedApi';
+import type {Message, PublicUser} from '../../services/generatedApi';
 import {chatActions, type ChatChannel} from '../../store/chat/chatSlice';
 import {loadOlderMessages} from '../../store/chat/chatThunks';
 import type {Theme} from '../../theme/theme';
@@ -20,10 +20,11 @@ interface MessageListProps {
   channel: ChatChannel | undefined;
   rows: ThreadRow[];
   partner: PublicUser;
+  onOpenMenu: (message: Message) => void;
 }
 
 /** Inverted, so the newest message stays in view as the keyboard resizes it. */
-function MessageList({channel, rows, partner}: MessageListProps) {
+function MessageList({channel, rows, partner, onOpenMenu}: MessageListProps) {
   const {t} = useTranslation(['chat', 'common']);
   const {colors, sizes} = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -79,7 +80,12 @@ function MessageList({channel, rows, partner}: MessageListProps) {
         data={newestFirstRows}
         renderItem={({item}) => (
           <View style={styles.row}>
-            <ThreadItem row={item} partner={partner} serverTime={serverTime} />
+            <ThreadItem
+              row={item}
+              partner={partner}
+              serverTime={serverTime}
+              onOpenMenu={onOpenMenu}
+            />
           </View>
         )}
         maintainVisibleContentPosition={{

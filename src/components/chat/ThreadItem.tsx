@@ -5,7 +5,7 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useUserName} from '../../hooks/useUserName';
-import type {PublicUser} from '../../services/generatedApi';
+import type {Message, PublicUser} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import type {ThreadRow} from '../../utils/chatThread';
 import AppText from '../shared/AppText';
@@ -18,9 +18,10 @@ interface ThreadItemProps {
   row: ThreadRow;
   partner: PublicUser;
   serverTime: number;
+  onOpenMenu: (message: Message) => void;
 }
 
-function ThreadItem({row, partner, serverTime}: ThreadItemProps) {
+function ThreadItem({row, partner, serverTime, onOpenMenu}: ThreadItemProps) {
   const {t} = useTranslation('chat');
   const styles = useThemedStyles(createStyles);
   const {formatDay, formatTime} = useFormatters();
@@ -52,6 +53,7 @@ function ThreadItem({row, partner, serverTime}: ThreadItemProps) {
             text={text}
             caption={formatTime(createdAt)}
             isOwn={isOwn}
+            onLongPress={isOwn ? undefined : () => onOpenMenu(row.message)}
             senderName={isOwn ? t('you') : getUserName(partner)}
           />
           {isFlagged && (

@@ -2,21 +2,18 @@ import {useTranslation} from 'react-i18next';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {usePlatform} from '../../hooks/usePlatform';
 import {isProError} from '../../services/apiError';
-import {
-  useAcceptTradeMutation,
-  type Offer,
-  type Trade,
-} from '../../services/generatedApi';
+import {useAcceptTradeMutation, type Trade} from '../../services/generatedApi';
 import Banner from '../shared/Banner';
 import BottomSheet from '../shared/BottomSheet';
 import Button from '../shared/Button';
+import OfferChangeList from './OfferChangeList';
 import OfferDetails from './OfferDetails';
 
 interface AcceptSheetProps {
   isVisible: boolean;
   trade: Trade;
   /** The offer on display. Only its revision can be accepted. */
-  reviewedOffer: Offer;
+  reviewedOffer: Trade;
   onReviewLatest: () => void;
   onClose: () => void;
 }
@@ -87,6 +84,7 @@ function AcceptSheet({
         icon="lock-outline"
         message={t('accept.reservation')}
       />
+      <OfferChangeList trade={reviewedOffer} />
       <OfferDetails offer={reviewedOffer} />
     </BottomSheet>
   );

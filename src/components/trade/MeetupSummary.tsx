@@ -6,9 +6,15 @@ import AppText from '../shared/AppText';
 interface MeetupSummaryProps {
   offer: Offer;
   serverTime: number;
+  /** Truncates the zone's name, which otherwise wraps. */
+  isCollapsed?: boolean;
 }
 
-function MeetupSummary({offer, serverTime}: MeetupSummaryProps) {
+function MeetupSummary({
+  offer,
+  serverTime,
+  isCollapsed = false,
+}: MeetupSummaryProps) {
   const {formatDayAndTime} = useFormatters();
   return (
     <View style={styles.summary}>
@@ -19,7 +25,7 @@ function MeetupSummary({offer, serverTime}: MeetupSummaryProps) {
         variant="metadata"
         color="secondary"
         align="right"
-        numberOfLines={2}>
+        numberOfLines={isCollapsed ? 1 : undefined}>
         {offer.safeZone.name}
       </AppText>
     </View>

@@ -17,17 +17,20 @@ import Button from '../shared/Button';
 import Icon from '../shared/Icon';
 import IconButton from '../shared/IconButton';
 import OfferBalance from './OfferBalance';
+import OfferChangeSummary from './OfferChangeSummary';
 
 interface NegotiationControlsProps {
   trade: Trade;
   serverTime: number;
   onAction: (action: TradeAction) => void;
+  onOpenOffer: () => void;
 }
 
 function NegotiationControls({
   trade,
   serverTime,
   onAction,
+  onOpenOffer,
 }: NegotiationControlsProps) {
   const {t} = useTranslation('trade');
   const styles = useThemedStyles(createStyles);
@@ -45,6 +48,7 @@ function NegotiationControls({
 
   return (
     <>
+      <OfferChangeSummary trade={trade} onPress={onOpenOffer} />
       <OfferBalance value={value} />
       {actions.includes('accept') ? (
         <View style={styles.buttons}>

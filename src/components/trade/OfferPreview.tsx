@@ -68,7 +68,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
     details: {
       flexGrow: 1,
       flexShrink: 1,
-      width: sizes.card.lg,
+      width: sizes.card.xl,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useChatBlock} from '../../hooks/useChatBlock';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useUserName} from '../../hooks/useUserName';
 import type {Trade} from '../../services/generatedApi';
@@ -30,9 +30,8 @@ function TradeOutcome({trade, state}: TradeOutcomeProps) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const getUserName = useUserName();
-  const {listingId, myRatingStars} = trade;
-  const canReturnToListing =
-    useCurrentUser().id === trade.proposerId && state !== 'completed';
+  const {myRatingStars} = trade;
+  const isBlocked = useChatBlock(trade) !== null;
 
   return (
     <>
@@ -57,12 +56,15 @@ function TradeOutcome({trade, state}: TradeOutcomeProps) {
           onPress={() => navigation.navigate('Rate', {tradeId: trade.id})}
         />
       )}
-      {canReturnToListing && listingId !== null && (
+      {state !== 'completed' && !trade.counterparty.isDeleted && !isBlocked && (
         <Button
           size="compact"
           variant="tinted"
-          label={t('room.viewListing')}
-          onPress={() => navigation.navigate('ListingDetail', {listingId})}
+          icon="refresh"
+          label={t('outcome.proposeAgain')}
+          onPress={() =>
+            navigation.navigate('ProposeAgain', {tradeId: trade.id})
+          }
         />
       )}
     </>

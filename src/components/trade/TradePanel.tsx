@@ -44,7 +44,7 @@ function TradePanel({
     return (
       <Touchable {...summaryProps} style={[styles.panel, styles.collapsed]}>
         <TradeStateBadge state={trade.state} />
-        <MeetupSummary offer={trade} serverTime={serverTime} />
+        <MeetupSummary offer={trade} serverTime={serverTime} isCollapsed />
         <Icon name="chevron-right" size="md" color="secondary" />
       </Touchable>
     );

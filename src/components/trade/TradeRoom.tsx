@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCheckIn} from '../../hooks/useCheckIn';
+import {useCompletionScreen} from '../../hooks/useCompletionScreen';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useServerTime} from '../../hooks/useServerTime';
-import type {Offer, Trade} from '../../services/generatedApi';
+import type {Trade} from '../../services/generatedApi';
 import {getQuickReplies} from '../../utils/quickReplies';
 import {
   getTradeActions,
@@ -20,6 +21,7 @@ import CheckInControls from './CheckInControls';
 import CheckInSheet from './CheckInSheet';
 import CloseTradeDialog, {type ClosingReason} from './CloseTradeDialog';
 import NegotiationControls from './NegotiationControls';
+import OfferChangeList from './OfferChangeList';
 import OfferDetails from './OfferDetails';
 import TradeOutcome from './TradeOutcome';
 import TradePanel from './TradePanel';
@@ -42,7 +44,8 @@ function TradeRoom({trade}: TradeRoomProps) {
   const actions = getTradeActions(trade, useCurrentUser().id, serverTime);
   const checkIn = useCheckIn(trade, serverTime);
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
-  const [reviewedOffer, setReviewedOffer] = useState<Offer>(trade);
+  const [reviewedOffer, setReviewedOffer] = useState(trade);
+  useCompletionScreen(trade);
 
   const isOverlayAllowed: Record<OverlayName, boolean> = {
     offer: true,
@@ -88,6 +91,7 @@ function TradeRoom({trade}: TradeRoomProps) {
             trade={trade}
             serverTime={serverTime}
             onAction={startAction}
+            onOpenOffer={() => setOverlay('offer')}
           />
         )}
         {isAwaitingMeetup(trade.state) && (
@@ -103,12 +107,12 @@ function TradeRoom({trade}: TradeRoomProps) {
         )}
       </TradePanel>
       <Chat
-        channelId={trade.chatChannelId}
-        partner={trade.counterparty}
+        trade={trade}
         quickReplies={getQuickReplies(trade.state, checkIn.timeWindow)}
       />
 
       <BottomSheet {...getOverlayProps('offer')} title={t('offer.title')}>
+        <OfferChangeList trade={trade} />
         <OfferDetails offer={trade} />
       </BottomSheet>
       <AcceptSheet

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import InboxButton from '../../components/notifications/InboxButton';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SegmentedControl from '../../components/shared/SegmentedControl';
@@ -38,7 +39,10 @@ function TradesScreen() {
 
   return (
     <Screen>
-      <ScreenHeader variant="large" title={t('list.title')}>
+      <ScreenHeader
+        variant="large"
+        title={t('list.title')}
+        actions={<InboxButton />}>
         <View style={styles.scope}>
           <SegmentedControl
             label={t('list.scope')}

@@ -33,18 +33,28 @@ export interface ChatChannel {
   isPartnerTyping: boolean;
 }
 
-interface ChatState {
-  channels: Record<string, ChatChannel | undefined>;
+/** The part of the chat that survives a restart. */
+export interface UnsentText {
   /** Unacknowledged messages of every channel, in sending order. */
   outbox: OutgoingMessage[];
   drafts: Record<string, string | undefined>;
+}
+
+interface ChatState extends UnsentText {
+  channels: Record<string, ChatChannel | undefined>;
+  isRestored: boolean;
 }
 
 type ChannelAction<Fields = unknown> = PayloadAction<
   {channelId: string} & Fields
 >;
 
-const initialState: ChatState = {channels: {}, outbox: [], drafts: {}};
+const initialState: ChatState = {
+  channels: {},
+  outbox: [],
+  drafts: {},
+  isRestored: false,
+};
 
 function updateChannel(
   state: ChatState,
@@ -54,6 +64,14 @@ function updateChannel(
   const channel = state.channels[channelId];
   if (channel) {
     Object.assign(channel, changes);
+  }
+}
+
+/** A message that the server holds was delivered, even if its acknowledgement was lost. */
+function removeFromOutbox(state: ChatState, messages: Message[]) {
+  const deliveredIds = new Set(messages.map(({id}) => id));
+  if (state.outbox.some(({id}) => deliveredIds.has(id))) {
+    state.outbox = state.outbox.filter(({id}) => !deliveredIds.has(id));
   }
 }
 
@@ -69,10 +87,7 @@ function storeMessages(
       channel.syncedSequence,
     );
   }
-  // A stored message was delivered, even if its acknowledgement was lost.
-  state.outbox = state.outbox.filter(
-    outgoing => !messages.some(({id}) => id === outgoing.id),
-  );
+  removeFromOutbox(state, messages);
 }
 
 function storeLiveMessage(
@@ -83,6 +98,8 @@ function storeLiveMessage(
   if (channel) {
     storeMessages(state, channel, [message]);
     channel.isStale ||= message.sequence > (channel.syncedSequence ?? 0);
+  } else {
+    removeFromOutbox(state, [message]);
   }
 }
 
@@ -166,6 +183,11 @@ export const chatSlice = createSlice({
       updateChannel(state, payload.channelId, {historyStatus: 'failed'});
     },
 
+    unsentTextRestored(state, {payload}: PayloadAction<UnsentText>) {
+      state.outbox.unshift(...payload.outbox);
+      state.drafts = {...payload.drafts, ...state.drafts};
+      state.isRestored = true;
+    },
     messageQueued(state, {payload}: PayloadAction<NewMessage>) {
       state.outbox.push({...payload, error: null});
     },
@@ -190,7 +212,11 @@ export const chatSlice = createSlice({
     },
 
     draftChanged(state, {payload}: ChannelAction<{text: string}>) {
-      state.drafts[payload.channelId] = payload.text;
+      if (payload.text === '') {
+        delete state.drafts[payload.channelId];
+      } else {
+        state.drafts[payload.channelId] = payload.text;
+      }
     },
     typingEnded(state, {payload}: ChannelAction) {
       updateChannel(state, payload.channelId, {isPartnerTyping: false});

@@ -12,6 +12,9 @@ export const collectionChanged = createAction('socket/collectionChanged');
 export const messageReceived = createAction<SocketEvents['message:new']>(
   'socket/messageReceived',
 );
+export const notificationReceived = createAction<
+  SocketEvents['notification:new']
+>('socket/notificationReceived');
 export const tradeStateChanged = createAction<SocketEvents['trade:state']>(
   'socket/tradeStateChanged',
 );
@@ -27,6 +30,7 @@ export function createSocketHandlers(dispatch: Dispatch): SocketHandlers {
     rejected: () => dispatch(socketRejected()),
     'collection:changed': () => dispatch(collectionChanged()),
     'message:new': payload => dispatch(messageReceived(payload)),
+    'notification:new': payload => dispatch(notificationReceived(payload)),
     'trade:state': payload => dispatch(tradeStateChanged(payload)),
     typing: payload => dispatch(typingReceived(payload)),
   };

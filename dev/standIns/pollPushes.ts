@@ -1,0 +1,38 @@
+import type {NotificationTarget} from '../../src/services/generatedApi';
+import type {Unsubscribe} from '../../src/types/platformServices';
+
+const POLL_INTERVAL_MS = 3000;
+
+export interface SentPush {
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+/** Calls `listener` once for each notification that the dev server has pushed to `token`. */
+export function pollPushes(
+  apiBaseUrl: string,
+  token: string,
+  listener: (push: SentPush) => void,
+): Unsubscribe {
+  const url = `${apiBaseUrl}/dev/pushes?token=${encodeURIComponent(token)}`;
+  const deliveredIds = new Set<string>();
+
+  async function deliverNewPushes() {
+    // The dev server can be restarting; the next poll retries.
+    const response = await fetch(url).catch(() => null);
+    if (!response?.ok) {
+      return;
+    }
+    const {items} = (await response.json()) as {items: SentPush[]};
+    for (const push of items) {
+      if (!deliveredIds.has(push.target.id)) {
+        deliveredIds.add(push.target.id);
+        listener(push);
+      }
+    }
+  }
+
+  const timer = setInterval(deliverNewPushes, POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}

@@ -9,14 +9,13 @@ export interface SentPush {
   target: NotificationTarget;
 }
 
-/** Calls `listener` once for each notification that the dev server has pushed to `token`. */
+/** Calls `listener` for each push to `token`. The dev server returns a push only once. */
 export function pollPushes(
   apiBaseUrl: string,
   token: string,
   listener: (push: SentPush) => void,
 ): Unsubscribe {
   const url = `${apiBaseUrl}/dev/pushes?token=${encodeURIComponent(token)}`;
-  const deliveredIds = new Set<string>();
 
   async function deliverNewPushes() {
     // The dev server can be restarting; the next poll retries.
@@ -25,12 +24,7 @@ export function pollPushes(
       return;
     }
     const {items} = (await response.json()) as {items: SentPush[]};
-    for (const push of items) {
-      if (!deliveredIds.has(push.target.id)) {
-        deliveredIds.add(push.target.id);
-        listener(push);
-      }
-    }
+    items.forEach(push => listener(push));
   }
 
   const timer = setInterval(deliverNewPushes, POLL_INTERVAL_MS);

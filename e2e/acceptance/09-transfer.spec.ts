@@ -10,8 +10,7 @@ import {acceptTrade, proposeTrade} from '../support/trades';
 import {createUser} from '../support/users';
 
 async function returnToCollection(page: Page) {
-  await page.getByRole('button', {name: 'Volver'}).click();
-  await page.getByRole('tab', {name: 'Colección'}).click();
+  await page.getByRole('button', {name: 'Ver mi colección'}).click();
 }
 
 test("two check-ins move the card to the receiver's Unfiled folder", async ({
@@ -37,7 +36,7 @@ test("two check-ins move the card to the receiver's Unfiled folder", async ({
   await submitCheckIn(receiverPage);
 
   for (const page of [senderPage, receiverPage]) {
-    await expect(page.getByText('¡Intercambio completado!')).toBeVisible();
+    await expect(page.getByText('¡Trato hecho!')).toBeVisible();
     await returnToCollection(page);
   }
   await expect(

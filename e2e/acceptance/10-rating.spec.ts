@@ -1,5 +1,5 @@
 import {expect, test} from '../support/test';
-import {openTradeRoom} from '../support/tradeRoom';
+import {openTradesTab} from '../support/tradeRoom';
 import {seedTrade} from '../support/trades';
 
 test('each party rates a completed trade exactly once', async ({openApp}) => {
@@ -10,7 +10,11 @@ test('each party rates a completed trade exactly once', async ({openApp}) => {
     [proposer, owner],
   ]) {
     const page = await openApp(rater);
-    await openTradeRoom(page, ratee);
+    await openTradesTab(page);
+    await page
+      .getByRole('button', {name: new RegExp(`^${ratee.displayName} ·`)})
+      .click();
+    await page.getByText('¡Trato hecho!').waitFor();
     const rateButton = page.getByRole('button', {
       name: `Valorar a ${ratee.displayName}`,
     });

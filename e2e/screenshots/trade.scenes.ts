@@ -17,6 +17,7 @@ import {
 } from '../support/trades';
 import {createUser, signIn} from '../support/users';
 
+const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 const WITH_SMALL = {includeSmall: true};
 
 /** Marta offers three cards and cash for Lucía's Charizard. */
@@ -134,6 +135,50 @@ test('awaiting an answer, in English and in pesos', async ({openApp}) => {
   await captureScene(page, 'room-offer', WITH_SMALL);
 });
 
+test('a counteroffer and the inbox', async ({openApp}) => {
+  const {owner, proposer, trade} = await seedNegotiation();
+  const page = await openApp(proposer);
+  await openTradesTab(page);
+  await page.getByText('Esperando respuesta').waitFor();
+  const solRing = trade.items.find(item => item.quantity === 2);
+  await owner.api.post(`/trades/${trade.id}/counter`, {
+    revision: trade.revision,
+    requestedItems: [{listingId: trade.listingId, quantity: 1}],
+    offeredItems: [{ownedCardId: solRing.ownedCardId, quantity: 1}],
+    cash: {...trade.cash, amount: '180.00'},
+    safeZoneId: trade.safeZoneId,
+    meetAt: new Date(Date.parse(trade.meetAt) + ONE_DAY_MS).toISOString(),
+  });
+  await page.getByRole('button', {name: 'Ocultar aviso'}).waitFor();
+  await captureScene(page, 'notification-notice');
+
+  await clickButton(page, /^Notificaciones/);
+  await page.getByText('Lucía te escribió').waitFor();
+  await captureScene(page, 'inbox', WITH_SMALL);
+
+  await clickButton(page, /^Lucía te envió una contraoferta/);
+  await page.getByRole('textbox', {name: 'Mensaje'}).waitFor();
+  await captureScene(page, 'room-counteroffer', WITH_SMALL);
+
+  await clickButton(page, /cambios respecto/);
+  await captureScene(page, 'room-changes', WITH_SMALL);
+
+  await clickButton(page, /^Cerrar$/);
+  await clickButton(page, 'Más opciones');
+  await clickButton(page, 'Bloquear a Lucía');
+  await clickButton(page, /^Bloquear$/);
+  await page.getByText('El chat está cerrado.').waitFor();
+  await captureScene(page, 'room-blocked', WITH_SMALL);
+});
+
+test('an empty inbox', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await openTradesTab(page);
+  await clickButton(page, 'Notificaciones');
+  await page.getByText('Estás al día').waitFor();
+  await captureScene(page, 'inbox-empty');
+});
+
 test('checking in and rating', async ({openApp}) => {
   const {owner, proposer, trade} = await seedNegotiation();
   await acceptTrade(owner, trade);
@@ -162,7 +207,10 @@ test('checking in and rating', async ({openApp}) => {
   await captureScene(page, 'room-check-in', WITH_SMALL);
 
   await clickButton(page, 'Todo correcto, hacer check-in');
-  await page.getByText('¡Intercambio completado!').waitFor();
+  await page.getByText('¡Trato hecho!').waitFor();
+  await captureScene(page, 'trade-completed', WITH_SMALL);
+
+  await clickButton(page, /^Cerrar$/);
   await captureScene(page, 'room-completed');
 
   await clickButton(page, 'Valorar a Lucía');

@@ -34,8 +34,8 @@ const PushSection = () => {
 
   return (
     <PanelSection title="Pushes">
-      {pushes.map(push => (
-        <button key={push.target.id} onClick={() => deliverPush(push, true)}>
+      {pushes.map((push, index) => (
+        <button key={index} onClick={() => deliverPush(push, true)}>
           <b>{push.title}</b> {push.body}
         </button>
       ))}

@@ -58,7 +58,6 @@ const createStyles = ({colors, radii, sizes, spacing}: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      marginTop: spacing.sm,
     },
     text: {flex: 1, gap: spacing.xxs},
     unreadDot: {

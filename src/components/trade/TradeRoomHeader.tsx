@@ -3,6 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {useChatBlock} from '../../hooks/useChatBlock';
+import {useSafetyActions} from '../../hooks/useSafetyActions';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useUserName} from '../../hooks/useUserName';
 import type {Trade} from '../../services/generatedApi';
@@ -11,6 +13,7 @@ import type {Theme} from '../../theme/theme';
 import type {TradeAction} from '../../utils/tradeRules';
 import ActionMenu, {type MenuAction} from '../shared/ActionMenu';
 import AppText from '../shared/AppText';
+import ConfirmDialog from '../shared/ConfirmDialog';
 import IconButton from '../shared/IconButton';
 import ScreenHeader from '../shared/ScreenHeader';
 import Touchable from '../shared/Touchable';
@@ -40,6 +43,12 @@ function TradeRoomHeader({
   const isPartnerTyping = useAppSelector(
     state => selectChannel(state, trade.chatChannelId)?.isPartnerTyping,
   );
+  const isBlocked = useChatBlock(trade) === 'own';
+  const safety = useSafetyActions({
+    user: partner,
+    tradeId: trade.id,
+    isBlocked,
+  });
   const openProfile = () =>
     navigation.navigate('Profile', {userId: partner.id});
 
@@ -105,8 +114,9 @@ function TradeRoomHeader({
       <ActionMenu
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
-        actions={menuActions}
+        actions={[...menuActions, ...safety.actions]}
       />
+      <ConfirmDialog {...safety.dialogProps} />
     </>
   );
 }

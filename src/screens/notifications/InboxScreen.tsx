@@ -1,21 +1,28 @@
 import {useTranslation} from 'react-i18next';
-import NotificationList from '../../components/notifications/NotificationList';
+import NotificationRow from '../../components/notifications/NotificationRow';
+import EmptyState from '../../components/shared/EmptyState';
 import IconButton from '../../components/shared/IconButton';
+import PagedListView from '../../components/shared/PagedListView';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {usePagedList} from '../../hooks/usePagedList';
+import {useServerTime} from '../../hooks/useServerTime';
 import {useToast} from '../../hooks/useToast';
+import type {RootScreenProps} from '../../navigation/routes';
 import {
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,
 } from '../../services/generatedApi';
 import {useNotificationPagesInfiniteQuery} from '../../services/pagedApi';
 
-function InboxScreen() {
+function InboxScreen({navigation}: RootScreenProps<'Inbox'>) {
   const {t} = useTranslation('notifications');
   const {showToast} = useToast();
   const getErrorMessage = useErrorMessage();
+  const serverTime = useServerTime();
+  const openNotification = useOpenNotification();
   const list = usePagedList(useNotificationPagesInfiniteQuery({}));
   const unreadCount =
     useGetUnreadNotificationCountQuery().data?.unreadCount ?? 0;
@@ -46,7 +53,29 @@ function InboxScreen() {
           )
         }
       />
-      <NotificationList list={list} />
+      <PagedListView
+        list={list}
+        hasBottomInset
+        renderRow={notification => (
+          <NotificationRow
+            notification={notification}
+            serverTime={serverTime}
+            onPress={openNotification}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="bell-check-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{
+              label: t('empty.action'),
+              icon: 'compass-outline',
+              onPress: () => navigation.popTo('Tabs', {screen: 'Explore'}),
+            }}
+          />
+        }
+      />
     </Screen>
   );
 }

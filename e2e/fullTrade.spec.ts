@@ -140,7 +140,7 @@ test('two new collectors complete a trade through the app', async ({
       await submitCheckIn(page);
     }
     for (const page of [ownerPage, proposerPage]) {
-      await expect(page.getByText('¡Intercambio completado!')).toBeVisible();
+      await expect(page.getByText('¡Trato hecho!')).toBeVisible();
     }
   });
 

@@ -3,6 +3,7 @@ import {
   createMemoryKeyValueStorage,
   createMemoryTokenStorage,
 } from '../../dev/standIns/memoryStorage';
+import {unavailablePushService} from '../../src/native/unavailablePush';
 import {syncCollection} from '../../src/store/collection/syncCollection';
 import {networkChanged} from '../../src/store/connection/connectionSlice';
 import {sessionRestored} from '../../src/store/session/sessionSlice';
@@ -25,6 +26,7 @@ export async function startHeadlessApp(
     tokenStorage: createMemoryTokenStorage(),
     connectivity: createStandInConnectivity(),
     locale: {getLocale: () => ({languageCode: 'es', countryCode: 'ES'})},
+    push: unavailablePushService,
     crashReporter: {
       reportError(error) {
         throw error;

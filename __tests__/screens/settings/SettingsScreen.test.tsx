@@ -57,7 +57,9 @@ test('a new radius is saved to the home region', async () => {
   api.respond(route, user);
   await renderScreen(SettingsScreen, {api});
 
-  await selectOption('Región', '50');
+  fireEvent.press(screen.getByText('Región'));
+  fireEvent.press(await screen.findByLabelText('Editar Madrid'));
+  fireEvent.press(await screen.findByText('50'));
   fireEvent.press(screen.getByRole('button', {name: 'Guardar'}));
 
   await screen.findByText('Región guardada');

@@ -7,12 +7,12 @@ import {useToast} from '../../hooks/useToast';
 import {useUpdateMeMutation, type Currency} from '../../services/generatedApi';
 import {CURRENCIES} from '../../utils/currencies';
 import {findHomeRegion} from '../../utils/region';
-import RegionSheet from '../region/RegionSheet';
+import RegionListSheet from '../region/RegionListSheet';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
 import PickerRow from './PickerRow';
 
-/** The settings that the server stores: home region and currency. */
+/** The settings that the server stores: regions and currency. */
 function MarketSettings() {
   const {t} = useTranslation('settings');
   const {showToast} = useToast();
@@ -44,8 +44,7 @@ function MarketSettings() {
             })}
             onPress={() => setIsRegionVisible(true)}
           />
-          <RegionSheet
-            region={homeRegion}
+          <RegionListSheet
             isVisible={isRegionVisible}
             onClose={() => setIsRegionVisible(false)}
           />

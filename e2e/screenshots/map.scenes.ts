@@ -1,7 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {captureScene} from '../support/captureScene';
 import {failRoute, fulfillEmptyPage} from '../support/interception';
-import {openExploreMap} from '../support/map';
+import {dragMapDown, openExploreMap} from '../support/map';
 import {expect, test} from '../support/test';
 import {createUser} from '../support/users';
 
@@ -36,20 +35,20 @@ test('the map without listings, and after a failure', async ({openApp}) => {
 
 test('the region switcher and the map picker', async ({openApp}) => {
   const user = await createUser({isPro: true});
-  await user.api.put(`/me/regions/${randomUUID()}`, {
-    name: 'Toledo',
-    lat: 39.86,
-    lng: -4.02,
-    radiusKm: 10,
-  });
   const page = await openApp(user);
   await page.getByLabel('Explorar', {exact: true}).click();
   await page.getByRole('button', {name: /Cambiar de región/}).click();
-  await captureScene(page, 'regions');
-
   await page.getByRole('button', {name: 'Añadir región'}).click();
   await captureScene(page, 'region-new');
 
   await page.getByRole('button', {name: 'Elegir en el mapa'}).click();
   await captureScene(page, 'region-map', {includeSmall: true});
+
+  await dragMapDown(page, 200);
+  await page.getByRole('button', {name: 'Usar esta zona'}).click();
+  await page.getByRole('button', {name: 'Guardar'}).click();
+  await expect(
+    page.getByRole('radio', {name: 'Todas mis regiones'}),
+  ).toBeVisible();
+  await captureScene(page, 'regions', {includeSmall: true});
 });

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {GameId} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
@@ -34,6 +35,8 @@ function ExploreHeader({
 }: ExploreHeaderProps) {
   const {t} = useTranslation('market');
   const styles = useThemedStyles(createStyles);
+  const {sizes} = useTheme();
+  const isCompact = useWindowDimensions().width < sizes.compactWidth;
 
   return (
     <ScreenHeader
@@ -42,7 +45,9 @@ function ExploreHeader({
       actions={regionChip}>
       <View style={styles.searchRow}>
         <SearchField
-          placeholder={t('explore.search')}
+          placeholder={t(
+            isCompact ? 'explore.searchCompact' : 'explore.search',
+          )}
           value={searchText}
           onChangeText={onChangeSearchText}
           maxLength={MAX_QUERY_LENGTH}

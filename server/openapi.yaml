@@ -980,7 +980,7 @@ components:
         regionLat: {$ref: '#/components/schemas/Latitude'}
         regionLng: {$ref: '#/components/schemas/Longitude'}
         distanceKm: {type: integer, description: 'From the viewer''s nearest region, between rounded positions.'}
-        ownerListingCount: {type: integer, description: 'The owner''s active listings. Only `GET /listings/{id}` sets it.'}
+        ownerListingCount: {type: integer, description: 'The owner''s active listings. Absent in a page of listings.'}
         createdAt: {type: string, format: date-time}
     ListingPage:
       type: object

@@ -977,7 +977,7 @@ export type Listing = {
   regionLng: Longitude;
   /** From the viewer's nearest region, between rounded positions. */
   distanceKm: number;
-  /** The owner's active listings. Only `GET /listings/{id}` sets it. */
+  /** The owner's active listings. Absent in a page of listings. */
   ownerListingCount?: number;
   createdAt: string;
 };

@@ -14,13 +14,18 @@ import (
 
 const catalogLine = `{"id":"test-1","gameId":"magic","setCode":"tst","setName":"Test","number":"1","name":"Test Card"}` + "\n"
 
-func runCatalogCommand(t *testing.T, arguments ...string) (string, error) {
+func runCommand(t *testing.T, arguments ...string) (string, error) {
 	t.Helper()
 	var output strings.Builder
 	command := newRootCommand()
 	command.Writer = &output
-	err := command.Run(t.Context(), append([]string{"trocarta", "catalog"}, arguments...))
+	err := command.Run(t.Context(), append([]string{"trocarta"}, arguments...))
 	return output.String(), err
+}
+
+func runCatalogCommand(t *testing.T, arguments ...string) (string, error) {
+	t.Helper()
+	return runCommand(t, append([]string{"catalog"}, arguments...)...)
 }
 
 func writeCatalogFile(t *testing.T, content string) string {

@@ -29,6 +29,7 @@ func newRootCommand() *cli.Command {
 			{Name: "serve", Usage: "apply pending migrations and serve the API", Action: runServer},
 			{Name: "migrate", Usage: "apply pending migrations", Action: runMigrations},
 			newCatalogCommand(),
+			newZonesCommand(),
 		},
 	}
 }

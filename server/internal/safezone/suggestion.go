@@ -22,6 +22,7 @@ const (
 	MaxPendingSuggestionCount = 5
 	suggestionRetryDelay      = 24 * time.Hour
 	maxNameLength             = 200
+	suggestionRefPrefix       = "suggestion:"
 )
 
 // Suggestion is a public place that a user proposes. Its position is the place's, so it is not rounded.
@@ -60,7 +61,7 @@ func (s *Service) SuggestZone(ctx context.Context, userID uuid.UUID, suggestion 
 			return apperror.RateLimited(suggestionRetryDelay, "%d suggestions already await the moderator", len(zones))
 		}
 		return tx.Create(&Zone{
-			ID: suggestion.ID, Name: name, PlaceRef: "suggestion:" + suggestion.ID.String(), Position: suggestion.Position,
+			ID: suggestion.ID, Name: name, PlaceRef: suggestionRefPrefix + suggestion.ID.String(), Position: suggestion.Position,
 			Category: suggestion.Category, ApprovalState: ApprovalStatePending, SuggestedBy: &userID,
 		}).Error
 	})

@@ -30,6 +30,7 @@ func newRootCommand() *cli.Command {
 			{Name: "migrate", Usage: "apply pending migrations", Action: runMigrations},
 			newCatalogCommand(),
 			newZonesCommand(),
+			newReportsCommand(),
 		},
 	}
 }

@@ -48,6 +48,8 @@ type Listing struct {
 	AvailableQty int
 	// IsWithdrawn means that the owner closed the listing. It then holds only its reserved copies.
 	IsWithdrawn bool
+	// RemovedAt is when the moderator withdrew the listing, which its owner cannot undo.
+	RemovedAt *time.Time
 	// AskPrice is for one copy.
 	AskPrice       money.Columns `gorm:"embedded;embeddedPrefix:ask_price_"`
 	Note           string
@@ -119,9 +121,9 @@ func getOwnListing(db *gorm.DB, userID, listingID uuid.UUID) (*Listing, error) {
 	return database.TakeRow[Listing](db.Where("id = ? AND user_id = ?", listingID, userID), "listing")
 }
 
-// RequireOpen fails when the listing is closed.
+// RequireOpen fails when the listing is closed or removed.
 func (l *Listing) RequireOpen() error {
-	if l.State == StateClosed {
+	if l.State == StateClosed || l.RemovedAt != nil {
 		return apperror.Conflict("listing_unavailable", "listing %s is closed", l.ID).WithOwnedCardID(l.OwnedCardID)
 	}
 	return nil

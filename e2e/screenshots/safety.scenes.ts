@@ -85,3 +85,18 @@ test('own listings, blocked users and reports', async ({openApp}) => {
   await expect(page.getByText('En revisión')).toBeVisible();
   await captureScene(page, 'safety-history', SMALL);
 });
+
+test('My listings on the free plan', async ({openApp}) => {
+  const {seller} = await seedMarket();
+  const page = await openApp(seller);
+  await pressButtons(page, 'Mi perfil', /^Mis anuncios/);
+  await expect(page.getByText(/^2 de 10 anuncios/)).toBeVisible();
+  await captureScene(page, 'safety-my-listings-free', SMALL);
+
+  for (const name of ['Opciones de Blastoise', 'Opciones de Anillo solar']) {
+    await pressButtons(page, name, 'Cerrar anuncio', 'Sí, cerrar');
+    await expect(page.getByLabel(name)).toBeHidden();
+  }
+  await expect(page.getByText('No tienes anuncios')).toBeVisible();
+  await captureScene(page, 'safety-my-listings-empty', SMALL);
+});

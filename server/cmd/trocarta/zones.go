@@ -61,6 +61,9 @@ func importZoneFile(ctx context.Context, service *safezone.Service, path string,
 	if err != nil {
 		return fmt.Errorf("%s: %w", path, err)
 	}
+	if len(file.Inputs)+len(file.RowErrors) == 0 {
+		return fmt.Errorf("%s has no rows", path)
+	}
 	summary, err := service.ImportZones(ctx, file.Inputs)
 	if err != nil {
 		return fmt.Errorf("%s: %w", path, err)

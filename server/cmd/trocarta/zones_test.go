@@ -104,3 +104,11 @@ func TestZonesImportReadsReferenceFiles(t *testing.T) {
 		assert.Contains(t, actual, fmt.Sprintf(": %d zones saved", file.expectedCount))
 	}
 }
+
+func TestZonesImportRejectsFileWithoutRows(t *testing.T) {
+	t.Setenv("DATABASE_URL", databasetest.CreateDatabase(t))
+
+	_, err := importZoneCSV(t, "sitio,y,x\n")
+
+	require.ErrorContains(t, err, "zones.csv has no rows")
+}

@@ -1,7 +1,6 @@
 package safezone
 
 import (
-	"bytes"
 	"cmp"
 	"encoding/csv"
 	"errors"
@@ -18,12 +17,16 @@ import (
 
 const csvDelimiters = ",;\t|"
 
-var coordinateReplacer = strings.NewReplacer(",", ".", "−", "-")
+var (
+	coordinateReplacer = strings.NewReplacer(",", ".", "−", "-")
+	// newlineReplacer covers the bare CR of Excel's Macintosh CSV, which encoding/csv reads as text.
+	newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+)
 
 // parseCSV uses the first delimiter that yields a header.
 func parseCSV(text []byte, options FileOptions) (*File, error) {
 	for _, delimiter := range csvDelimiters {
-		reader := csv.NewReader(bytes.NewReader(text))
+		reader := csv.NewReader(strings.NewReader(newlineReplacer.Replace(string(text))))
 		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
 		if header := readHeader(reader, options); header != nil {
 			return readRows(reader, header, options)

@@ -43,6 +43,7 @@ func TestCSVDialectsGiveSameZone(t *testing.T) {
 	contents := map[string]string{
 		"plain":                         plain,
 		"BOM":                           "\uFEFF" + plain,
+		"CR":                            strings.ReplaceAll(plain, "\n", "\r"),
 		"UTF-16":                        lo.Must(unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(plain)),
 		"semicolons and decimal commas": "Nombre;Latitud;Longitud\r\nCañón;40,4;-3,7\r\n",
 		"tabs":                          "note\tlon\tlat\tname\n\t-3.7\t40.4\tCañón",

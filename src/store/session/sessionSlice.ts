@@ -21,7 +21,7 @@ const initialState: SessionState = {
   endReason: null,
 };
 
-const {getMe, updateMe, completeOnboarding, saveRegion} =
+const {getMe, updateMe, completeOnboarding, saveRegion, deleteRegion} =
   generatedApi.endpoints;
 
 const isUserResponse = isAnyOf(
@@ -29,6 +29,7 @@ const isUserResponse = isAnyOf(
   updateMe.matchFulfilled,
   completeOnboarding.matchFulfilled,
   saveRegion.matchFulfilled,
+  deleteRegion.matchFulfilled,
 );
 
 function getSessionStatus({

@@ -53,7 +53,7 @@ function serveChannel(texts = []) {
 function getDeliveredTexts() {
   return screen
     .queryAllByLabelText(/^(Tú|Diego), \d/)
-    .map(bubble => bubble.props['aria-label'].split(': ').at(-1))
+    .map(bubble => bubble.props.accessibilityLabel.split(': ').at(-1))
     .reverse();
 }
 

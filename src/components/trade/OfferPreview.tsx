@@ -68,7 +68,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
     details: {
       flexGrow: 1,
       flexShrink: 1,
-      width: sizes.card.xl,
+      width: sizes.card.lg,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,

@@ -2,7 +2,12 @@ import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import {getCardTile, openFolder, searchCatalog} from './support/collection';
 import {setLocation} from './support/device';
-import {getButton, openProposal, setCash} from './support/offer';
+import {
+  getButton,
+  openProposal,
+  pickTimeInOneHour,
+  setCash,
+} from './support/offer';
 import {expect, test} from './support/test';
 import {
   getLocationNearZone,
@@ -11,8 +16,6 @@ import {
   submitMessage,
 } from './support/tradeRoom';
 import {createEmail, getSignInCode, signIn} from './support/users';
-
-const ONE_HOUR_MS = 60 * 60 * 1000;
 
 async function registerUser(page: Page, firstName: string) {
   const email = createEmail();
@@ -41,22 +44,6 @@ async function returnToTabs(page: Page, screenCount: number) {
   for (let count = 0; count < screenCount; count += 1) {
     await getButton(page, 'Volver').click();
   }
-}
-
-/** An hour ahead opens check-in at once, so the shared server clock stays unchanged. */
-async function pickTimeInOneHour(page: Page) {
-  // The Swedish format is `yyyy-MM-dd HH:mm`, here in the browser's time zone.
-  const localTime = await page.evaluate(
-    time =>
-      new Date(time).toLocaleString('sv-SE', {
-        dateStyle: 'short',
-        timeStyle: 'short',
-      }),
-    Date.now() + ONE_HOUR_MS,
-  );
-  await getButton(page, 'Otra fecha').click();
-  await page.getByLabel('Date and time').fill(localTime);
-  await getButton(page, 'Confirm date').click();
 }
 
 async function ratePartner(page: Page, partner: {displayName: string}) {

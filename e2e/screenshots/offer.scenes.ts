@@ -1,7 +1,13 @@
 import {captureScene} from '../support/captureScene';
 import {addCard, publishCard} from '../support/cards';
 import {fulfillEmptyPage} from '../support/interception';
-import {getButton, getCardOption, openProposal} from '../support/offer';
+import {
+  confirmZonePosition,
+  getButton,
+  getCardOption,
+  openProposal,
+  openProposeAgain,
+} from '../support/offer';
 import {expect, test} from '../support/test';
 import {openTradeRoom} from '../support/tradeRoom';
 import {seedTrade} from '../support/trades';
@@ -57,7 +63,11 @@ test('a proposal and its sheets', async ({openApp}) => {
 
   await getButton(page, /Cambiar$/).click();
   await expect(page.getByText('Elige una zona segura')).toBeVisible();
-  await captureScene(page, 'propose-zones');
+  await captureScene(page, 'propose-zones', {includeSmall: true});
+
+  await page.getByRole('radio', {name: 'Mapa'}).click();
+  await expect(getButton(page, 'Elegir esta zona')).toBeVisible();
+  await captureScene(page, 'propose-zone-map', {includeSmall: true});
 });
 
 test('a proposal for a trade-only listing, with no zone nearby', async ({
@@ -78,6 +88,18 @@ test('a proposal for a trade-only listing, with no zone nearby', async ({
   await getButton(page, 'Enviar propuesta').click();
   await expect(page.getByText('Hace falta una zona segura')).toBeVisible();
   await captureScene(page, 'propose-no-zone');
+
+  await getButton(page, 'Sugerir una zona').click();
+  await expect(getButton(page, 'Es aquí')).toBeVisible();
+  await captureScene(page, 'zone-suggestion-position', {includeSmall: true});
+
+  await confirmZonePosition(page);
+  await page.getByLabel('Nombre del lugar').fill('Dragón de Cartón');
+  await captureScene(page, 'zone-suggestion-details', {includeSmall: true});
+
+  await getButton(page, 'Enviar sugerencia').click();
+  await expect(page.getByText('Gracias por tu sugerencia')).toBeVisible();
+  await captureScene(page, 'zone-suggestion-sent');
 });
 
 test('a counteroffer, then a newer revision', async ({openApp}) => {
@@ -103,4 +125,39 @@ test('a counteroffer, then a newer revision', async ({openApp}) => {
   await getButton(page, 'Revisarla').click();
   await expect(getButton(page, 'Mantener mis cambios')).toBeVisible();
   await captureScene(page, 'counteroffer-review');
+});
+
+test('proposing again without an unavailable card', async ({openApp}) => {
+  const {owner, proposer, trade, listing, offeredCard} = await seedTrade();
+  const mewtwo = await publishCard(
+    owner,
+    await addCard(owner, {query: 'Mewtwo'}),
+  );
+  await proposer.api.post(`/trades/${trade.id}/counter`, {
+    revision: trade.revision,
+    requestedItems: [listing, mewtwo].map(({id}) => ({
+      listingId: id,
+      quantity: 1,
+    })),
+    offeredItems: [{ownedCardId: offeredCard.id, quantity: 1}],
+    safeZoneId: trade.safeZoneId,
+    meetAt: trade.meetAt,
+  });
+  const page = await openApp(proposer);
+  await openProposeAgain(page, owner, async () => {
+    await proposer.api.post(`/trades/${trade.id}/cancel`);
+    await owner.api.post(`/listings/${mewtwo.id}/close`);
+  });
+  await expect(page.getByText('Quitamos «Mewtwo»')).toBeVisible();
+  await captureScene(page, 'propose-again', {includeSmall: true});
+});
+
+test('proposing again without a listing', async ({openApp}) => {
+  const {owner, proposer, trade} = await seedTrade();
+  const page = await openApp(owner);
+  await openProposeAgain(page, proposer, () =>
+    proposer.api.post(`/trades/${trade.id}/cancel`),
+  );
+  await expect(getButton(page, 'Ver su perfil')).toBeVisible();
+  await captureScene(page, 'propose-again-no-listing', {includeSmall: true});
 });

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"trocarta/server/internal/account"
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apitest"
 	"trocarta/server/internal/app"
@@ -138,6 +139,22 @@ func TestPushOfReadNotificationIsNotRetried(t *testing.T) {
 	require.NoError(t, user.Server.App.Pushes.SendDuePushes(t.Context()))
 
 	assert.Empty(t, user.Server.WaitForPushes(pushToken))
+}
+
+func TestPushFromBlockedActorIsNotRetried(t *testing.T) {
+	t.Parallel()
+	user := createUserWithPushToken(t)
+	server, actor := user.Server, user.Server.CreateUser()
+	server.PushSender.SetSendError(errors.New("the vendor answered 503"))
+	server.NotifyUsers(notification.Content{Kind: notification.KindMessage, ActorID: &actor.ID}, user.ID)
+	server.WaitForPushAttempts(1)
+	server.PushSender.SetSendError(nil)
+	require.NoError(t, server.App.DB.Create(&account.Block{BlockerID: user.ID, BlockedID: actor.ID}).Error)
+	server.Clock.Advance(time.Minute)
+
+	require.NoError(t, server.App.Pushes.SendDuePushes(t.Context()))
+
+	assert.Empty(t, server.WaitForPushes(pushToken))
 }
 
 func TestUnavailableSenderEmptiesQueueWithoutRetry(t *testing.T) {

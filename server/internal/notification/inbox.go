@@ -15,6 +15,11 @@ import (
 
 const pageSize = 30
 
+// isHiddenSQL is true while a block separates a notification's recipient from its actor. A cancellation
+// stays visible, since its recipient would otherwise attend the meeting.
+const isHiddenSQL = `(kind <> '` + string(KindTradeCancelled) + `' AND EXISTS (
+	SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ((user_id, actor_id), (actor_id, user_id))))`
+
 type sortKey struct {
 	CreatedAt time.Time
 	ID        uuid.UUID
@@ -65,10 +70,8 @@ func markMatchesRead(db *gorm.DB, userID uuid.UUID, condition clause.Expr) error
 		SELECT id FROM notifications WHERE user_id = ? AND NOT is_read AND ? ORDER BY id FOR NO KEY UPDATE)`, userID, condition).Error
 }
 
-// queryInboxes hides a notification while a block separates its recipient from its actor.
 func queryInboxes(db *gorm.DB, userIDs ...uuid.UUID) *gorm.DB {
-	return db.Model(&Notification{}).Where("user_id IN ?", userIDs).
-		Where("NOT EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ((user_id, actor_id), (actor_id, user_id)))")
+	return db.Model(&Notification{}).Where("user_id IN ?", userIDs).Where("NOT " + isHiddenSQL)
 }
 
 // loadNotifications runs query and adds the actors and the cards.

@@ -31,7 +31,8 @@ const claimStatement = `
 		RETURNING push_deliveries.*
 	)
 	SELECT claimed.id AS delivery_id, attempt_count, token_ciphertext, language,
-		notifications.id, kind, trade_id, listing_id, is_read, coalesce(actor.display_name, '') AS actor_name
+		notifications.id, kind, trade_id, listing_id, is_read, coalesce(actor.display_name, '') AS actor_name,
+		` + isHiddenSQL + ` AS is_hidden
 	FROM claimed
 	JOIN push_tokens USING (session_id)
 	JOIN notifications ON notifications.id = claimed.notification_id
@@ -44,6 +45,7 @@ type delivery struct {
 	TokenCiphertext encryption.Ciphertext
 	Language        string
 	IsRead          bool
+	IsHidden        bool
 	ActorName       string
 }
 
@@ -68,7 +70,7 @@ func (s *PushService) SendDuePushes(ctx context.Context) error {
 
 // attemptDelivery reports whether the delivery can leave the queue.
 func (s *PushService) attemptDelivery(ctx context.Context, claimed delivery) bool {
-	if claimed.IsRead || claimed.AttemptCount > maxAttemptCount {
+	if claimed.IsRead || claimed.IsHidden || claimed.AttemptCount > maxAttemptCount {
 		return true
 	}
 	err := s.sendPush(ctx, claimed)

@@ -2,6 +2,9 @@ import {API_BASE_URL} from './support/addresses';
 import {expect, test} from './support/test';
 import {openTradesTab} from './support/tradeRoom';
 import {acceptTrade, seedTrade} from './support/trades';
+import {PHONE_VIEWPORT} from './support/viewports';
+
+const DESKTOP_VIEWPORT = {width: 1280, height: 1000};
 
 async function takePush(token: string) {
   let push;
@@ -16,10 +19,11 @@ async function takePush(token: string) {
 }
 
 /** Resolves once the app's socket is ready and its push token is saved. */
-async function openRegisteredApp(openApp, user) {
+async function openRegisteredApp(openApp, user, viewport = PHONE_VIEWPORT) {
   let registration;
   const page = await openApp(user, {
     beforeLoad: async newPage => {
+      await newPage.setViewportSize(viewport);
       registration = newPage.waitForResponse(
         response =>
           response.url().endsWith('/me/push-token') &&
@@ -73,4 +77,21 @@ test('a tap on a push opens the room at a cold start', async ({openApp}) => {
   });
 
   await expect(page.getByLabel('Paso 2 de 4: Aceptado')).toBeVisible();
+});
+
+test("a click on a push in the preview's panel opens the room", async ({
+  openApp,
+}) => {
+  const {owner, proposer, trade} = await seedTrade('proposed');
+  const {page} = await openRegisteredApp(openApp, proposer, DESKTOP_VIEWPORT);
+  await acceptTrade(owner, trade);
+
+  await page
+    .locator('section', {hasText: 'Pushes'})
+    .getByRole('button')
+    .click();
+
+  await expect(
+    page.frameLocator('iframe').getByLabel('Paso 2 de 4: Aceptado'),
+  ).toBeVisible();
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
+import AppText from '../shared/AppText';
 import BottomSheet from '../shared/BottomSheet';
 import SegmentedControl from '../shared/SegmentedControl';
 import ZoneList, {type ZoneOptionsProps} from './ZoneList';
@@ -44,6 +45,11 @@ function ZonePickerSheet({
           value={viewMode}
           onChange={setViewMode}
         />
+        {optionsProps.zones.some(zone => zone.placeRef.startsWith('osm:')) && (
+          <AppText variant="metadata" color="secondary" align="right">
+            {t('picker.openStreetMapCredit')}
+          </AppText>
+        )}
       </View>
       {viewMode === 'list' ? (
         <ZoneList {...optionsProps} onSuggest={onSuggest} />
@@ -55,6 +61,8 @@ function ZonePickerSheet({
 }
 
 const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({viewModes: {marginHorizontal: spacing.lg}});
+  StyleSheet.create({
+    viewModes: {marginHorizontal: spacing.lg, gap: spacing.xs},
+  });
 
 export default ZonePickerSheet;

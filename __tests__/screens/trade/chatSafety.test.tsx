@@ -51,6 +51,21 @@ test('a chat with a blocked partner has no composer', async () => {
   expect(screen.queryByLabelText('Mensaje')).toBeNull();
 });
 
+test('a partner on a later page of the block list closes the chat', async () => {
+  api.respond('GET /trades/:id', trade);
+  const pages = [
+    {items: [], nextCursor: 'second'},
+    buildPage([trade.counterparty]),
+  ];
+  api.handle('GET /blocks', () => ({body: pages.shift()}));
+
+  await renderScreen(TradeRoomScreen, {api, params: {tradeId: trade.id}});
+
+  expect(
+    await screen.findByText(/^Bloqueaste a esta persona/),
+  ).toBeOnTheScreen();
+});
+
 test('a message refused for a block closes the chat', async () => {
   api.socket.handle('message:send', () => ({
     error: {code: 'user_blocked', message: 'blocked'},

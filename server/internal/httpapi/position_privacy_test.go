@@ -49,7 +49,7 @@ type responseTranscript struct{ strings.Builder }
 
 func (r *responseTranscript) recordResponse(response apitest.Response, expectedStatus int) apitest.Response {
 	response.RequireStatus(expectedStatus)
-	r.WriteString(fmt.Sprintln(response.Header, string(response.Body)))
+	_, _ = fmt.Fprintln(r, response.Header, string(response.Body))
 	return response
 }
 

@@ -5,6 +5,7 @@ import {
   credentialsReceived,
   selectCurrentUser,
   selectSignedInUserId,
+  userCached,
 } from './sessionSlice';
 import {renewTokenIfDue} from './sessionThunks';
 import {removeCachedUser, writeCachedUser} from './userCache';
@@ -30,11 +31,15 @@ export function registerSessionListeners(startListening: AppStartListening) {
   startListening({
     predicate: (_action, state, previousState) =>
       selectCurrentUser(state) !== selectCurrentUser(previousState),
-    effect: (_action, {getState, extra: {platform}}) => {
+    effect: (_action, {dispatch, getState, extra: {platform}}) => {
       const user = selectCurrentUser(getState());
-      return user === null
-        ? removeCachedUser(platform.keyValueStorage)
-        : writeCachedUser(platform.keyValueStorage, user);
+      if (user === null) {
+        return removeCachedUser(platform.keyValueStorage);
+      }
+      // A failed write is reported, and must not keep the user out of the app.
+      return writeCachedUser(platform.keyValueStorage, user).finally(() =>
+        dispatch(userCached()),
+      );
     },
   });
 

@@ -10,6 +10,8 @@ interface SessionState {
   isRestored: boolean;
   credentials: Credentials | null;
   user: User | null;
+  /** The screens wait for this, so that an app that was seen signed in can restart offline. */
+  isUserCached: boolean;
   /** Why the last session ended, until the next one starts. */
   endReason: SessionEndReason | null;
 }
@@ -18,6 +20,7 @@ const initialState: SessionState = {
   isRestored: false,
   credentials: null,
   user: null,
+  isUserCached: false,
   endReason: null,
 };
 
@@ -36,11 +39,12 @@ function getSessionStatus({
   isRestored,
   credentials,
   user,
+  isUserCached,
 }: SessionState): SessionStatus {
   if (credentials === null) {
     return isRestored ? 'signedOut' : 'restoring';
   }
-  if (user === null) {
+  if (user === null || !isUserCached) {
     return 'loadingUser';
   }
   return user.isOnboarded ? 'signedIn' : 'onboarding';
@@ -55,9 +59,13 @@ export const sessionSlice = createSlice({
       action: PayloadAction<Pick<SessionState, 'credentials' | 'user'>>,
     ) => ({
       ...action.payload,
+      isUserCached: action.payload.user !== null,
       isRestored: true,
       endReason: null,
     }),
+    userCached(state) {
+      state.isUserCached = state.user !== null;
+    },
     credentialsReceived(state, action: PayloadAction<Credentials>) {
       state.credentials = action.payload;
       state.endReason = null;
@@ -87,7 +95,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {sessionRestored, credentialsReceived} = sessionSlice.actions;
+export const {sessionRestored, userCached, credentialsReceived} =
+  sessionSlice.actions;
 export const {
   selectSessionStatus,
   selectSessionEndReason,

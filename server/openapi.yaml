@@ -69,7 +69,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateMe
-      tags: [Me, Explore, Listings]
+      tags: [Me, Explore, Listings, Stats]
       requestBody:
         required: true
         content: {application/json: {schema: {$ref: '#/components/schemas/UserChanges'}}}
@@ -109,6 +109,26 @@ paths:
       tags: [Me, Explore]
       description: |
         The home region cannot be deleted.
+      responses:
+        '200':
+          description: The updated user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/avatar:
+    put:
+      operationId: setAvatar
+      tags: [Me, Profiles, Listings]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Photo'}}}
+      responses:
+        '200':
+          description: The updated user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteAvatar
+      tags: [Me, Profiles, Listings]
       responses:
         '200':
           description: The updated user.
@@ -291,6 +311,21 @@ paths:
       operationId: closeListing
       tags: [Listings, Me]
       description: Withdraws the unreserved copies.
+      responses:
+        '200':
+          description: The listing.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Listing'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /listings/{id}/boost:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    put:
+      operationId: setListingBoost
+      tags: [Listings]
+      description: |
+        Switching it on needs Pro.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/BoostRequest'}}}
       responses:
         '200':
           description: The listing.
@@ -485,6 +520,152 @@ paths:
         '204': {description: Messages up to `sequence` no longer count as unread.}
         default: {$ref: '#/components/responses/Error'}
 
+  /billing/purchases:
+    post:
+      operationId: submitPurchase
+      tags: [Me, Explore, Listings, Profiles, Watchlist, Matches, Stats]
+      description: |
+        Validates a receipt with its store and sets `proExpiresAt`. A purchase belongs to one account.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PurchaseReceipt'}}}
+      responses:
+        '200':
+          description: The updated user.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /watchlist:
+    get:
+      operationId: listWatchItems
+      tags: [Watchlist]
+      description: |
+        Needs Pro.
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: Watched cards, latest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WatchItemPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /watchlist/{id}:
+    parameters: [{name: id, in: path, required: true, schema: {$ref: '#/components/schemas/CatalogCardId'}}]
+    get:
+      operationId: getWatchStatus
+      tags: [Watchlist]
+      description: |
+        Needs Pro.
+      responses:
+        '200':
+          description: The watch item that matches this printing, if any.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WatchStatus'}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: saveWatchItem
+      tags: [Watchlist, Matches]
+      description: |
+        Needs Pro. Creates or replaces the item of this catalog card.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/WatchOptions'}}}
+      responses:
+        '200':
+          description: The watch item.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WatchItem'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteWatchItem
+      tags: [Watchlist, Matches]
+      responses:
+        '204':
+          description: The card is not watched.
+        default: {$ref: '#/components/responses/Error'}
+  /watchlist/{id}/listings:
+    parameters: [{name: id, in: path, required: true, schema: {$ref: '#/components/schemas/CatalogCardId'}}]
+    get:
+      operationId: listWatchItemListings
+      tags: [Explore]
+      description: |
+        Needs Pro.
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The matching listings in the user's regions.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ListingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /matches:
+    get:
+      operationId: listMatches
+      tags: [Matches, Explore]
+      description: |
+        Needs Pro.
+      responses:
+        '200':
+          description: Up to 30 nearby collectors, best match first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/MatchPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /stats:
+    get:
+      operationId: getStats
+      tags: [Stats]
+      description: |
+        Needs Pro.
+      responses:
+        '200':
+          description: The collection's statistics, in the user's currency.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CollectionStats'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /stats/missing-cards:
+    get:
+      operationId: listMissingCards
+      tags: [Stats]
+      description: |
+        Needs Pro.
+      parameters:
+        - {name: game, in: query, required: true, schema: {$ref: '#/components/schemas/GameId'}}
+        - {name: set, in: query, required: true, schema: {type: string, maxLength: 40}}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: One printing for each number of the set that the user lacks, by number.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CatalogCardPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /photos:
+    post:
+      operationId: uploadPhoto
+      description: |
+        A JPEG, PNG or WebP of up to 10 MB and 50 megapixels. A listing photo needs Pro. A photo that no
+        listing or avatar names within a day is removed.
+      parameters:
+        - {name: purpose, in: query, required: true, schema: {$ref: '#/components/schemas/PhotoPurpose'}}
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '200':
+          description: The stored photo.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Photo'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /photos/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getPhoto
+      description: Only its owner can read a photo that no open listing or avatar names.
+      responses:
+        '200':
+          description: The image, without metadata.
+          content: {image/jpeg: {schema: {type: string, format: binary}}}
+        default: {$ref: '#/components/responses/Error'}
+
   /notifications:
     get:
       operationId: listNotifications
@@ -648,6 +829,11 @@ components:
         - inaccurate_location
         - already_rated
         - rating_window_closed
+        - invalid_image
+        - invalid_receipt
+        - purchase_expired
+        - purchase_pending
+        - purchase_already_claimed
     LimitName: {type: string, enum: [folders, regions, listings, trades]}
     GameId: {type: string, enum: [magic, pokemon, yugioh, lorcana, onepiece]}
     Condition: {type: string, enum: [M, NM, LP, MP, HP, DMG]}
@@ -721,13 +907,14 @@ components:
         gameIds: {$ref: '#/components/schemas/GameIds'}
         currency: {$ref: '#/components/schemas/Currency'}
         homeRegionId: {type: string, format: uuid, description: One of the user's regions. Their listings move to it.}
+        sharesWatchlistOverlap: {type: boolean}
     PublicUser:
       type: object
       required: [id, displayName, avatarUrl, isPro, isDeleted, ratingAvg, ratingCount, tradeCount, createdAt]
       properties:
         id: {type: string, format: uuid}
         displayName: {type: string, description: Empty for a deleted user.}
-        avatarUrl: {type: string, nullable: true}
+        avatarUrl: {type: string, nullable: true, description: A path under `/photos`.}
         isPro: {type: boolean}
         isDeleted: {type: boolean}
         ratingAvg: {type: number, format: double, nullable: true}
@@ -738,7 +925,20 @@ components:
       allOf:
         - {$ref: '#/components/schemas/PublicUser'}
         - type: object
-          required: [email, isOnboarded, gameIds, currency, homeRegionId, regions, proExpiresAt, limits, usage]
+          required:
+            - email
+            - isOnboarded
+            - gameIds
+            - currency
+            - homeRegionId
+            - regions
+            - proExpiresAt
+            - billingAccountId
+            - hasUsedTrial
+            - subscription
+            - sharesWatchlistOverlap
+            - limits
+            - usage
           properties:
             email: {type: string}
             isOnboarded: {type: boolean}
@@ -747,6 +947,12 @@ components:
             homeRegionId: {type: string, format: uuid, nullable: true}
             regions: {type: array, items: {$ref: '#/components/schemas/Region'}}
             proExpiresAt: {type: string, format: date-time, nullable: true}
+            billingAccountId: {type: string, format: uuid, description: The app passes it to the store with a purchase.}
+            hasUsedTrial: {type: boolean}
+            subscription: {nullable: true, allOf: [{$ref: '#/components/schemas/Subscription'}]}
+            sharesWatchlistOverlap:
+              type: boolean
+              description: Whether another collector's matches show which of their listings this user watches.
             limits:
               description: The free tier's limits. They do not apply while `isPro`.
               allOf: [{$ref: '#/components/schemas/LimitCounts'}]
@@ -929,6 +1135,13 @@ components:
         quantity: {$ref: '#/components/schemas/Quantity'}
         askPrice: {nullable: true, allOf: [{$ref: '#/components/schemas/Money'}]}
         note: {type: string, maxLength: 300}
+        photoKeys:
+          description: Adding a photo needs Pro. When absent, the listing keeps its photos.
+          type: array
+          maxItems: 4
+          uniqueItems: true
+          items: {type: string, format: uuid}
+        boostRequested: {type: boolean, description: 'Switching it on needs Pro. When absent, it is unchanged.'}
     NewListing:
       allOf:
         - {$ref: '#/components/schemas/ListingTerms'}
@@ -954,6 +1167,8 @@ components:
         - availableQty
         - askPrice
         - note
+        - photoKeys
+        - boostRequested
         - boosted
         - state
         - regionLat
@@ -975,7 +1190,9 @@ components:
         availableQty: {type: integer, description: The copies that a new proposal can request.}
         askPrice: {description: For one copy., nullable: true, allOf: [{$ref: '#/components/schemas/Money'}]}
         note: {type: string}
-        boosted: {type: boolean}
+        photoKeys: {type: array, items: {type: string, format: uuid}}
+        boostRequested: {type: boolean}
+        boosted: {type: boolean, description: 'Boost is requested and the owner is Pro.'}
         state: {$ref: '#/components/schemas/ListingState'}
         regionLat: {$ref: '#/components/schemas/Latitude'}
         regionLng: {$ref: '#/components/schemas/Longitude'}
@@ -988,6 +1205,11 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Listing'}}
         nextCursor: {type: string, nullable: true}
+    BoostRequest:
+      type: object
+      required: [boostRequested]
+      properties:
+        boostRequested: {type: boolean}
     MapPin:
       type: object
       required: [lat, lng, count]
@@ -1226,6 +1448,120 @@ components:
       properties:
         sequence: {type: integer, minimum: 0}
 
+    # Pro
+    Store: {type: string, enum: [app_store, google_play]}
+    PurchaseReceipt:
+      type: object
+      required: [store, receipt]
+      properties:
+        store: {$ref: '#/components/schemas/Store'}
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 20000
+          description: The App Store's signed transaction, or Google Play's purchase token.
+    Subscription:
+      description: The user's purchase that expires last.
+      type: object
+      required: [store, productId, isTrial, willRenew]
+      properties:
+        store: {$ref: '#/components/schemas/Store'}
+        productId: {type: string}
+        isTrial: {type: boolean}
+        willRenew: {type: boolean}
+    WatchOptions:
+      type: object
+      required: [alertsOn]
+      properties:
+        alertsOn: {type: boolean}
+        isPrintingPinned: {type: boolean, description: Matches only this printing instead of any.}
+    WatchItem:
+      type: object
+      required: [catalogCardId, card, alertsOn, isPrintingPinned, nearbyListingCount]
+      properties:
+        catalogCardId: {$ref: '#/components/schemas/CatalogCardId'}
+        card: {$ref: '#/components/schemas/CatalogCard'}
+        alertsOn: {type: boolean}
+        isPrintingPinned: {type: boolean}
+        nearbyListingCount: {type: integer, description: Counts up to 100.}
+    WatchItemPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/WatchItem'}}
+        nextCursor: {type: string, nullable: true}
+    WatchStatus:
+      type: object
+      required: [item]
+      properties:
+        item: {nullable: true, allOf: [{$ref: '#/components/schemas/WatchItem'}]}
+    Match:
+      type: object
+      required: [user, distanceKm, theirListings, myListings]
+      properties:
+        user: {$ref: '#/components/schemas/PublicUser'}
+        distanceKm: {type: integer}
+        theirListings:
+          description: Their listings of cards that I watch, one for each card. Never empty.
+          type: array
+          items: {$ref: '#/components/schemas/Listing'}
+        myListings:
+          description: My listings of cards that they watch. Empty when they hide the overlap.
+          type: array
+          items: {$ref: '#/components/schemas/Listing'}
+    MatchPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Match'}}
+        nextCursor: {type: string, nullable: true}
+    CollectionStats:
+      type: object
+      required: [totalValue, cardCount, unpricedCount, history, sets, topCards]
+      properties:
+        totalValue: {$ref: '#/components/schemas/Money'}
+        cardCount: {type: integer}
+        unpricedCount: {type: integer}
+        history:
+          description: Daily values, oldest first. The last one is today's `totalValue`.
+          type: array
+          items: {$ref: '#/components/schemas/ValueSnapshot'}
+        sets:
+          description: The sets of the user's cards, most complete first.
+          type: array
+          items: {$ref: '#/components/schemas/SetCompletion'}
+        topCards: {type: array, maxItems: 10, items: {$ref: '#/components/schemas/TopCard'}}
+    ValueSnapshot:
+      type: object
+      required: [date, amount]
+      properties:
+        date: {type: string, format: date}
+        amount: {$ref: '#/components/schemas/Amount'}
+    SetCompletion:
+      type: object
+      required: [gameId, setCode, setName, ownedCount, cardCount]
+      properties:
+        gameId: {$ref: '#/components/schemas/GameId'}
+        setCode: {type: string}
+        setName: {type: string}
+        ownedCount: {type: integer, description: Distinct numbers.}
+        cardCount: {type: integer, description: Distinct numbers.}
+    TopCard:
+      type: object
+      required: [ownedCardId, card, finish, quantity, value]
+      properties:
+        ownedCardId: {type: string, format: uuid}
+        card: {$ref: '#/components/schemas/CatalogCard'}
+        finish: {$ref: '#/components/schemas/Finish'}
+        quantity: {$ref: '#/components/schemas/Quantity'}
+        value: {description: Of all copies., allOf: [{$ref: '#/components/schemas/Money'}]}
+    PhotoPurpose: {type: string, enum: [listing, avatar]}
+    Photo:
+      type: object
+      required: [key]
+      properties:
+        key: {type: string, format: uuid, description: 'The image is at `/photos/{key}`.'}
+
     # Notifications
     NotificationKind:
       type: string
@@ -1241,6 +1577,7 @@ components:
         - meeting_reminder
         - message
         - rating_received
+        - watch_alert
     NotificationTarget:
       description: What a tap opens. It is also the data of a push.
       type: object

@@ -1,6 +1,12 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {CatalogCard, LimitName, NewReport} from '../services/generatedApi';
+import type {
+  CatalogCard,
+  LimitName,
+  Match,
+  NewReport,
+  SetCompletion,
+} from '../services/generatedApi';
 
 export type TabParamList = {
   Collection: undefined;
@@ -26,7 +32,8 @@ export type RootStackParamList = {
   ListingDetail: {listingId: string};
   MyListings: undefined;
 
-  Propose: {listingId: string};
+  /** With `match`, the offer starts with its listings on both sides. */
+  Propose: {listingId: string; match?: Match};
   Counteroffer: {tradeId: string};
   /** Starts a new proposal from the terms of a closed trade. */
   ProposeAgain: {tradeId: string};
@@ -41,6 +48,12 @@ export type RootStackParamList = {
 
   Profile: {userId: string};
   Settings: undefined;
+
+  Watchlist: undefined;
+  WatchItemListings: {card: CatalogCard};
+  Matches: undefined;
+  Stats: undefined;
+  MissingCards: {set: SetCompletion};
   GoPro: {limit?: LimitName};
 };
 

@@ -3,10 +3,13 @@ export const addTagTypes = [
   "Me",
   "Explore",
   "Listings",
+  "Stats",
   "Profiles",
   "SafeZones",
   "Trades",
   "Notifications",
+  "Watchlist",
+  "Matches",
   "Blocks",
   "Reports",
 ] as const;
@@ -62,7 +65,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.userChanges,
         }),
-        invalidatesTags: ["Me", "Explore", "Listings"],
+        invalidatesTags: ["Me", "Explore", "Listings", "Stats"],
       }),
       completeOnboarding: build.mutation<
         CompleteOnboardingApiResponse,
@@ -90,6 +93,20 @@ const injectedRtkApi = api
             method: "DELETE",
           }),
           invalidatesTags: ["Me", "Explore"],
+        },
+      ),
+      setAvatar: build.mutation<SetAvatarApiResponse, SetAvatarApiArg>({
+        query: (queryArg) => ({
+          url: `/me/avatar`,
+          method: "PUT",
+          body: queryArg.photo,
+        }),
+        invalidatesTags: ["Me", "Profiles", "Listings"],
+      }),
+      deleteAvatar: build.mutation<DeleteAvatarApiResponse, DeleteAvatarApiArg>(
+        {
+          query: () => ({ url: `/me/avatar`, method: "DELETE" }),
+          invalidatesTags: ["Me", "Profiles", "Listings"],
         },
       ),
       savePushToken: build.mutation<
@@ -260,6 +277,17 @@ const injectedRtkApi = api
           invalidatesTags: ["Listings", "Me"],
         },
       ),
+      setListingBoost: build.mutation<
+        SetListingBoostApiResponse,
+        SetListingBoostApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}/boost`,
+          method: "PUT",
+          body: queryArg.boostRequest,
+        }),
+        invalidatesTags: ["Listings"],
+      }),
       exploreListings: build.query<
         ExploreListingsApiResponse,
         ExploreListingsApiArg
@@ -422,6 +450,118 @@ const injectedRtkApi = api
           invalidatesTags: ["Trades", "Notifications"],
         },
       ),
+      submitPurchase: build.mutation<
+        SubmitPurchaseApiResponse,
+        SubmitPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/billing/purchases`,
+          method: "POST",
+          body: queryArg.purchaseReceipt,
+        }),
+        invalidatesTags: [
+          "Me",
+          "Explore",
+          "Listings",
+          "Profiles",
+          "Watchlist",
+          "Matches",
+          "Stats",
+        ],
+      }),
+      listWatchItems: build.query<
+        ListWatchItemsApiResponse,
+        ListWatchItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watchlist`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Watchlist"],
+      }),
+      getWatchStatus: build.query<
+        GetWatchStatusApiResponse,
+        GetWatchStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watchlist/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Watchlist"],
+      }),
+      saveWatchItem: build.mutation<
+        SaveWatchItemApiResponse,
+        SaveWatchItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watchlist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.watchOptions,
+        }),
+        invalidatesTags: ["Watchlist", "Matches"],
+      }),
+      deleteWatchItem: build.mutation<
+        DeleteWatchItemApiResponse,
+        DeleteWatchItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watchlist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Watchlist", "Matches"],
+      }),
+      listWatchItemListings: build.query<
+        ListWatchItemListingsApiResponse,
+        ListWatchItemListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watchlist/${encodeURIComponent(String(queryArg.id))}/listings`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Explore"],
+      }),
+      listMatches: build.query<ListMatchesApiResponse, ListMatchesApiArg>({
+        query: () => ({ url: `/matches` }),
+        providesTags: ["Matches", "Explore"],
+      }),
+      getStats: build.query<GetStatsApiResponse, GetStatsApiArg>({
+        query: () => ({ url: `/stats` }),
+        providesTags: ["Stats"],
+      }),
+      listMissingCards: build.query<
+        ListMissingCardsApiResponse,
+        ListMissingCardsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stats/missing-cards`,
+          params: {
+            game: queryArg.game,
+            set: queryArg["set"],
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Stats"],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            purpose: queryArg.purpose,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: [],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -549,6 +689,12 @@ export type DeleteRegionApiResponse = /** status 200 The updated user. */ User;
 export type DeleteRegionApiArg = {
   id: string;
 };
+export type SetAvatarApiResponse = /** status 200 The updated user. */ User;
+export type SetAvatarApiArg = {
+  photo: Photo;
+};
+export type DeleteAvatarApiResponse = /** status 200 The updated user. */ User;
+export type DeleteAvatarApiArg = void;
 export type SavePushTokenApiResponse = unknown;
 export type SavePushTokenApiArg = {
   pushRegistration: PushRegistration;
@@ -630,6 +776,11 @@ export type UpdateListingApiArg = {
 export type CloseListingApiResponse = /** status 200 The listing. */ Listing;
 export type CloseListingApiArg = {
   id: string;
+};
+export type SetListingBoostApiResponse = /** status 200 The listing. */ Listing;
+export type SetListingBoostApiArg = {
+  id: string;
+  boostRequest: BoostRequest;
 };
 export type ExploreListingsApiResponse =
   /** status 200 Other users' active listings in range, boosted first, then newest. */ ListingPage;
@@ -724,6 +875,62 @@ export type MarkChatReadApiArg = {
   id: string;
   readMarker: ReadMarker;
 };
+export type SubmitPurchaseApiResponse =
+  /** status 200 The updated user. */ User;
+export type SubmitPurchaseApiArg = {
+  purchaseReceipt: PurchaseReceipt;
+};
+export type ListWatchItemsApiResponse =
+  /** status 200 Watched cards, latest first. */ WatchItemPage;
+export type ListWatchItemsApiArg = {
+  cursor?: string;
+};
+export type GetWatchStatusApiResponse =
+  /** status 200 The watch item that matches this printing, if any. */ WatchStatus;
+export type GetWatchStatusApiArg = {
+  id: CatalogCardId;
+};
+export type SaveWatchItemApiResponse =
+  /** status 200 The watch item. */ WatchItem;
+export type SaveWatchItemApiArg = {
+  id: CatalogCardId;
+  watchOptions: WatchOptions;
+};
+export type DeleteWatchItemApiResponse = unknown;
+export type DeleteWatchItemApiArg = {
+  id: CatalogCardId;
+};
+export type ListWatchItemListingsApiResponse =
+  /** status 200 The matching listings in the user's regions. */ ListingPage;
+export type ListWatchItemListingsApiArg = {
+  id: CatalogCardId;
+  cursor?: string;
+};
+export type ListMatchesApiResponse =
+  /** status 200 Up to 30 nearby collectors, best match first. */ MatchPage;
+export type ListMatchesApiArg = void;
+export type GetStatsApiResponse =
+  /** status 200 The collection's statistics, in the user's currency. */ CollectionStats;
+export type GetStatsApiArg = void;
+export type ListMissingCardsApiResponse =
+  /** status 200 One printing for each number of the set that the user lacks, by number. */ CatalogCardPage;
+export type ListMissingCardsApiArg = {
+  game: GameId;
+  set: string;
+  cursor?: string;
+};
+export type UploadPhotoApiResponse = /** status 200 The stored photo. */ Photo;
+export type UploadPhotoApiArg = {
+  purpose: PhotoPurpose;
+  body: {
+    file: Blob;
+  };
+};
+export type GetPhotoApiResponse =
+  /** status 200 The image, without metadata. */ Blob;
+export type GetPhotoApiArg = {
+  id: string;
+};
 export type ListNotificationsApiResponse =
   /** status 200 The inbox, newest first. */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -793,7 +1000,12 @@ export type ErrorCode =
   | "outside_check_in_window"
   | "inaccurate_location"
   | "already_rated"
-  | "rating_window_closed";
+  | "rating_window_closed"
+  | "invalid_image"
+  | "invalid_receipt"
+  | "purchase_expired"
+  | "purchase_pending"
+  | "purchase_already_claimed";
 export type LimitName = "folders" | "regions" | "listings" | "trades";
 export type ApiError = {
   code: ErrorCode;
@@ -821,6 +1033,7 @@ export type PublicUser = {
   id: string;
   /** Empty for a deleted user. */
   displayName: string;
+  /** A path under `/photos`. */
   avatarUrl: string | null;
   isPro: boolean;
   isDeleted: boolean;
@@ -860,6 +1073,13 @@ export type RegionInput = {
 export type Region = RegionInput & {
   id: string;
 };
+export type Store = "app_store" | "google_play";
+export type Subscription = {
+  store: Store;
+  productId: string;
+  isTrial: boolean;
+  willRenew: boolean;
+};
 export type LimitCounts = {
   folders: number;
   regions: number;
@@ -874,6 +1094,12 @@ export type User = PublicUser & {
   homeRegionId: string | null;
   regions: Region[];
   proExpiresAt: string | null;
+  /** The app passes it to the store with a purchase. */
+  billingAccountId: string;
+  hasUsedTrial: boolean;
+  subscription: Subscription | null;
+  /** Whether another collector's matches show which of their listings this user watches. */
+  sharesWatchlistOverlap: boolean;
   /** The free tier's limits. They do not apply while `isPro`. */
   limits: LimitCounts;
   usage: LimitCounts;
@@ -886,6 +1112,7 @@ export type UserChanges = {
   currency?: Currency;
   /** One of the user's regions. Their listings move to it. */
   homeRegionId?: string;
+  sharesWatchlistOverlap?: boolean;
 };
 export type OnboardingRequest = {
   displayName: DisplayName;
@@ -894,6 +1121,10 @@ export type OnboardingRequest = {
   /** The user accepts the terms, and is an adult or meets only with a responsible adult. */
   hasAcceptedTerms: boolean;
   region: RegionInput;
+};
+export type Photo = {
+  /** The image is at `/photos/{key}`. */
+  key: string;
 };
 export type PushRegistration = {
   token: string;
@@ -971,6 +1202,9 @@ export type Listing = {
   /** For one copy. */
   askPrice: Money | null;
   note: string;
+  photoKeys: string[];
+  boostRequested: boolean;
+  /** Boost is requested and the owner is Pro. */
   boosted: boolean;
   state: ListingState;
   regionLat: Latitude;
@@ -1080,10 +1314,17 @@ export type ListingTerms = {
   quantity: Quantity;
   askPrice?: Money | null;
   note?: string;
+  /** Adding a photo needs Pro. When absent, the listing keeps its photos. */
+  photoKeys?: string[];
+  /** Switching it on needs Pro. When absent, it is unchanged. */
+  boostRequested?: boolean;
 };
 export type NewListing = ListingTerms & {
   id: string;
   ownedCardId: string;
+};
+export type BoostRequest = {
+  boostRequested: boolean;
 };
 export type MapPin = {
   lat: Latitude;
@@ -1237,6 +1478,75 @@ export type MessagePage = {
 export type ReadMarker = {
   sequence: number;
 };
+export type PurchaseReceipt = {
+  store: Store;
+  /** The App Store's signed transaction, or Google Play's purchase token. */
+  receipt: string;
+};
+export type WatchItem = {
+  catalogCardId: CatalogCardId;
+  card: CatalogCard;
+  alertsOn: boolean;
+  isPrintingPinned: boolean;
+  /** Counts up to 100. */
+  nearbyListingCount: number;
+};
+export type WatchItemPage = {
+  items: WatchItem[];
+  nextCursor: string | null;
+};
+export type WatchStatus = {
+  item: WatchItem | null;
+};
+export type WatchOptions = {
+  alertsOn: boolean;
+  /** Matches only this printing instead of any. */
+  isPrintingPinned?: boolean;
+};
+export type Match = {
+  user: PublicUser;
+  distanceKm: number;
+  /** Their listings of cards that I watch, one for each card. Never empty. */
+  theirListings: Listing[];
+  /** My listings of cards that they watch. Empty when they hide the overlap. */
+  myListings: Listing[];
+};
+export type MatchPage = {
+  items: Match[];
+  nextCursor: string | null;
+};
+export type ValueSnapshot = {
+  date: string;
+  amount: Amount;
+};
+export type SetCompletion = {
+  gameId: GameId;
+  setCode: string;
+  setName: string;
+  /** Distinct numbers. */
+  ownedCount: number;
+  /** Distinct numbers. */
+  cardCount: number;
+};
+export type TopCard = {
+  ownedCardId: string;
+  card: CatalogCard;
+  finish: Finish;
+  quantity: Quantity;
+  /** Of all copies. */
+  value: Money;
+};
+export type CollectionStats = {
+  totalValue: Money;
+  cardCount: number;
+  unpricedCount: number;
+  /** Daily values, oldest first. The last one is today's `totalValue`. */
+  history: ValueSnapshot[];
+  /** The sets of the user's cards, most complete first. */
+  sets: SetCompletion[];
+  topCards: TopCard[];
+};
+export type PhotoPurpose = "listing" | "avatar";
 export type NotificationKind =
   | "trade_proposed"
   | "trade_countered"
@@ -1248,7 +1558,8 @@ export type NotificationKind =
   | "trade_completed"
   | "meeting_reminder"
   | "message"
-  | "rating_received";
+  | "rating_received"
+  | "watch_alert";
 export type NotificationTarget = {
   id: string;
   kind: NotificationKind;
@@ -1345,6 +1656,8 @@ export const {
   useCompleteOnboardingMutation,
   useSaveRegionMutation,
   useDeleteRegionMutation,
+  useSetAvatarMutation,
+  useDeleteAvatarMutation,
   useSavePushTokenMutation,
   useGetUserQuery,
   useListUserRatingsQuery,
@@ -1361,6 +1674,7 @@ export const {
   useGetListingQuery,
   useUpdateListingMutation,
   useCloseListingMutation,
+  useSetListingBoostMutation,
   useExploreListingsQuery,
   useGetExploreMapQuery,
   useListSafeZonesQuery,
@@ -1376,6 +1690,17 @@ export const {
   useRateTradeMutation,
   useListMessagesQuery,
   useMarkChatReadMutation,
+  useSubmitPurchaseMutation,
+  useListWatchItemsQuery,
+  useGetWatchStatusQuery,
+  useSaveWatchItemMutation,
+  useDeleteWatchItemMutation,
+  useListWatchItemListingsQuery,
+  useListMatchesQuery,
+  useGetStatsQuery,
+  useListMissingCardsQuery,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
   useListNotificationsQuery,
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,

@@ -4,12 +4,15 @@ import {
   type ExploreListingsApiArg,
   type ListBlockedUsersApiArg,
   type ListCardPrintingsApiArg,
+  type ListMissingCardsApiArg,
   type ListMyListingsApiArg,
   type ListNotificationsApiArg,
   type ListReportsApiArg,
   type ListTradesApiArg,
   type ListUserListingsApiArg,
   type ListUserRatingsApiArg,
+  type ListWatchItemListingsApiArg,
+  type ListWatchItemsApiArg,
   type ListingPage,
   type NotificationPage,
   type PublicUserPage,
@@ -17,6 +20,7 @@ import {
   type ReportPage,
   type SearchCatalogApiArg,
   type TradePage,
+  type WatchItemPage,
 } from './generatedApi';
 import type {HttpRequest} from './httpClient';
 
@@ -154,6 +158,40 @@ export const pagedApi = generatedApi.injectEndpoints({
         buildPageRequest('/reports', queryArg, pageParam),
       providesTags: ['Reports'],
     }),
+    watchItemPages: build.infiniteQuery<
+      WatchItemPage,
+      Filters<ListWatchItemsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/watchlist', queryArg, pageParam),
+      providesTags: ['Watchlist'],
+    }),
+    watchItemListingPages: build.infiniteQuery<
+      ListingPage,
+      Filters<ListWatchItemListingsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {id, ...filters}, pageParam}) =>
+        buildPageRequest(
+          `/watchlist/${encodeURIComponent(id)}/listings`,
+          filters,
+          pageParam,
+        ),
+      providesTags: ['Explore'],
+    }),
+    missingCardPages: build.infiniteQuery<
+      CatalogCardPage,
+      Filters<ListMissingCardsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg, pageParam}) =>
+        buildPageRequest('/stats/missing-cards', queryArg, pageParam),
+      providesTags: ['Stats'],
+    }),
   }),
 });
 
@@ -168,4 +206,7 @@ export const {
   useNotificationPagesInfiniteQuery,
   useBlockedUserPagesInfiniteQuery,
   useReportPagesInfiniteQuery,
+  useWatchItemPagesInfiniteQuery,
+  useWatchItemListingPagesInfiniteQuery,
+  useMissingCardPagesInfiniteQuery,
 } = pagedApi;

@@ -1,6 +1,9 @@
 import type {ComponentType, ReactNode} from 'react';
 import type {ImageStyle, StyleProp} from 'react-native';
-import type {NotificationTarget} from '../services/generatedApi';
+import type {
+  NotificationTarget,
+  PurchaseReceipt,
+} from '../services/generatedApi';
 
 export type Unsubscribe = () => void;
 
@@ -120,6 +123,33 @@ export interface PushService {
   /** Resolves with the device's token, or null when push is unavailable or denied. */
   registerDevice(): Promise<string | null>;
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+}
+
+export interface StoreProduct {
+  id: string;
+  /** The store's own text for the price, in the user's currency. */
+  localizedPrice: string;
+  period: 'month' | 'year';
+  /** 0 when the store offers this user no trial. */
+  trialDays: number;
+}
+
+export type PurchaseResult =
+  | {status: 'purchased'; receipt: PurchaseReceipt}
+  | {status: 'pending' | 'cancelled' | 'refused' | 'unavailable'};
+
+export type BillingStatus =
+  {isAvailable: true; managementUrl: string} | {isAvailable: false};
+
+export interface BillingService {
+  getProducts(): Promise<StoreProduct[]>;
+  /** The store records `billingAccountId` with the purchase. */
+  purchaseProduct(
+    productId: string,
+    options: {billingAccountId: string; withTrial: boolean},
+  ): Promise<PurchaseResult>;
+  restorePurchases(): Promise<PurchaseReceipt[]>;
+  getStatus(): Promise<BillingStatus>;
 }
 
 export interface CrashReporter {

@@ -12,11 +12,14 @@ import map from './map.json';
 import market from './market.json';
 import notifications from './notifications.json';
 import offer from './offer.json';
+import photos from './photos.json';
 import pro from './pro.json';
 import profile from './profile.json';
 import safety from './safety.json';
 import settings from './settings.json';
+import stats from './stats.json';
 import trade from './trade.json';
+import watchlist from './watchlist.json';
 import zones from './zones.json';
 
 export default {
@@ -34,10 +37,13 @@ export default {
   market,
   notifications,
   offer,
+  photos,
   pro,
   profile,
   safety,
   settings,
+  stats,
   trade,
+  watchlist,
   zones,
 };

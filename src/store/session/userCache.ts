@@ -40,6 +40,17 @@ const userSchema: v.GenericSchema<unknown, User> = v.object({
     }),
   ),
   proExpiresAt: v.nullable(v.string()),
+  billingAccountId: v.string(),
+  hasUsedTrial: v.boolean(),
+  subscription: v.nullable(
+    v.object({
+      store: v.picklist(['app_store', 'google_play']),
+      productId: v.string(),
+      isTrial: v.boolean(),
+      willRenew: v.boolean(),
+    }),
+  ),
+  sharesWatchlistOverlap: v.boolean(),
   limits: limitCountsSchema,
   usage: limitCountsSchema,
 });

@@ -62,9 +62,10 @@ func (s *Service) GetPublicUser(ctx context.Context, userID uuid.UUID) (*User, e
 
 // ProfileChanges leaves a field unchanged when it is nil.
 type ProfileChanges struct {
-	DisplayName *string
-	GameIDs     []string
-	Currency    *string
+	DisplayName            *string
+	GameIDs                []string
+	Currency               *string
+	SharesWatchlistOverlap *bool
 }
 
 // CompleteOnboarding saves the profile and the home region. It does nothing the second time.
@@ -103,7 +104,10 @@ func SaveProfile(tx *database.Tx, user *User, changes ProfileChanges) error {
 	if changes.Currency != nil {
 		user.Currency = *changes.Currency
 	}
-	return tx.Select("display_name", "game_ids", "currency", "terms_accepted_at").Updates(user).Error
+	if changes.SharesWatchlistOverlap != nil {
+		user.SharesWatchlistOverlap = *changes.SharesWatchlistOverlap
+	}
+	return tx.Select("display_name", "game_ids", "currency", "shares_watchlist_overlap", "terms_accepted_at").Updates(user).Error
 }
 
 // isControlCharacter includes the bidirectional overrides, which reorder the text around a name.

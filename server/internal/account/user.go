@@ -30,6 +30,12 @@ type User struct {
 	CreatedAt       time.Time
 	SuspendedAt     *time.Time
 	DeletedAt       *time.Time
+	// AvatarKey names a photo. It is nil without an avatar.
+	AvatarKey    *string
+	HasUsedTrial bool
+	// BillingAccountID and SharesWatchlistOverlap start with their column defaults.
+	BillingAccountID       uuid.UUID `gorm:"->"`
+	SharesWatchlistOverlap bool      `gorm:"<-:update"`
 }
 
 func (u *User) IsPro(now time.Time) bool { return u.ProExpiresAt != nil && now.Before(*u.ProExpiresAt) }
@@ -115,4 +121,10 @@ func AddRating(tx *database.Tx, userID uuid.UUID, stars int) error {
 // AddCompletedTrade raises the trade count of the locked users.
 func AddCompletedTrade(tx *database.Tx, userIDs ...uuid.UUID) error {
 	return tx.Exec("UPDATE users SET trade_count = trade_count + 1 WHERE id IN ?", userIDs).Error
+}
+
+// SetAvatarKey saves the avatar of the locked user. A nil avatarKey removes it.
+func SetAvatarKey(tx *database.Tx, user *User, avatarKey *string) error {
+	user.AvatarKey = avatarKey
+	return tx.Select("avatar_key").Updates(user).Error
 }

@@ -13,6 +13,7 @@ func encodePublicUser(user *account.User, now time.Time) api.PublicUser {
 	return api.PublicUser{
 		ID:          user.ID,
 		DisplayName: user.DisplayName,
+		AvatarURL:   encodeAvatarURL(user),
 		IsPro:       user.IsPro(now),
 		IsDeleted:   user.DeletedAt != nil,
 		RatingAvg:   user.GetRatingAverage(),
@@ -22,23 +23,33 @@ func encodePublicUser(user *account.User, now time.Time) api.PublicUser {
 	}
 }
 
+func encodeAvatarURL(user *account.User) *string {
+	if user.AvatarKey == nil {
+		return nil
+	}
+	return new("/photos/" + *user.AvatarKey)
+}
+
 func encodeUser(overview *accountdata.Overview, now time.Time) api.User {
 	profile := encodePublicUser(overview.User, now)
 	user := api.User{
-		ID:           profile.ID,
-		DisplayName:  profile.DisplayName,
-		AvatarURL:    profile.AvatarURL,
-		IsPro:        profile.IsPro,
-		RatingAvg:    profile.RatingAvg,
-		RatingCount:  profile.RatingCount,
-		TradeCount:   profile.TradeCount,
-		CreatedAt:    profile.CreatedAt,
-		Email:        overview.Email,
-		IsOnboarded:  overview.User.IsOnboarded(),
-		GameIds:      convertStrings[api.GameID](overview.User.GameIDs),
-		Currency:     api.Currency(overview.User.Currency),
-		Regions:      encodeList(overview.Regions, encodeRegion),
-		ProExpiresAt: overview.User.ProExpiresAt,
+		ID:                     profile.ID,
+		DisplayName:            profile.DisplayName,
+		AvatarURL:              profile.AvatarURL,
+		IsPro:                  profile.IsPro,
+		RatingAvg:              profile.RatingAvg,
+		RatingCount:            profile.RatingCount,
+		TradeCount:             profile.TradeCount,
+		CreatedAt:              profile.CreatedAt,
+		Email:                  overview.Email,
+		IsOnboarded:            overview.User.IsOnboarded(),
+		GameIds:                convertStrings[api.GameID](overview.User.GameIDs),
+		Currency:               api.Currency(overview.User.Currency),
+		Regions:                encodeList(overview.Regions, encodeRegion),
+		ProExpiresAt:           overview.User.ProExpiresAt,
+		BillingAccountID:       overview.User.BillingAccountID,
+		HasUsedTrial:           overview.User.HasUsedTrial,
+		SharesWatchlistOverlap: overview.User.SharesWatchlistOverlap,
 		Limits: api.LimitCounts{
 			Folders:  account.FolderLimit.Maximum,
 			Regions:  account.RegionLimit.Maximum,

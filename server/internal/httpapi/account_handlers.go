@@ -21,7 +21,11 @@ func (h AccountHandlers) GetMe(ctx context.Context, _ api.GetMeRequestObject) (a
 }
 
 func (h AccountHandlers) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject) (api.UpdateMeResponseObject, error) {
-	changes := account.ProfileChanges{DisplayName: request.Body.DisplayName, Currency: (*string)(request.Body.Currency)}
+	changes := account.ProfileChanges{
+		DisplayName:            request.Body.DisplayName,
+		Currency:               (*string)(request.Body.Currency),
+		SharesWatchlistOverlap: request.Body.SharesWatchlistOverlap,
+	}
 	if request.Body.GameIds != nil {
 		changes.GameIDs = convertStrings[string](*request.Body.GameIds)
 	}

@@ -113,3 +113,28 @@ func TestPublicProfileOmitsEmailAndRegions(t *testing.T) {
 	assert.NotContains(t, actual, "email")
 	assert.NotContains(t, actual, "regions")
 }
+
+func TestNewUserSharesWatchlistOverlap(t *testing.T) {
+	t.Parallel()
+
+	actual := apitest.StartServer(t).CreateUser().GetMe()
+
+	assert.True(t, actual.SharesWatchlistOverlap)
+}
+
+func TestUpdateMeHidesWatchlistOverlap(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+
+	actual := apitest.DecodeBody[api.User](user.Patch("/me", api.UserChanges{SharesWatchlistOverlap: new(false)}))
+
+	assert.False(t, actual.SharesWatchlistOverlap)
+}
+
+func TestBillingAccountIDDiffersFromPublicID(t *testing.T) {
+	t.Parallel()
+
+	actual := apitest.StartServer(t).CreateUser().GetMe()
+
+	assert.NotContains(t, []uuid.UUID{uuid.Nil, actual.ID}, actual.BillingAccountID)
+}

@@ -17,7 +17,10 @@ type ListingHandlers struct {
 
 func (h ListingHandlers) CreateListing(ctx context.Context, request api.CreateListingRequestObject) (api.CreateListingResponseObject, error) {
 	body := request.Body
-	terms := decodeListingTerms(api.ListingTerms{Mode: body.Mode, Quantity: body.Quantity, AskPrice: body.AskPrice, Note: body.Note})
+	terms := decodeListingTerms(api.ListingTerms{
+		Mode: body.Mode, Quantity: body.Quantity, AskPrice: body.AskPrice, Note: body.Note,
+		PhotoKeys: body.PhotoKeys, BoostRequested: body.BoostRequested,
+	})
 	detail, err := h.Listings.CreateListing(ctx, getUserID(ctx), body.ID, body.OwnedCardID, terms)
 	if err != nil {
 		return nil, err
@@ -47,6 +50,17 @@ func (h ListingHandlers) CloseListing(ctx context.Context, request api.CloseList
 		return nil, err
 	}
 	return api.CloseListing200JSONResponse(encodeListing(detail, h.Clock())), nil
+}
+
+func (h ListingHandlers) SetListingBoost(ctx context.Context, request api.SetListingBoostRequestObject) (api.SetListingBoostResponseObject, error) {
+	if err := h.Listings.SetBoost(ctx, getUserID(ctx), request.ID, request.Body.BoostRequested); err != nil {
+		return nil, err
+	}
+	detail, err := h.Listings.GetListing(ctx, getUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.SetListingBoost200JSONResponse(encodeListing(detail, h.Clock())), nil
 }
 
 func (h ListingHandlers) ListMyListings(ctx context.Context, request api.ListMyListingsRequestObject) (api.ListMyListingsResponseObject, error) {

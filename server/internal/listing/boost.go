@@ -23,13 +23,17 @@ func (s *Service) SetBoost(ctx context.Context, userID, listingID uuid.UUID, isR
 		if err := listing.RequireOpen(); err != nil {
 			return err
 		}
-		if isRequested {
-			if err := user.RequirePro(s.clock(), "boost"); err != nil {
-				return err
-			}
-		}
-		return tx.Exec("UPDATE listings SET boost_requested = ?, boosted = ? WHERE id = ?", isRequested, isRequested, listingID).Error
+		return s.saveBoost(tx, user, listingID, isRequested)
 	})
+}
+
+func (s *Service) saveBoost(tx *database.Tx, user *account.User, listingID uuid.UUID, isRequested bool) error {
+	if isRequested {
+		if err := user.RequirePro(s.clock(), "boost"); err != nil {
+			return err
+		}
+	}
+	return tx.Exec("UPDATE listings SET boost_requested = ?, boosted = ? WHERE id = ?", isRequested, isRequested, listingID).Error
 }
 
 // RefreshBoosts makes Boosted match each owner's Pro status. It takes no user lock, so it skips the

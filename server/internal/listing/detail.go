@@ -19,6 +19,8 @@ type Detail struct {
 	*Listing
 	Owner *account.User
 	Card  *catalog.Card
+	// PhotoKeys is in display order.
+	PhotoKeys []uuid.UUID
 	// DistanceMeters is from the center of the viewer's nearest region.
 	DistanceMeters float64
 	// OwnerListingCount is the number of the owner's active listings. A page of listings leaves it nil.

@@ -2,7 +2,6 @@ package listing
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,7 +11,6 @@ import (
 	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
-	"trocarta/server/internal/money"
 )
 
 type Service struct {
@@ -24,20 +22,6 @@ type Service struct {
 
 func NewService(db *gorm.DB, catalogService *catalog.Service, clock database.Clock, onReduction ReductionHook) *Service {
 	return &Service{db: db, catalog: catalogService, clock: clock, onReduction: onReduction}
-}
-
-// Terms is what the owner sets on a listing.
-type Terms struct {
-	Mode Mode
-	// Quantity includes the reserved copies.
-	Quantity int
-	AskPrice *money.Money
-	Note     string
-}
-
-func (l *Listing) setTerms(terms Terms) {
-	l.Mode, l.Quantity = terms.Mode, terms.Quantity
-	l.AskPrice, l.Note = money.NewColumns(terms.AskPrice), strings.TrimSpace(terms.Note)
 }
 
 // CreateListing publishes copies of one of the user's cards. Repeating listingID returns that listing.
@@ -86,7 +70,10 @@ func (s *Service) insertListing(tx *database.Tx, user *account.User, listingID, 
 	if err := deriveColumns(tx.DB, []*Listing{listing}, map[uuid.UUID]*collection.OwnedCard{card.ID: card}); err != nil {
 		return err
 	}
-	return tx.Create(listing).Error
+	if err := tx.Create(listing).Error; err != nil {
+		return err
+	}
+	return s.saveProTerms(tx, user, listing, terms)
 }
 
 // requireListable checks the free limit last, so that Pro is offered only when it would help.
@@ -110,7 +97,7 @@ func (s *Service) requireListable(tx *database.Tx, user *account.User, card *col
 
 // UpdateListing replaces the terms of an open listing. Raising the quantity undoes a withdrawal.
 func (s *Service) UpdateListing(ctx context.Context, userID, listingID uuid.UUID, terms Terms) (*Detail, error) {
-	return s.editListing(ctx, userID, listingID, func(listing *Listing, card *collection.OwnedCard) error {
+	return s.editListing(ctx, userID, listingID, func(tx *database.Tx, user *account.User, listing *Listing, card *collection.OwnedCard) error {
 		if err := listing.RequireOpen(); err != nil {
 			return err
 		}
@@ -125,22 +112,26 @@ func (s *Service) UpdateListing(ctx context.Context, userID, listingID uuid.UUID
 			listing.IsWithdrawn = false
 		}
 		listing.setTerms(terms)
-		return nil
+		return s.saveProTerms(tx, user, listing, terms)
 	})
 }
 
 // CloseListing withdraws the unreserved copies. The listing stays reserved while a trade holds the others,
 // and closes when that trade ends, whatever its outcome.
 func (s *Service) CloseListing(ctx context.Context, userID, listingID uuid.UUID) (*Detail, error) {
-	return s.editListing(ctx, userID, listingID, func(listing *Listing, _ *collection.OwnedCard) error {
+	return s.editListing(ctx, userID, listingID, func(_ *database.Tx, _ *account.User, listing *Listing, _ *collection.OwnedCard) error {
 		listing.IsWithdrawn = true
 		return nil
 	})
 }
 
-func (s *Service) editListing(ctx context.Context, userID, listingID uuid.UUID, edit func(*Listing, *collection.OwnedCard) error) (*Detail, error) {
+// editFunc changes listing, which belongs to the locked user and offers card.
+type editFunc func(tx *database.Tx, user *account.User, listing *Listing, card *collection.OwnedCard) error
+
+func (s *Service) editListing(ctx context.Context, userID, listingID uuid.UUID, edit editFunc) (*Detail, error) {
 	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		if _, err := account.LockUser(tx, userID); err != nil {
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
 			return err
 		}
 		listing, err := getOwnListing(tx.DB, userID, listingID)
@@ -152,7 +143,7 @@ func (s *Service) editListing(ctx context.Context, userID, listingID uuid.UUID, 
 			return err
 		}
 		wasClosed := listing.State == StateClosed
-		if err := edit(listing, card); err != nil || wasClosed {
+		if err := edit(tx, user, listing, card); err != nil || wasClosed {
 			return err
 		}
 		tx.AfterCommit(func(ctx context.Context) { s.onReduction(ctx, userID) })

@@ -46,6 +46,11 @@ const IS_RETRYABLE_BY_CODE: Record<RequestErrorCode, boolean> = {
   inaccurate_location: false,
   already_rated: false,
   rating_window_closed: false,
+  invalid_image: false,
+  invalid_receipt: false,
+  purchase_expired: false,
+  purchase_pending: true,
+  purchase_already_claimed: false,
 };
 
 export function isRequestError(value: unknown): value is RequestError {

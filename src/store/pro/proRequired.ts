@@ -6,6 +6,9 @@ import type {AppStartListening} from '../types';
 /** Opens Go Pro. `limit` names the free limit that was reached, if any. */
 export const proRequired = createAction<{limit?: LimitName}>('pro/required');
 
+/** Resumes or discards the actions that `useProAction` deferred. */
+export const goProClosed = createAction<{isPro: boolean}>('pro/closed');
+
 export function registerProListeners(startListening: AppStartListening) {
   startListening({
     matcher: isRejectedWithValue(),

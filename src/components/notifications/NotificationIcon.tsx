@@ -15,6 +15,7 @@ const APPEARANCES: Record<NotificationKind, {icon: IconName; tone: Tone}> = {
   meeting_reminder: {icon: 'alarm', tone: 'warning'},
   message: {icon: 'message-text', tone: 'accent'},
   rating_received: {icon: 'star', tone: 'warning'},
+  watch_alert: {icon: 'bell-ring', tone: 'success'},
 };
 
 interface NotificationIconProps {

@@ -59,6 +59,8 @@ export function registerNotificationListeners(
     effect: ({payload}, {dispatch}) => {
       if (payload.kind === 'rating_received') {
         dispatch(invalidateTags(['Me', 'Profiles']));
+      } else if (payload.kind === 'watch_alert') {
+        dispatch(invalidateTags(['Watchlist', 'Explore']));
       }
     },
   });

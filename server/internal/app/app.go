@@ -26,6 +26,7 @@ import (
 	"trocarta/server/internal/rating"
 	"trocarta/server/internal/realtime"
 	"trocarta/server/internal/safezone"
+	"trocarta/server/internal/stats"
 	"trocarta/server/internal/trade"
 )
 
@@ -44,6 +45,7 @@ type App struct {
 	AccountData    *accountdata.Service
 	Catalog        *catalog.Service
 	CatalogSync    *catalogsync.Service
+	Stats          *stats.Service
 	Jobs           *jobrun.Runner
 	SafeZones      *safezone.Service
 	Notifications  *notification.Service
@@ -89,6 +91,7 @@ func (a *App) wireServices() error {
 	a.Accounts = account.NewService(a.DB, cipher, a.Clock)
 	a.Catalog = catalog.NewService(a.DB, a.Clock, catalog.WithRestrictions(a.CatalogRestrictions))
 	a.CatalogSync = catalogsync.NewService(a.DB, a.Catalog, a.Clock)
+	a.Stats = stats.NewService(a.DB, a.Catalog, a.Clock)
 	a.Jobs = jobrun.NewRunner(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
 	a.Inventory = listing.NewInventory(publisher, a.Clock)
@@ -109,6 +112,7 @@ func (a *App) wireRouter() error {
 	handlers := httpapi.Handlers{
 		HealthHandlers:       httpapi.HealthHandlers{DB: a.DB},
 		CatalogHandlers:      httpapi.CatalogHandlers{Catalog: a.Catalog},
+		StatsHandlers:        httpapi.StatsHandlers{Stats: a.Stats},
 		AuthHandlers:         httpapi.AuthHandlers{Auth: a.Auth},
 		CollectionHandlers:   httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
 		ListingHandlers:      httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},

@@ -32,6 +32,7 @@ func (a *App) listJobs() []scheduledJob {
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
 		{name: "refresh catalog columns of listings", schedule: "@hourly", run: a.Listings.RefreshCatalogColumns},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},
+		a.scheduleQueue(a.Stats.BuildQueue()),
 	}
 	if a.CatalogSources != nil {
 		jobs = append(jobs, a.scheduleQueue(a.CatalogSync.BuildQueue(*a.CatalogSources, a.Logger)))

@@ -31,6 +31,7 @@ type Handlers struct {
 	CollectionHandlers
 	ListingHandlers
 	CatalogHandlers
+	StatsHandlers
 	SafeZoneHandlers
 	TradeHandlers
 	ChatHandlers

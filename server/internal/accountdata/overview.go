@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"trocarta/server/internal/account"
+	"trocarta/server/internal/billing"
 	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/listing"
@@ -32,6 +33,8 @@ type Overview struct {
 	FolderCount    int
 	ListingCount   int
 	OpenTradeCount int
+	// Purchase is nil for a user who has never subscribed.
+	Purchase *billing.Purchase
 }
 
 func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (*Overview, error) {
@@ -54,6 +57,9 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (*Overview,
 		return nil, err
 	}
 	if overview.OpenTradeCount, err = trade.CountOpenTrades(db, userID, s.clock()); err != nil {
+		return nil, err
+	}
+	if overview.Purchase, err = billing.FindLatestPurchase(db, userID); err != nil {
 		return nil, err
 	}
 	return &overview, nil

@@ -8,6 +8,7 @@ import (
 	"slices"
 
 	"trocarta/server/internal/auth"
+	"trocarta/server/internal/billing"
 	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/catalogsync"
 	"trocarta/server/internal/database"
@@ -39,10 +40,11 @@ func (c Config) IsOriginAllowed(origin string) bool {
 
 // Dependencies are the outside services. An entry point passes real ones or stand-ins.
 type Dependencies struct {
-	Clock      database.Clock
-	Logger     *slog.Logger
-	Mailer     auth.Mailer
-	PushSender notification.PushSender
+	Clock          database.Clock
+	Logger         *slog.Logger
+	Mailer         auth.Mailer
+	PushSender     notification.PushSender
+	StoreVerifiers billing.Verifiers
 	// CatalogSources is nil for a server that calls no data provider.
 	CatalogSources *catalogsync.Sources
 }

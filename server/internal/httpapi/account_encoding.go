@@ -50,6 +50,7 @@ func encodeUser(overview *accountdata.Overview, now time.Time) api.User {
 		BillingAccountID:       overview.User.BillingAccountID,
 		HasUsedTrial:           overview.User.HasUsedTrial,
 		SharesWatchlistOverlap: overview.User.SharesWatchlistOverlap,
+		Subscription:           encodeSubscription(overview.Purchase),
 		Limits: api.LimitCounts{
 			Folders:  account.FolderLimit.Maximum,
 			Regions:  account.RegionLimit.Maximum,

@@ -11,6 +11,7 @@ import (
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/accountdata"
 	"trocarta/server/internal/auth"
+	"trocarta/server/internal/billing"
 	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/catalogsync"
 	"trocarta/server/internal/chat"
@@ -39,6 +40,7 @@ type App struct {
 
 	Accounts       *account.Service
 	Auth           *auth.Service
+	Billing        *billing.Service
 	Inventory      *listing.Inventory
 	Listings       *listing.Service
 	CollectionSync *collectionsync.Service
@@ -94,6 +96,7 @@ func (a *App) wireServices() error {
 	a.Stats = stats.NewService(a.DB, a.Catalog, a.Clock)
 	a.Jobs = jobrun.NewRunner(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
+	a.Billing = billing.NewService(a.DB, cipher, a.StoreVerifiers, listing.UpdateOwnerBoosts, a.Clock, a.Logger)
 	a.Inventory = listing.NewInventory(publisher, a.Clock)
 	a.SafeZones = safezone.NewService(a.DB)
 	a.Pushes = notification.NewPushService(a.DB, cipher, a.PushSender, a.Clock, a.Logger)
@@ -124,6 +127,7 @@ func (a *App) wireRouter() error {
 		RatingHandlers:       httpapi.RatingHandlers{Ratings: a.Ratings, Clock: a.Clock},
 		ModerationHandlers:   httpapi.ModerationHandlers{Moderation: a.Moderation, Clock: a.Clock},
 	}
+	handlers.BillingHandlers = httpapi.BillingHandlers{Billing: a.Billing, Account: handlers.AccountHandlers}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {
 		return err

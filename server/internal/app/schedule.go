@@ -29,6 +29,7 @@ func (a *App) listJobs() []scheduledJob {
 		{name: "send meeting reminders", schedule: "* * * * *", run: a.Trades.SendReminders},
 		{name: "send due pushes", schedule: "* * * * *", run: a.Pushes.SendDuePushes},
 		{name: "delete old notifications", schedule: "@hourly", run: a.Notifications.DeleteOldNotifications},
+		{name: "recheck purchases", schedule: "* * * * *", run: a.Billing.RecheckDuePurchases},
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
 		{name: "refresh catalog columns of listings", schedule: "@hourly", run: a.Listings.RefreshCatalogColumns},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},

@@ -28,6 +28,7 @@ type Handlers struct {
 	HealthHandlers
 	AuthHandlers
 	AccountHandlers
+	BillingHandlers
 	CollectionHandlers
 	ListingHandlers
 	CatalogHandlers

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/apperror"
@@ -28,13 +29,12 @@ ORDER BY ` + exploreOrder + ` LIMIT ?`
 
 	explorePageSQL = `SELECT listings.* FROM (?) AS page JOIN listings USING (id)
 ORDER BY page.boosted DESC, page.created_at DESC, id DESC`
-
-	// isInAreaSQL tests the bounding box before the haversine distance, which costs more. CASE also hides
-	// the ranges from the planner, which would expect almost no match and sort the whole cell.
-	isInAreaSQL = `cell = area.cell AND CASE WHEN lat BETWEEN south AND north AND lng BETWEEN west AND east THEN
-	2 * asin(sqrt(sind((lat - center_lat) / 2) ^ 2 + cosd(lat) * cosd(center_lat) * sind((lng - center_lng) / 2) ^ 2))
-		<= radius_meters / ? END`
 )
+
+// isInAreaSQL tests the bounding box before the haversine distance, which costs more. CASE also hides
+// the ranges from the planner, which would expect almost no match and sort the whole cell.
+var isInAreaSQL = `cell = area.cell AND CASE WHEN lat BETWEEN south AND north AND lng BETWEEN west AND east THEN ` +
+	geo.BuildDistanceSQL("center_lat", "center_lng", "lat", "lng") + ` <= radius_meters END`
 
 // ExploreQuery selects listings. An empty field does not filter.
 type ExploreQuery struct {
@@ -49,6 +49,8 @@ type ExploreQuery struct {
 	// Viewport is nil for the whole of those regions.
 	Viewport *geo.Box
 	Cursor   *string
+	// predicate is a further SQL condition on listings, which Search sets.
+	predicate clause.Expression
 }
 
 // ExploreListings returns other users' active listings in the viewer's regions: boosted first, then newest.
@@ -57,6 +59,10 @@ func (s *Service) ExploreListings(ctx context.Context, viewerID uuid.UUID, query
 	if err != nil {
 		return database.Page[Detail]{}, err
 	}
+	return s.fetchExplorePage(ctx, viewer, query)
+}
+
+func (s *Service) fetchExplorePage(ctx context.Context, viewer *viewer, query ExploreQuery) (database.Page[Detail], error) {
 	matches, err := s.selectMatches(viewer, query, PageSize+1)
 	if err != nil {
 		return database.Page[Detail]{}, err
@@ -92,13 +98,16 @@ func (s *Service) selectMatches(viewer *viewer, query ExploreQuery, maxCount int
 
 // selectCandidates builds the subquery that matchesSQL runs for each area.
 func (s *Service) selectCandidates(viewer *viewer, query ExploreQuery, lastKey *sortKey) *gorm.DB {
-	candidates := s.db.Model(&Listing{}).Select("boosted, created_at, id, lat, lng").
+	candidates := s.db.Model(&Listing{}).Select("boosted, created_at, id, lat, lng, user_id").
 		Where("state = 'active'").
-		Where(isInAreaSQL, geo.EarthRadiusMeters).
+		Where(isInAreaSQL).
 		Where("user_id NOT IN ?", append([]uuid.UUID{viewer.ID}, viewer.separatedUserIDs...)).
 		Where("user_id NOT IN (SELECT id FROM users WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL)")
 	filters := map[string]any{"game_id": query.GameID, "condition": query.Condition, "finish": query.Finish, "set_code": query.SetCode}
 	candidates = candidates.Where(lo.OmitByValues(filters, []any{""}))
+	if query.predicate != nil {
+		candidates = candidates.Where(query.predicate)
+	}
 	if lastKey != nil {
 		candidates = candidates.Where("(boosted, created_at, id) < (?, ?, ?)", lastKey.Boosted, lastKey.CreatedAt, lastKey.ID)
 	}

@@ -24,6 +24,7 @@ const (
 	KindMeetingReminder Kind = "meeting_reminder"
 	KindMessage         Kind = "message"
 	KindRatingReceived  Kind = "rating_received"
+	KindWatchAlert      Kind = "watch_alert"
 )
 
 // Content is what a notification is about. It holds only references, and no user's text.

@@ -39,7 +39,7 @@ type Target struct {
 
 type pushText struct{ title, body string }
 
-// pushTexts is keyed by language and kind. {name} is the actor's display name.
+// pushTexts is keyed by language and kind. {name} is the actor's display name, and {card} the card's name.
 var pushTexts = map[string]map[Kind]pushText{
 	"es": {
 		KindTradeProposed:   {"Nueva propuesta", "{name} te propone un intercambio."},
@@ -53,6 +53,7 @@ var pushTexts = map[string]map[Kind]pushText{
 		KindMeetingReminder: {"Tu encuentro se acerca", "Falta poco para verte con {name}. Lleva tus cartas."},
 		KindMessage:         {"Nuevo mensaje", "{name} te escribió."},
 		KindRatingReceived:  {"Nueva valoración", "{name} valoró el intercambio."},
+		KindWatchAlert:      {"Una carta que buscas", "{name} publicó {card} cerca de ti."},
 	},
 	"en": {
 		KindTradeProposed:   {"New proposal", "{name} wants to trade with you."},
@@ -66,10 +67,12 @@ var pushTexts = map[string]map[Kind]pushText{
 		KindMeetingReminder: {"Your meetup is coming up", "You meet {name} soon. Bring your cards."},
 		KindMessage:         {"New message", "{name} wrote to you."},
 		KindRatingReceived:  {"New rating", "{name} rated your trade."},
+		KindWatchAlert:      {"A card on your watchlist", "{name} listed {card} near you."},
 	},
 }
 
-func buildPush(target Target, language, actorName string) Push {
+func buildPush(target Target, language, actorName, cardName string) Push {
 	text := pushTexts[language][target.Kind]
-	return Push{Title: text.title, Body: strings.ReplaceAll(text.body, "{name}", actorName), Target: target}
+	body := strings.NewReplacer("{name}", actorName, "{card}", cardName).Replace(text.body)
+	return Push{Title: text.title, Body: body, Target: target}
 }

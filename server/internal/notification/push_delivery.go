@@ -32,11 +32,13 @@ const claimStatement = `
 	)
 	SELECT claimed.id AS delivery_id, attempt_count, token_ciphertext, language,
 		notifications.id, kind, trade_id, listing_id, is_read, coalesce(actor.display_name, '') AS actor_name,
+		coalesce(CASE WHEN language = 'es' THEN card.name_es END, card.name, '') AS card_name,
 		` + isHiddenSQL + ` AS is_hidden
 	FROM claimed
 	JOIN push_tokens USING (session_id)
 	JOIN notifications ON notifications.id = claimed.notification_id
-	LEFT JOIN users actor ON actor.id = notifications.actor_id`
+	LEFT JOIN users actor ON actor.id = notifications.actor_id
+	LEFT JOIN catalog_cards card ON card.id = notifications.catalog_card_id`
 
 type delivery struct {
 	Target
@@ -47,6 +49,7 @@ type delivery struct {
 	IsRead          bool
 	IsHidden        bool
 	ActorName       string
+	CardName        string
 }
 
 // SendDuePushes sends until none is due. Replicas can run it at the same time, and it holds no
@@ -88,5 +91,5 @@ func (s *PushService) sendPush(ctx context.Context, claimed delivery) error {
 	}
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
-	return s.sender.SendPush(ctx, token, buildPush(claimed.Target, claimed.Language, claimed.ActorName))
+	return s.sender.SendPush(ctx, token, buildPush(claimed.Target, claimed.Language, claimed.ActorName, claimed.CardName))
 }

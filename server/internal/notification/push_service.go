@@ -10,20 +10,23 @@ import (
 
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
+	"trocarta/server/internal/jobrun"
 )
 
 // PushService holds the devices' tokens and sends the pushes that Service queues.
 type PushService struct {
-	db           *gorm.DB
-	cipher       *encryption.Cipher
-	sender       PushSender
-	clock        database.Clock
-	logger       *slog.Logger
-	workerSignal chan struct{}
+	*jobrun.Worker
+	db     *gorm.DB
+	cipher *encryption.Cipher
+	sender PushSender
+	clock  database.Clock
+	logger *slog.Logger
 }
 
 func NewPushService(db *gorm.DB, cipher *encryption.Cipher, sender PushSender, clock database.Clock, logger *slog.Logger) *PushService {
-	return &PushService{db: db, cipher: cipher, sender: sender, clock: clock, logger: logger, workerSignal: make(chan struct{}, 1)}
+	service := &PushService{db: db, cipher: cipher, sender: sender, clock: clock, logger: logger}
+	service.Worker = jobrun.NewWorker("send due pushes", service.SendDuePushes, logger)
+	return service
 }
 
 // SaveToken makes token the session's only one. Another session that held it loses it, with its queued pushes.
@@ -50,26 +53,4 @@ func (s *PushService) SaveToken(ctx context.Context, sessionID uuid.UUID, token,
 		}
 		return nil
 	})
-}
-
-// RunWorker sends pushes as soon as this replica commits them, until ctx ends.
-func (s *PushService) RunWorker(ctx context.Context) {
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case <-s.workerSignal:
-			if err := s.SendDuePushes(ctx); err != nil && ctx.Err() == nil {
-				s.logger.ErrorContext(ctx, "send pushes", "error", err)
-			}
-		}
-	}
-}
-
-// signalWorker never blocks: one pending signal covers every push committed before the worker reads it.
-func (s *PushService) signalWorker() {
-	select {
-	case s.workerSignal <- struct{}{}:
-	default:
-	}
 }

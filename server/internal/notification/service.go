@@ -61,7 +61,7 @@ func (s *Service) NotifyUsers(tx *database.Tx, content Content, recipientIDs ...
 			return result.Error
 		}
 		if result.RowsAffected > 0 {
-			tx.AfterCommit(func(context.Context) { s.pushes.signalWorker() })
+			tx.AfterCommit(s.pushes.SignalWorker)
 		}
 		s.publisher.PublishAfterCommit(tx, events.Event{Kind: events.KindNotificationsCreated, RecipientIDs: chunk, SubjectID: batchID})
 	}

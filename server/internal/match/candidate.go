@@ -1,0 +1,119 @@
+package match
+
+import (
+	"cmp"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"trocarta/server/internal/geo"
+	"trocarta/server/internal/listing"
+	"trocarta/server/internal/watchlist"
+)
+
+// These limits bound the work, whatever the number of listings.
+const (
+	// maxNearbyListingCount is divided equally among the viewer's watch items.
+	maxNearbyListingCount = 10_000
+	// maxCandidateCount is how many collectors have their watchlist compared with the viewer's listings.
+	maxCandidateCount = 1000
+	// maxOwnListingCount is how many of the viewer's newest listings are compared.
+	maxOwnListingCount = 2000
+	// maxSideListingCount lets both sides fit in one offer.
+	maxSideListingCount = 50
+)
+
+const (
+	selectTheirListingsSQL = `
+SELECT DISTINCT ON (nearby.user_id, watch_items.catalog_card_id)
+	nearby.user_id AS collector_id, nearby.id AS listing_id, nearby.lat, nearby.lng
+FROM watch_items CROSS JOIN LATERAL (?) AS nearby
+WHERE watch_items.user_id = ?
+ORDER BY nearby.user_id, watch_items.catalog_card_id, nearby.created_at DESC, nearby.id`
+
+	// selectMyListingsSQL is the only read of other users' watchlists. It skips a hidden one, which
+	// therefore cannot affect the ranking, and one whose owner cannot open it without Pro.
+	selectMyListingsSQL = `
+SELECT DISTINCT ON (watch_items.user_id, watch_items.catalog_card_id) watch_items.user_id AS collector_id, listings.id AS listing_id
+FROM users
+JOIN watch_items ON watch_items.user_id = users.id
+JOIN (
+	SELECT id, game_id, name_key, catalog_card_id, created_at FROM listings
+	WHERE user_id = ? AND state = 'active' ORDER BY created_at DESC, id DESC LIMIT ?
+) AS listings ON ` + watchlist.MatchesListingSQL + `
+WHERE users.id IN ? AND users.shares_watchlist_overlap AND users.pro_expires_at > ?
+ORDER BY watch_items.user_id, watch_items.catalog_card_id, listings.created_at DESC, listings.id`
+)
+
+// candidate is a collector who lists at least one card that the viewer watches.
+type candidate struct {
+	userID          uuid.UUID
+	distanceMeters  float64
+	theirListingIDs []uuid.UUID
+	myListingIDs    []uuid.UUID
+}
+
+type listingRow struct {
+	CollectorID uuid.UUID
+	ListingID   uuid.UUID
+	Position    geo.Point `gorm:"embedded"`
+}
+
+// listCandidates returns them in no order, without myListingIDs.
+func listCandidates(db *gorm.DB, search *listing.Search) ([]*candidate, error) {
+	viewerID := search.GetViewer().ID
+	itemCount, err := watchlist.CountItems(db, viewerID)
+	if err != nil || itemCount == 0 {
+		return nil, err
+	}
+	nearbyListings, err := search.SelectListings(gorm.Expr(watchlist.MatchesListingSQL), maxNearbyListingCount/itemCount)
+	if err != nil {
+		return nil, err
+	}
+	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectTheirListingsSQL, nearbyListings, viewerID))
+	return lo.MapToSlice(rowsByCollector, func(userID uuid.UUID, rows []listingRow) *candidate {
+		return &candidate{userID: userID, distanceMeters: search.GetDistanceMeters(rows[0].Position), theirListingIDs: getListingIDs(rows)}
+	}), err
+}
+
+// addOverlaps sets myListingIDs on each candidate.
+func addOverlaps(db *gorm.DB, viewerID uuid.UUID, candidates []*candidate, now time.Time) error {
+	collectorIDs := lo.Map(candidates, func(collector *candidate, _ int) uuid.UUID { return collector.userID })
+	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectMyListingsSQL, viewerID, maxOwnListingCount, collectorIDs, now))
+	for _, collector := range candidates {
+		collector.myListingIDs = getListingIDs(rowsByCollector[collector.userID])
+	}
+	return err
+}
+
+func fetchRowsByCollector(query *gorm.DB) (map[uuid.UUID][]listingRow, error) {
+	var rows []listingRow
+	err := query.Scan(&rows).Error
+	return lo.GroupBy(rows, func(row listingRow) uuid.UUID { return row.CollectorID }), err
+}
+
+// getListingIDs deduplicates, because a pinned and an unpinned item can match the same listing.
+func getListingIDs(rows []listingRow) []uuid.UUID {
+	return lo.Slice(lo.UniqMap(rows, func(row listingRow, _ int) uuid.UUID { return row.ListingID }), 0, maxSideListingCount)
+}
+
+func takeBestCandidates(candidates []*candidate, maxCount int) []*candidate {
+	return lo.Slice(slices.SortedFunc(slices.Values(candidates), compareCandidates), 0, maxCount)
+}
+
+// compareCandidates puts two-way matches first, then those with more cards, then the nearest.
+func compareCandidates(left, right *candidate) int {
+	return cmp.Or(
+		cmp.Compare(right.countDirections(), left.countDirections()),
+		cmp.Compare(right.countCards(), left.countCards()),
+		cmp.Compare(left.distanceMeters, right.distanceMeters),
+		slices.Compare(left.userID[:], right.userID[:]),
+	)
+}
+
+func (c *candidate) countDirections() int { return lo.Ternary(len(c.myListingIDs) > 0, 2, 1) }
+
+func (c *candidate) countCards() int { return len(c.theirListingIDs) + len(c.myListingIDs) }

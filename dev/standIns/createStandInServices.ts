@@ -1,4 +1,5 @@
 import type {PlatformServices} from '../../src/types/platformServices';
+import {createFakeBillingService} from './billing';
 import {createStandInConnectivity} from './connectivity';
 import {createStandInLocationService} from './location';
 import StandInMapView from './map/StandInMapView';
@@ -29,6 +30,7 @@ export function createStandInServices(apiBaseUrl: string) {
     haptics: createRecordingHaptics(),
     share: createRecordingShareService(),
     push: createFakePushService(),
+    billing: createFakeBillingService(),
     crashReporter: createRecordingCrashReporter(),
     CachedImage: StandInCachedImage,
     MapView: StandInMapView,

@@ -11,6 +11,7 @@ import {localeService} from './locale';
 import {createLocationService} from './location';
 import {shareService} from './share';
 import {tokenStorage} from './tokenStorage';
+import {unavailableBillingService} from './unavailableBilling';
 import {unavailablePushService} from './unavailablePush';
 
 const STORAGE_DATABASE_NAME = 'trocarta';
@@ -29,6 +30,7 @@ export function createNativeServices({
     haptics: hapticsService,
     share: shareService,
     push: unavailablePushService,
+    billing: unavailableBillingService,
     crashReporter,
     CachedImage,
     MapView: GoogleMapView,

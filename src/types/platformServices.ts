@@ -167,6 +167,7 @@ export interface PlatformServices {
   haptics: HapticsService;
   share: ShareService;
   push: PushService;
+  billing: BillingService;
   crashReporter: CrashReporter;
   CachedImage: ComponentType<CachedImageProps>;
   MapView: ComponentType<MapViewProps>;

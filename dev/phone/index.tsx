@@ -4,6 +4,8 @@ import {AppRegistry, DevSettings, NativeModules} from 'react-native';
 import App from '../../App';
 import {name as appName} from '../../app.json';
 import {createNativeServices} from '../../src/native/createNativeServices';
+import {BILLING_ANSWERS, createFakeBillingService} from '../standIns/billing';
+import {fetchServerTime} from '../standIns/fetchServerTime';
 import {pollPushes, type SentPush} from '../standIns/pollPushes';
 import {createFakePushService} from '../standIns/push';
 
@@ -27,12 +29,23 @@ DevSettings.addMenuItem('Tap the latest push', () => {
   }
 });
 
+const billing = createFakeBillingService({
+  getTime: () => fetchServerTime(apiBaseUrl),
+});
+
+BILLING_ANSWERS.forEach(answer =>
+  DevSettings.addMenuItem(`Store's answer: ${answer}`, () =>
+    billing.setAnswer(answer),
+  ),
+);
+
 const platformServices = {
   ...createNativeServices({
     apiBaseUrl,
     crashReporter: {reportError: error => console.error(error)},
   }),
   push,
+  billing,
 };
 
 const Root = () => <App platformServices={platformServices} />;

@@ -1,6 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {PlatformServices} from '../../src/types/platformServices';
+import {createFakeBillingService} from '../standIns/billing';
 import {createStandInServices} from '../standIns/createStandInServices';
+import {fetchServerTime} from '../standIns/fetchServerTime';
 import {createFakePushService} from '../standIns/push';
 import {API_BASE_URL} from './apiBaseUrl';
 import {deviceState, getPushToken, updateDeviceState} from './deviceState';
@@ -9,8 +11,14 @@ import {deviceState, getPushToken, updateDeviceState} from './deviceState';
 export function createPreviewServices(): PlatformServices {
   const standIns = createStandInServices(API_BASE_URL);
   const push = createFakePushService(getPushToken(deviceState.getValue()));
+  const billing = createFakeBillingService({
+    initialReceipts: deviceState.getValue().receipts,
+    onReceiptsChange: receipts => updateDeviceState({receipts}),
+    getTime: () => fetchServerTime(API_BASE_URL),
+  });
 
   deviceState.subscribe(state => {
+    billing.setAnswer(state.billingAnswer);
     standIns.connectivity.setConnected(state.isConnected);
     standIns.location.setLocation(state.location);
     if (state.pendingPush !== null) {
@@ -22,6 +30,7 @@ export function createPreviewServices(): PlatformServices {
   return {
     ...standIns,
     push,
+    billing,
     tokenStorage: {
       getToken: async () => deviceState.getValue().token,
       setToken: async token => updateDeviceState({token}),

@@ -1,4 +1,6 @@
+import type {PurchaseReceipt} from '../../src/services/generatedApi';
 import type {DeviceLocale, PushMessage} from '../../src/types/platformServices';
+import type {BillingAnswer} from '../standIns/billing';
 import {createObservable} from '../standIns/createObservable';
 import {MADRID_CENTER, type SimulatedLocation} from '../standIns/location';
 
@@ -10,6 +12,9 @@ export interface DeviceState {
   isConnected: boolean;
   location: SimulatedLocation;
   locale: DeviceLocale;
+  billingAnswer: BillingAnswer;
+  /** The purchases of the phone's store account. */
+  receipts: PurchaseReceipt[];
   /** Set by the panel or a test; the phone delivers it and resets it to null. */
   pendingPush: PushMessage | null;
 }
@@ -38,6 +43,8 @@ function readDeviceState(): DeviceState {
     isConnected: true,
     location: MADRID_CENTER,
     locale: {languageCode: 'es', countryCode: 'ES'},
+    billingAnswer: 'grant',
+    receipts: [],
     pendingPush: null,
     ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
   };

@@ -80,7 +80,7 @@ test('new profile, settings and Go Pro', async ({openApp}) => {
   await captureScene(page, 'account-region');
   await page.getByRole('button', {name: 'Cerrar', exact: true}).last().click();
 
-  await pressButton(page, /^Plan/);
+  await pressButton(page, /^Suscripción/);
   await captureScene(page, 'account-go-pro', SMALL);
 
   await setConnected(page, false);

@@ -8,7 +8,7 @@ import {useAppDispatch} from './useAppDispatch';
 import {useAppSelector} from './useAppSelector';
 
 /**
- * Defers `action` until Go Pro closes: it runs if the user is then Pro, and is
+ * Defers `action` until Go Pro closes: it runs if the user became Pro there, and is
  * discarded otherwise. The calling component must stay mounted meanwhile.
  */
 export function useProAction<Args extends unknown[]>(
@@ -34,7 +34,7 @@ export function useProAction<Args extends unknown[]>(
         actionCreator: goProClosed,
         effect: async ({payload}, {unsubscribe}) => {
           unsubscribe();
-          if (payload.isPro) {
+          if (payload.hasUpgraded) {
             await latestAction.current(...args);
           }
         },

@@ -7,6 +7,7 @@ import {useEffect, useMemo, useState} from 'react';
 import NotificationHost from '../components/notifications/NotificationHost';
 import {useAppDispatch} from '../hooks/useAppDispatch';
 import {useAppSelector} from '../hooks/useAppSelector';
+import {useProExpiry} from '../hooks/useProExpiry';
 import {useTheme} from '../hooks/useTheme';
 import {proRequired} from '../store/pro/proRequired';
 import {selectSessionStatus} from '../store/session/sessionSlice';
@@ -31,6 +32,7 @@ function RootNavigator() {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const status = useAppSelector(selectSessionStatus);
   const [isReady, setIsReady] = useState(false);
+  useProExpiry();
 
   useEffect(
     () =>

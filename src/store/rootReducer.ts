@@ -4,6 +4,7 @@ import {chatSlice} from './chat/chatSlice';
 import {collectionSlice} from './collection/collectionSlice';
 import {recentCardsSlice} from './collection/recentCardsSlice';
 import {connectionSlice} from './connection/connectionSlice';
+import {purchaseSlice} from './pro/purchaseSlice';
 import {sessionEnded} from './session/sessionActions';
 import {sessionSlice} from './session/sessionSlice';
 import {settingsSlice} from './settings/settingsSlice';
@@ -13,6 +14,7 @@ const combinedReducer = combineReducers({
   chat: chatSlice.reducer,
   collection: collectionSlice.reducer,
   connection: connectionSlice.reducer,
+  purchase: purchaseSlice.reducer,
   recentCards: recentCardsSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,

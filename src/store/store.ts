@@ -18,6 +18,7 @@ import {registerConnectionListeners} from './connection/connectionListeners';
 import {createSocketHandlers} from './connection/socketActions';
 import {registerNotificationListeners} from './notifications/notificationListeners';
 import {registerProListeners} from './pro/proRequired';
+import {registerPurchaseListeners} from './pro/purchaseListeners';
 import {rootReducer} from './rootReducer';
 import {registerSessionListeners} from './session/sessionListeners';
 import {selectCredentials} from './session/sessionSlice';
@@ -62,6 +63,7 @@ export function createStore(platform: PlatformServices): AppStore {
   registerSettingsListeners(startListening);
   registerConnectionListeners(startListening);
   registerProListeners(startListening);
+  registerPurchaseListeners(startListening);
   registerCollectionListeners(startListening);
   registerRecentCardsListeners(startListening);
   registerTradeListeners(startListening);

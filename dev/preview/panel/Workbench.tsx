@@ -1,3 +1,4 @@
+import BillingSection from './BillingSection';
 import ClockSection from './ClockSection';
 import DeviceSection from './DeviceSection';
 import LocationSection from './LocationSection';
@@ -21,6 +22,7 @@ const Workbench = () => {
         <SignInCodeSection />
         <LocationSection />
         <DeviceSection />
+        <BillingSection />
         <ClockSection />
         <PushSection key={storageName} />
       </aside>

@@ -9,6 +9,7 @@ import Panel from '../shared/Panel';
 const BENEFITS = [
   {key: 'unlimited', icon: 'infinity'},
   {key: 'alerts', icon: 'bell-ring-outline'},
+  {key: 'matches', icon: 'swap-horizontal'},
   {key: 'boost', icon: 'rocket-launch-outline'},
   {key: 'filters', icon: 'tune-variant'},
   {key: 'photos', icon: 'camera-outline'},

@@ -18,7 +18,16 @@ function ProHero({limit}: ProHeroProps) {
   const {t} = useTranslation(['pro', 'common']);
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const {limits} = useCurrentUser();
+  const {isPro, limits} = useCurrentUser();
+
+  function getSubtitle() {
+    if (isPro) {
+      return t('active.tagline');
+    }
+    return limit === undefined
+      ? t('tagline')
+      : t(`limit.${limit}`, {count: limits[limit]});
+  }
 
   return (
     <HeroGradient glowColor={colors.proGlow}>
@@ -33,9 +42,7 @@ function ProHero({limit}: ProHeroProps) {
         </AppText>
         <View>
           <AppText color="secondary" align="center">
-            {limit === undefined
-              ? t('tagline')
-              : t(`limit.${limit}`, {count: limits[limit]})}
+            {getSubtitle()}
           </AppText>
           <AppText color="secondary" align="center">
             {t('noLimits')}

@@ -1,33 +1,24 @@
-import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import ProActions from '../../components/pro/ProActions';
 import ProBenefits from '../../components/pro/ProBenefits';
 import ProHero from '../../components/pro/ProHero';
 import ActionBar from '../../components/shared/ActionBar';
-import AppText from '../../components/shared/AppText';
-import Button from '../../components/shared/Button';
+import HeroScroll from '../../components/shared/HeroScroll';
 import Screen from '../../components/shared/Screen';
+import {useCloseOnUpgrade} from '../../hooks/useCloseOnUpgrade';
 import type {RootScreenProps} from '../../navigation/routes';
 
 function GoProScreen({navigation, route}: RootScreenProps<'GoPro'>) {
   const {limit} = route.params;
-  const {t} = useTranslation('pro');
+  useCloseOnUpgrade();
 
   return (
     <Screen tone="hero">
-      <ProHero limit={limit} />
-      <ScrollView>
+      <HeroScroll>
+        <ProHero limit={limit} />
         <ProBenefits />
-      </ScrollView>
+      </HeroScroll>
       <ActionBar>
-        <View>
-          <AppText variant="bodyStrong" align="center">
-            {t('unavailable')}
-          </AppText>
-          <AppText variant="metadata" color="secondary" align="center">
-            {t(`workaround.${limit ?? 'none'}`)}
-          </AppText>
-        </View>
-        <Button label={t('dismiss')} onPress={() => navigation.goBack()} />
+        <ProActions limit={limit} onDismiss={() => navigation.goBack()} />
       </ActionBar>
     </Screen>
   );

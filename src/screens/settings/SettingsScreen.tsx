@@ -11,11 +11,13 @@ import ScreenScroll from '../../components/shared/ScreenScroll';
 import SectionLabel from '../../components/shared/SectionLabel';
 import Avatar from '../../components/user/Avatar';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useRenewalText} from '../../hooks/useRenewalText';
 import type {RootScreenProps} from '../../navigation/routes';
 
 function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
   const {t} = useTranslation(['settings', 'safety']);
   const user = useCurrentUser();
+  const renewalText = useRenewalText();
 
   return (
     <Screen>
@@ -33,9 +35,8 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
             icon="crown-outline"
             title={t('plan.title')}
             value={t(user.isPro ? 'plan.pro' : 'plan.free')}
-            onPress={
-              user.isPro ? undefined : () => navigation.navigate('GoPro', {})
-            }
+            subtitle={renewalText}
+            onPress={() => navigation.navigate('GoPro', {})}
           />
         </Panel>
         <SectionLabel label={t('sections.market')} />

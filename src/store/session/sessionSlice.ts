@@ -24,8 +24,14 @@ const initialState: SessionState = {
   endReason: null,
 };
 
-const {getMe, updateMe, completeOnboarding, saveRegion, deleteRegion} =
-  generatedApi.endpoints;
+const {
+  getMe,
+  updateMe,
+  completeOnboarding,
+  saveRegion,
+  deleteRegion,
+  submitPurchase,
+} = generatedApi.endpoints;
 
 const isUserResponse = isAnyOf(
   getMe.matchFulfilled,
@@ -33,6 +39,7 @@ const isUserResponse = isAnyOf(
   completeOnboarding.matchFulfilled,
   saveRegion.matchFulfilled,
   deleteRegion.matchFulfilled,
+  submitPurchase.matchFulfilled,
 );
 
 function getSessionStatus({
@@ -66,6 +73,11 @@ export const sessionSlice = createSlice({
     userCached(state) {
       state.isUserCached = state.user !== null;
     },
+    proExpired(state) {
+      if (state.user !== null) {
+        state.user.isPro = false;
+      }
+    },
     credentialsReceived(state, action: PayloadAction<Credentials>) {
       state.credentials = action.payload;
       state.endReason = null;
@@ -95,7 +107,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {sessionRestored, userCached, credentialsReceived} =
+export const {sessionRestored, userCached, proExpired, credentialsReceived} =
   sessionSlice.actions;
 export const {
   selectSessionStatus,

@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {usePurchase} from '../../hooks/usePurchase';
+import type {StoreProduct} from '../../types/platformServices';
+import {getTrialDays} from '../../utils/subscription';
+import Banner from '../shared/Banner';
+import Button from '../shared/Button';
+import PlanSummary from './PlanSummary';
+import PurchaseNotice from './PurchaseNotice';
+
+interface PurchaseActionsProps {
+  product: StoreProduct;
+}
+
+function PurchaseActions({product}: PurchaseActionsProps) {
+  const {t} = useTranslation('pro');
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const purchase = usePurchase(product);
+  const {outcome, isBusy, unfinishedStatus} = purchase;
+  const count = getTrialDays(user, product);
+
+  // Offering the product again would charge the user twice.
+  if (unfinishedStatus === 'paid') {
+    return (
+      <>
+        <Banner
+          tone={isBusy ? 'accent' : 'warning'}
+          message={t(isBusy ? 'notice.activating' : 'notice.paid')}
+        />
+        <Button
+          label={t('actions.activate')}
+          isLoading={isBusy}
+          onPress={purchase.retryActivation}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <PurchaseNotice
+        outcome={outcome}
+        isPaymentPending={unfinishedStatus === 'pending'}
+      />
+      <PlanSummary
+        title={t(`price.${product.period}`, {price: product.localizedPrice})}
+        detail={count > 0 ? t('terms.trial', {count}) : t('terms.paid')}
+      />
+      <View>
+        <Button
+          label={
+            count > 0
+              ? t('actions.startTrial', {count})
+              : t('actions.subscribe')
+          }
+          isDisabled={isBusy || !isOnline}
+          onPress={purchase.startPurchase}
+        />
+        <Button
+          variant="text"
+          size="compact"
+          label={t('actions.restore')}
+          isDisabled={isBusy || !isOnline}
+          onPress={purchase.restorePurchase}
+        />
+      </View>
+    </>
+  );
+}
+
+export default PurchaseActions;

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import type {PurchaseOutcome} from '../../store/pro/purchaseThunks';
+import Banner from '../shared/Banner';
+
+const TONE_BY_STATUS = {
+  cancelled: 'neutral',
+  nothingToRestore: 'neutral',
+  refused: 'error',
+  unavailable: 'error',
+} as const;
+
+interface PurchaseNoticeProps {
+  outcome: PurchaseOutcome | null;
+  isPaymentPending: boolean;
+}
+
+function PurchaseNotice({outcome, isPaymentPending}: PurchaseNoticeProps) {
+  const {t} = useTranslation(['pro', 'errors']);
+  const pendingBanner = isPaymentPending ? (
+    <Banner icon="clock-outline" message={t('notice.pending')} />
+  ) : null;
+
+  if (outcome === null) {
+    return pendingBanner;
+  }
+  switch (outcome.status) {
+    case 'activated':
+    case 'unfinished':
+      return pendingBanner;
+    case 'failed':
+      return <Banner tone="error" message={t(`errors:${outcome.code}`)} />;
+    default:
+      return (
+        <Banner
+          tone={TONE_BY_STATUS[outcome.status]}
+          message={t(`notice.${outcome.status}`)}
+        />
+      );
+  }
+}
+
+export default PurchaseNotice;

@@ -23,7 +23,7 @@ export function useListingText() {
 
   /** Positions are rounded to about 1 km, so a finer distance would be false precision. */
   function describeDistance(
-    {distanceKm}: Listing,
+    {distanceKm}: Pick<Listing, 'distanceKm'>,
     key: 'distance' | 'approximateDistance',
   ): string {
     return Math.round(distanceKm) <= 1

@@ -22,7 +22,8 @@ export type RootStackParamList = {
 
   /** `folderKey` is a folder id, `all` or `unfiled`. */
   Folder: {folderKey: string; isSearchFocused?: boolean};
-  CatalogSearch: {folderId: string | null};
+  /** With `isForWatchlist`, a result is watched instead of added to `folderId`. */
+  CatalogSearch: {folderId: string | null; isForWatchlist?: boolean};
   AddCard: {card: CatalogCard; folderId: string | null};
   CardDetail: {ownedCardId: string};
   EditCard: {ownedCardId: string};

@@ -3,6 +3,8 @@ import CatalogSearchScreen from '../screens/catalog/CatalogSearchScreen';
 import CardDetailScreen from '../screens/collection/CardDetailScreen';
 import EditCardScreen from '../screens/collection/EditCardScreen';
 import FolderScreen from '../screens/collection/FolderScreen';
+import MissingCardsScreen from '../screens/stats/MissingCardsScreen';
+import StatsScreen from '../screens/stats/StatsScreen';
 import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
 export function renderCollectionScreens() {
@@ -21,6 +23,8 @@ export function renderCollectionScreens() {
         component={EditCardScreen}
         options={SLIDE_UP_OPTIONS}
       />
+      <RootStack.Screen name="Stats" component={StatsScreen} />
+      <RootStack.Screen name="MissingCards" component={MissingCardsScreen} />
     </RootStack.Group>
   );
 }

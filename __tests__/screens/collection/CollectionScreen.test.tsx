@@ -127,3 +127,14 @@ describe('with the sync host', () => {
     );
   });
 });
+
+test.each([
+  ['Cartas que sigo', 'Watchlist'],
+  ['Estadísticas', 'Stats'],
+])('the header button %s opens %s', async (label, name) => {
+  const {navigationRequests} = await renderScreen(CollectionScreen, {api});
+
+  await pressButton(label);
+
+  expect(navigationRequests).toEqual([{name}]);
+});

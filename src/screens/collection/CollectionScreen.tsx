@@ -21,6 +21,7 @@ import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCollectionRefresh} from '../../hooks/useCollectionRefresh';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useProAction} from '../../hooks/useProAction';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {ALL_CARDS_KEY, UNFILED_KEY} from '../../services/collection/browsing';
@@ -33,7 +34,7 @@ import {
 import type {Theme} from '../../theme/theme';
 
 function CollectionScreen() {
-  const {t} = useTranslation(['collection', 'folders']);
+  const {t} = useTranslation(['collection', 'folders', 'stats', 'watchlist']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {colors} = useTheme();
@@ -45,6 +46,10 @@ function CollectionScreen() {
   const isFolderLimitReached = useAppSelector(selectIsFolderLimitReached);
   const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
   const [isOrganizing, setIsOrganizing] = useState(false);
+  const {openGoPro} = useProAction(
+    () => setIsNameSheetVisible(true),
+    'folders',
+  );
   if (isOrganizing && folderIds.length === 0) {
     setIsOrganizing(false);
   }
@@ -57,7 +62,7 @@ function CollectionScreen() {
 
   function startNewFolder() {
     if (isFolderLimitReached) {
-      navigation.navigate('GoPro', {limit: 'folders'});
+      openGoPro();
     } else {
       setIsNameSheetVisible(true);
     }
@@ -120,12 +125,26 @@ function CollectionScreen() {
         tone="hero"
         title={t('title')}
         actions={
-          <Touchable
-            aria-label={t('openProfile')}
-            onPress={() => navigation.navigate('Profile', {userId: user.id})}
-            style={styles.avatar}>
-            <Avatar user={user} />
-          </Touchable>
+          <>
+            <IconButton
+              icon="eye-outline"
+              color="onHero"
+              label={t('watchlist:title')}
+              onPress={() => navigation.navigate('Watchlist')}
+            />
+            <IconButton
+              icon="chart-line"
+              color="onHero"
+              label={t('stats:title')}
+              onPress={() => navigation.navigate('Stats')}
+            />
+            <Touchable
+              aria-label={t('openProfile')}
+              onPress={() => navigation.navigate('Profile', {userId: user.id})}
+              style={styles.avatar}>
+              <Avatar user={user} />
+            </Touchable>
+          </>
         }
       />
       <FlatList

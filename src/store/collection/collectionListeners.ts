@@ -1,4 +1,5 @@
 import {isAnyOf} from '@reduxjs/toolkit';
+import {generatedApi} from '../../services/generatedApi';
 import {
   appForegrounded,
   connectionRestored,
@@ -53,6 +54,13 @@ export function registerCollectionListeners(startListening: AppStartListening) {
     ),
     effect: (_action, {dispatch}) => {
       dispatch(syncCollection());
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(resultsReceived, collectionChanged, tradeStateChanged),
+    effect: (_action, {dispatch}) => {
+      dispatch(generatedApi.util.invalidateTags(['Stats']));
     },
   });
 }

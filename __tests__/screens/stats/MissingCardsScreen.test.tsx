@@ -1,0 +1,66 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import MissingCardsScreen from '../../../src/screens/stats/MissingCardsScreen';
+import {buildCatalogCard, buildPage, buildUser} from '../../support/factories';
+import {setUpFakeApi} from '../../support/fakeApi';
+import {renderScreen} from '../../support/render';
+
+const api = setUpFakeApi();
+const card = buildCatalogCard({id: 'gengar', name: 'Gengar', nameEs: null});
+const watchItem = {
+  catalogCardId: card.id,
+  card,
+  alertsOn: true,
+  isPrintingPinned: false,
+  nearbyListingCount: 0,
+};
+
+function renderMissingCards(cards) {
+  api.respond('GET /stats/missing-cards', buildPage(cards));
+  api.respondByDefault('GET /watchlist', buildPage([]));
+  const set = {
+    gameId: 'pokemon',
+    setCode: 'fo',
+    setName: 'Fossil',
+    ownedCount: 1,
+    cardCount: 1 + cards.length,
+  };
+  return renderScreen(MissingCardsScreen, {
+    api,
+    user: buildUser({isPro: true}),
+    params: {set},
+  });
+}
+
+test('one tap watches a missing card', async () => {
+  api.respond('PUT /watchlist/:id', watchItem);
+  await renderMissingCards([card]);
+
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Seguir Gengar', disabled: false}),
+  );
+
+  await waitFor(() =>
+    expect(api.getRequests('PUT /watchlist/gengar')).toHaveLength(1),
+  );
+});
+
+test('a card on a later watchlist page shows as watched, with no request for its row', async () => {
+  api.handle('GET /watchlist', ({query}) => ({
+    body: query.cursor
+      ? buildPage([watchItem])
+      : {items: [], nextCursor: 'next'},
+  }));
+
+  await renderMissingCards([card]);
+
+  expect(
+    await screen.findByRole('button', {name: 'Dejar de seguir Gengar'}),
+  ).toBeOnTheScreen();
+  expect(api.getRequests('GET /watchlist/:id')).toEqual([]);
+});
+
+test('a set without missing cards is complete', async () => {
+  await renderMissingCards([]);
+
+  expect(await screen.findByText('¡Edición completa!')).toBeOnTheScreen();
+});

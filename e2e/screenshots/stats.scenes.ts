@@ -1,0 +1,86 @@
+import {captureScene} from '../support/captureScene';
+import {addCard} from '../support/cards';
+import {failRoute, stallRoute} from '../support/interception';
+import {fulfillHistory, openStats, pressChart} from '../support/stats';
+import {expect, test} from '../support/test';
+import {createUser} from '../support/users';
+
+const HISTORY_FACTORS = Array.from(
+  {length: 61},
+  (_, index) => 1 - (60 - index) / 400 + Math.sin(60 - index) / 150,
+);
+
+test('statistics and missing cards in pesos', async ({openApp}) => {
+  const user = await createUser({isPro: true, currency: 'COP'});
+  await addCard(user, {finish: 'foil', quantity: 12});
+  for (const query of ['Gengar', 'Mew ex', 'Lugia']) {
+    await addCard(user, {query});
+  }
+  await addCard(user, {game: 'magic', query: 'Sol Ring', quantity: 2});
+  await addCard(user, {game: 'lorcana', query: 'Elsa'});
+  await addCard(user, {game: 'yugioh', query: 'Dark Magician'});
+  const page = await openApp(user);
+  await fulfillHistory(page, user, HISTORY_FACTORS);
+  await openStats(page);
+  await expect(page.getByText(/en 30 días/)).toBeVisible();
+  await captureScene(page, 'stats', {includeSmall: true});
+
+  await pressChart(page, 0.6);
+  await captureScene(page, 'stats-scrub');
+  await page.mouse.up();
+
+  await page
+    .getByText(/más valiosas/)
+    .evaluate(element => element.scrollIntoView());
+  await captureScene(page, 'stats-top-cards', {includeSmall: true});
+
+  await page.getByRole('button', {name: /^Ver las/}).click();
+  await captureScene(page, 'stats-sets');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /tienes/})
+    .first()
+    .click();
+  await page
+    .getByRole('button', {name: /^Seguir /})
+    .first()
+    .click();
+  await captureScene(page, 'stats-missing', {includeSmall: true});
+});
+
+test('first day', async ({openApp}) => {
+  const user = await createUser({isPro: true});
+  await addCard(user, {finish: 'foil'});
+  const page = await openApp(user);
+  await openStats(page);
+  await expect(page.getByText(/Vuelve mañana/)).toBeVisible();
+  await captureScene(page, 'stats-first-day');
+});
+
+test('failed, empty and loading statistics', async ({openApp}) => {
+  const page = await openApp(await createUser({isPro: true}));
+  await stallRoute(page, 'GET /stats');
+  await openStats(page);
+  await captureScene(page, 'stats-loading');
+
+  await failRoute(page, 'GET /stats');
+  await page.reload();
+  await openStats(page);
+  await expect(page.getByRole('button', {name: 'Reintentar'})).toBeVisible();
+  await captureScene(page, 'stats-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', {name: 'Reintentar'}).click();
+  await expect(page.getByText('Aún no hay nada que medir')).toBeVisible();
+  await captureScene(page, 'stats-empty');
+});
+
+test('free user', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await expect(page.getByText('Añade tu primera carta')).toBeVisible();
+  await captureScene(page, 'stats-entry', {includeSmall: true});
+
+  await openStats(page);
+  await captureScene(page, 'stats-free', {includeSmall: true});
+});

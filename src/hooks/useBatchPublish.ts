@@ -7,6 +7,7 @@ import {
   type PublishReport,
 } from '../store/listings/publishCards';
 import {useAppDispatch} from './useAppDispatch';
+import {useProAction} from './useProAction';
 import {useToast} from './useToast';
 
 type BatchState =
@@ -20,23 +21,39 @@ export function useBatchPublish() {
   const {showToast} = useToast();
   const [state, setState] = useState<BatchState>({status: 'idle'});
   const controller = useRef<AbortController | null>(null);
+  const {resumeAfterPurchase} = useProAction(startBatch);
 
   useEffect(() => () => controller.current?.abort(), []);
 
-  async function startBatch(items: CollectionItem[], terms: BatchTerms) {
+  /** A resumed batch adds its results to `earlierReport`. */
+  async function startBatch(
+    items: CollectionItem[],
+    terms: BatchTerms,
+    earlierReport?: PublishReport,
+  ): Promise<void> {
     const onProgress = (processedCount: number) =>
       setState({status: 'running', processedCount, totalCount: items.length});
     controller.current = new AbortController();
     onProgress(0);
-    const report = await dispatch(
+    const result = await dispatch(
       publishCards(items, terms, {
         signal: controller.current.signal,
         onProgress,
       }),
     );
+    const report = {
+      ...result,
+      publishedCount:
+        (earlierReport?.publishedCount ?? 0) + result.publishedCount,
+      skippedCards: [
+        ...(earlierReport?.skippedCards ?? []),
+        ...result.skippedCards,
+      ],
+    };
     setState({status: 'finished', report});
     // Go Pro covers the report until the user returns.
     if (report.stopCode === 'limit_reached') {
+      resumeAfterPurchase(report.remainingItems, terms, report);
       showToast({
         message: t('batch.published', {count: report.publishedCount}),
         tone: 'info',

@@ -1,11 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useProAction} from '../../hooks/useProAction';
 import {useRegionActions} from '../../hooks/useRegionActions';
 import type {Region} from '../../services/generatedApi';
-import {proRequired} from '../../store/pro/proRequired';
 import AppText from '../shared/AppText';
 import Banner from '../shared/Banner';
 import BottomSheet from '../shared/BottomSheet';
@@ -32,13 +32,18 @@ function RegionListSheet({
   onSelect,
 }: RegionListSheetProps) {
   const {t} = useTranslation('map');
-  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
   const getErrorMessage = useErrorMessage();
   const {regions, homeRegionId, isPro, limits} = useCurrentUser();
   const {error, isPending, clearError, setHomeRegion, deleteRegion} =
     useRegionActions();
   const [editedRegion, setEditedRegion] = useState<Region | null>(null);
   const [isEditorVisible, setIsEditorVisible] = useState(false);
+  const [isAdditionResumed, setIsAdditionResumed] = useState(false);
+  const resumedAddition = useProAction(
+    () => setIsAdditionResumed(true),
+    'regions',
+  );
   const isAtLimit = !isPro && regions.length >= limits.regions;
   const isSelectable = onSelect !== undefined && regions.length > 1;
 
@@ -59,7 +64,7 @@ function RegionListSheet({
 
   function openGoPro() {
     closeSheet();
-    dispatch(proRequired({limit: 'regions'}));
+    resumedAddition.openGoPro();
   }
 
   const footer = (
@@ -78,43 +83,54 @@ function RegionListSheet({
   );
 
   return (
-    <BottomSheet
-      layout="rows"
-      title={t('regions.title')}
-      isVisible={isVisible}
-      onClose={closeSheet}
-      footer={footer}>
-      {isSelectable && (
-        <ListRow
-          leading={
-            <IconTile icon="map-marker-multiple-outline" tone="accent" />
-          }
-          title={t('regions.all')}
-          isSelected={selectedRegionId === null}
-          onPress={() => selectRegion(null)}
+    <>
+      {' '}
+      <BottomSheet
+        layout="rows"
+        title={t('regions.title')}
+        // The sheet is a native modal, which would cover Go Pro.
+        isVisible={isVisible && isFocused}
+        onClose={closeSheet}
+        footer={footer}>
+        {isSelectable && (
+          <ListRow
+            leading={
+              <IconTile icon="map-marker-multiple-outline" tone="accent" />
+            }
+            title={t('regions.all')}
+            isSelected={selectedRegionId === null}
+            onPress={() => selectRegion(null)}
+          />
+        )}
+        {regions.map(region => (
+          <RegionRow
+            key={region.id}
+            region={region}
+            isHome={region.id === homeRegionId}
+            isSelected={
+              isSelectable ? region.id === selectedRegionId : undefined
+            }
+            isDisabled={isPending}
+            onPress={() =>
+              isSelectable ? selectRegion(region.id) : openEditor(region)
+            }
+            onEdit={() => openEditor(region)}
+            onSetHome={() => setHomeRegion(region)}
+            onDelete={() => deleteRegion(region)}
+          />
+        ))}
+        <RegionSheet
+          region={editedRegion}
+          isVisible={isEditorVisible}
+          onClose={() => setIsEditorVisible(false)}
         />
-      )}
-      {regions.map(region => (
-        <RegionRow
-          key={region.id}
-          region={region}
-          isHome={region.id === homeRegionId}
-          isSelected={isSelectable ? region.id === selectedRegionId : undefined}
-          isDisabled={isPending}
-          onPress={() =>
-            isSelectable ? selectRegion(region.id) : openEditor(region)
-          }
-          onEdit={() => openEditor(region)}
-          onSetHome={() => setHomeRegion(region)}
-          onDelete={() => deleteRegion(region)}
-        />
-      ))}
+      </BottomSheet>
       <RegionSheet
-        region={editedRegion}
-        isVisible={isEditorVisible}
-        onClose={() => setIsEditorVisible(false)}
+        region={null}
+        isVisible={isAdditionResumed}
+        onClose={() => setIsAdditionResumed(false)}
       />
-    </BottomSheet>
+    </>
   );
 }
 

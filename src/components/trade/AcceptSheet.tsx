@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {usePlatform} from '../../hooks/usePlatform';
+import {useProAction} from '../../hooks/useProAction';
+import {useToast} from '../../hooks/useToast';
 import {isProError} from '../../services/apiError';
 import {useAcceptTradeMutation, type Trade} from '../../services/generatedApi';
 import Banner from '../shared/Banner';
@@ -29,6 +31,8 @@ function AcceptSheet({
   const {haptics} = usePlatform();
   const getErrorMessage = useErrorMessage();
   const [acceptTrade, {error, reset}] = useAcceptTradeMutation();
+  const {showToast} = useToast();
+  const {resumeAfterPurchase} = useProAction(resumeAcceptance);
   const isOutdated = trade.revision !== reviewedOffer.revision;
 
   function closeSheet() {
@@ -41,17 +45,29 @@ function AcceptSheet({
     onReviewLatest();
   }
 
-  async function acceptReviewedOffer() {
+  async function acceptRevision(revision: number): Promise<unknown> {
     const result = await acceptTrade({
       id: trade.id,
-      acceptance: {revision: reviewedOffer.revision},
+      acceptance: {revision},
     });
     if (result.error === undefined) {
       haptics.triggerFeedback('success');
+    } else if (isProError(result.error)) {
+      resumeAfterPurchase(revision);
     }
     // The sheet would cover Go Pro, which a limit error opens.
     if (result.error === undefined || isProError(result.error)) {
       closeSheet();
+    }
+    return result.error;
+  }
+
+  /** The sheet is closed by then, so a failure needs a toast. */
+  async function resumeAcceptance(revision: number): Promise<void> {
+    const failure = await acceptRevision(revision);
+    if (failure !== undefined && !isProError(failure)) {
+      reset();
+      showToast({message: getErrorMessage(failure), tone: 'error'});
     }
   }
 
@@ -75,7 +91,7 @@ function AcceptSheet({
             label={t('accept.confirm')}
             icon="check"
             isDisabled={isOutdated}
-            onPress={acceptReviewedOffer}
+            onPress={() => acceptRevision(reviewedOffer.revision)}
           />
         </>
       }>

@@ -83,7 +83,7 @@ func exceedLimitAndLapse(limit freeLimit, user *apitest.User) {
 
 func prepareFolderCreate(user *apitest.User) createItem {
 	edit := user.NewSaveFolderEdit(uuid.New(), "Favoritas")
-	return func() api.ErrorCode { return api.ErrorCode(lo.FromPtr(user.SendEdits(edit)[0].Code)) }
+	return func() api.ErrorCode { return lo.FromPtr(user.SendEdits(edit)[0].Code) }
 }
 
 func prepareRegionCreate(user *apitest.User) createItem {

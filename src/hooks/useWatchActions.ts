@@ -7,6 +7,8 @@ import {
   type WatchItem,
   type WatchOptions,
 } from '../services/generatedApi';
+import {pagedApi} from '../services/pagedApi';
+import {useAppDispatch} from './useAppDispatch';
 import {useCardText} from './useCardText';
 import {useErrorMessage} from './useErrorMessage';
 import {type ToastOptions, useToast} from './useToast';
@@ -14,6 +16,7 @@ import {type ToastOptions, useToast} from './useToast';
 /** The watchlist's mutations. Each reports its failure in a toast and never rejects. */
 export function useWatchActions(position?: ToastOptions['position']) {
   const {t} = useTranslation('watchlist');
+  const dispatch = useAppDispatch();
   const {showToast} = useToast();
   const {getCardName} = useCardText();
   const getErrorMessage = useErrorMessage();
@@ -42,6 +45,22 @@ export function useWatchActions(position?: ToastOptions['position']) {
     }
   }
 
+  /** Shows `changes` in the list at once, and reverts them if the request fails. */
+  async function updateItem(item: WatchItem, changes: Partial<WatchOptions>) {
+    const {card, alertsOn, isPrintingPinned} = item;
+    const patch = dispatch(
+      pagedApi.util.updateQueryData('watchItemPages', {}, ({pages}) => {
+        pages
+          .flatMap(page => page.items)
+          .filter(other => other.catalogCardId === card.id)
+          .forEach(cachedItem => Object.assign(cachedItem, changes));
+      }),
+    );
+    if (!(await saveOptions(card, {alertsOn, isPrintingPinned, ...changes}))) {
+      patch.undo();
+    }
+  }
+
   async function removeItem({card, alertsOn, isPrintingPinned}: WatchItem) {
     const {error} = await deleteWatchItem({id: card.id});
     if (error !== undefined) {
@@ -55,5 +74,5 @@ export function useWatchActions(position?: ToastOptions['position']) {
     });
   }
 
-  return {saveOptions, watchCard, removeItem};
+  return {watchCard, updateItem, removeItem};
 }

@@ -3,33 +3,29 @@ import {
   useGetWatchStatusQuery,
   type CatalogCard,
 } from '../services/generatedApi';
-import {proRequired} from '../store/pro/proRequired';
-import {useAppDispatch} from './useAppDispatch';
 import {useCurrentUser} from './useCurrentUser';
 import {usePendingAction} from './usePendingAction';
+import {useProAction} from './useProAction';
 import type {ToastOptions} from './useToast';
 import {useWatchActions} from './useWatchActions';
 
-/** For a free user it sends no request, and `toggleWatch` opens Go Pro. */
+/** For a free user it sends no request, and `toggleWatch` opens Go Pro, then resumes after a purchase. */
 export function useWatchToggle(
   card: CatalogCard,
   toastPosition?: ToastOptions['position'],
 ) {
-  const dispatch = useAppDispatch();
   const {isPro} = useCurrentUser();
   const {watchCard, removeItem} = useWatchActions(toastPosition);
+  const {runWithPro} = useProAction(watchCard);
   const {currentData, isFetching} = useGetWatchStatusQuery(
     isPro ? {id: card.id} : skipToken,
   );
   // The item can belong to another printing of `card`.
-  const item = currentData?.item ?? null;
+  const item = (isPro ? currentData?.item : null) ?? null;
 
-  const {isPending, runAction} = usePendingAction(() => {
-    if (!isPro) {
-      return dispatch(proRequired({}));
-    }
-    return item === null ? watchCard(card) : removeItem(item);
-  });
+  const {isPending, runAction} = usePendingAction(() =>
+    item === null ? runWithPro(card) : removeItem(item),
+  );
 
   return {
     isWatched: item !== null,

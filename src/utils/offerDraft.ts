@@ -4,6 +4,7 @@ import type {
   Cash,
   Listing,
   ListingMode,
+  Money,
   Offer,
   SafeZone,
   TradeItem,
@@ -71,18 +72,25 @@ export function buildOwnedItem(
   };
 }
 
+export function hasSalePrice(
+  listing: Listing,
+): listing is Listing & {askPrice: Money} {
+  const {askPrice, mode} = listing;
+  return (
+    mode !== 'trade' && askPrice !== null && new Big(askPrice.amount).gt(0)
+  );
+}
+
 /** Requests one copy, for its asking price unless the listing is for trade only. */
 export function buildProposalDraft(
   listing: Listing,
   userId: string,
   serverTime: number,
 ): OfferDraft {
-  const {askPrice, mode} = listing;
-  const isForSale =
-    mode !== 'trade' && askPrice !== null && new Big(askPrice.amount).gt(0);
+  const isForSale = hasSalePrice(listing);
   return {
     items: [buildListedItem(listing)],
-    cash: isForSale ? {...askPrice, payerId: userId} : null,
+    cash: isForSale ? {...listing.askPrice, payerId: userId} : null,
     isCashSuggested: isForSale,
     safeZone: null,
     meetAt: getDefaultMeetingTime(serverTime),

@@ -1,4 +1,5 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import type {
@@ -6,14 +7,12 @@ import type {
   CatalogSet,
   GameId,
 } from '../../services/generatedApi';
-import CatalogResultRow from './CatalogResultRow';
 
 export interface CatalogResultsProps {
   gameId: GameId;
   query: string;
   set: CatalogSet | null;
-  onSelect: (card: CatalogCard) => void;
-  onQuickAdd: (card: CatalogCard) => void;
+  renderRow: (card: CatalogCard) => ReactElement;
   onClearSet: () => void;
 }
 
@@ -36,8 +35,7 @@ function CatalogList({
   query,
   set,
   cards,
-  onSelect,
-  onQuickAdd,
+  renderRow,
   onEndReached,
   refreshing,
   onRefresh,
@@ -53,13 +51,7 @@ function CatalogList({
       key={[gameId, set?.code, query].join()}
       data={cards}
       keyExtractor={card => card.id}
-      renderItem={({item}) => (
-        <CatalogResultRow
-          card={item}
-          onPress={onSelect}
-          onQuickAdd={onQuickAdd}
-        />
-      )}
+      renderItem={({item}) => renderRow(item)}
       onEndReached={onEndReached}
       refreshing={refreshing}
       onRefresh={onRefresh}

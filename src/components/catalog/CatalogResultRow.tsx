@@ -1,26 +1,13 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCardText} from '../../hooks/useCardText';
-import {usePricing} from '../../hooks/usePricing';
-import {useTheme} from '../../hooks/useTheme';
-import {useThemedStyles} from '../../hooks/useThemedStyles';
-import {getDefaultFinish} from '../../services/collection/cardForm';
 import type {CatalogCard} from '../../services/generatedApi';
-import {
-  selectCollectionStatus,
-  selectOwnedCounts,
-} from '../../store/collection/selectors';
-import type {Theme} from '../../theme/theme';
+import {selectCollectionStatus} from '../../store/collection/selectors';
 import {joinDetails} from '../../utils/text';
-import CardImage from '../card/CardImage';
-import PriceLabel from '../card/PriceLabel';
-import AppText from '../shared/AppText';
-import Badge from '../shared/Badge';
 import IconButton from '../shared/IconButton';
-import Panel from '../shared/Panel';
-import Touchable from '../shared/Touchable';
+import WatchButton from '../watchlist/WatchButton';
+import CatalogCardPanel from './CatalogCardPanel';
 
 interface CatalogResultRowProps {
   card: CatalogCard;
@@ -30,38 +17,11 @@ interface CatalogResultRowProps {
 
 function CatalogResultRow({card, onPress, onQuickAdd}: CatalogResultRowProps) {
   const {t} = useTranslation('catalog');
-  const {sizes} = useTheme();
-  const styles = useThemedStyles(createStyles);
   const name = useCardText().getCardName(card);
-  const price = usePricing().getReferencePrice(card, getDefaultFinish(card));
-  const ownedCount = useAppSelector(
-    state => selectOwnedCounts(state).get(card.id) ?? 0,
-  );
   const isCollectionReady = useAppSelector(selectCollectionStatus) === 'ready';
 
   return (
-    <Panel style={styles.row}>
-      <Touchable onPress={() => onPress(card)} style={styles.content}>
-        <CardImage card={card} width={sizes.card.md} />
-        <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {name}
-          </AppText>
-          <AppText variant="metadata" color="secondary" numberOfLines={2}>
-            {joinDetails([card.setName, card.number, card.rarity])}
-          </AppText>
-          <View style={styles.figures}>
-            <PriceLabel {...price} />
-            {ownedCount > 0 && (
-              <Badge
-                tone="success"
-                icon="check"
-                label={t('owned', {count: ownedCount})}
-              />
-            )}
-          </View>
-        </View>
-      </Touchable>
+    <CatalogCardPanel card={card} onPress={onPress}>
       <IconButton
         icon="plus-circle"
         iconSize="xl"
@@ -72,33 +32,9 @@ function CatalogResultRow({card, onPress, onQuickAdd}: CatalogResultRowProps) {
         isDisabled={!isCollectionReady}
         onPress={() => onQuickAdd(card)}
       />
-    </Panel>
+      <WatchButton card={card} toastPosition="bottom" />
+    </CatalogCardPanel>
   );
 }
-
-const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      marginHorizontal: spacing.lg,
-      marginTop: spacing.sm,
-      padding: spacing.sm,
-    },
-    content: {
-      flex: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-    },
-    text: {flex: 1, gap: spacing.xxs},
-    figures: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: spacing.sm,
-      marginTop: spacing.xxs,
-    },
-  });
 
 export default memo(CatalogResultRow);

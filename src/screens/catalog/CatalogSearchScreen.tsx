@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import GameChips from '../../components/card/GameChips';
+import CatalogResultRow from '../../components/catalog/CatalogResultRow';
 import CatalogResults from '../../components/catalog/CatalogResults';
 import OfflineResults from '../../components/catalog/OfflineResults';
 import SearchIntro from '../../components/catalog/SearchIntro';
@@ -9,6 +10,7 @@ import SetFilter from '../../components/catalog/SetFilter';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SearchField from '../../components/shared/SearchField';
+import WatchResultRow from '../../components/watchlist/WatchResultRow';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -29,8 +31,8 @@ function CatalogSearchScreen({
   navigation,
   route,
 }: RootScreenProps<'CatalogSearch'>) {
-  const {folderId} = route.params;
-  const {t} = useTranslation('catalog');
+  const {folderId, isForWatchlist = false} = route.params;
+  const {t} = useTranslation(['catalog', 'watchlist']);
   const styles = useThemedStyles(createStyles);
   const userGameIds = useCurrentUser().gameIds;
   const [gameId, setGameId] = useState<GameId>(userGameIds[0] ?? GAME_IDS[0]);
@@ -55,16 +57,27 @@ function CatalogSearchScreen({
     [navigation, folderId],
   );
 
+  function renderRow(card: CatalogCard) {
+    return isForWatchlist ? (
+      <WatchResultRow card={card} />
+    ) : (
+      <CatalogResultRow
+        card={card}
+        onPress={openCard}
+        onQuickAdd={addOneCopy}
+      />
+    );
+  }
+
   function renderContent() {
     const resultsProps = {
       gameId,
       query,
       set: catalogSet,
-      onSelect: openCard,
-      onQuickAdd: addOneCopy,
+      renderRow,
       onClearSet: () => setCatalogSet(null),
     };
-    if (!isOnline) {
+    if (!isOnline && !isForWatchlist) {
       return <OfflineResults {...resultsProps} />;
     }
     return query === '' ? (
@@ -76,7 +89,8 @@ function CatalogSearchScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')}>
+      <ScreenHeader
+        title={t(isForWatchlist ? 'watchlist:search.title' : 'title')}>
         <SearchField
           placeholder={t('placeholder')}
           autoFocus

@@ -16,6 +16,7 @@ import Banner from '../../components/shared/Banner';
 import HeroScroll from '../../components/shared/HeroScroll';
 import Screen from '../../components/shared/Screen';
 import SectionLabel from '../../components/shared/SectionLabel';
+import WatchButton from '../../components/watchlist/WatchButton';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCardText} from '../../hooks/useCardText';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -44,7 +45,11 @@ function CardDetailScreen({route}: RootScreenProps<'CardDetail'>) {
   return (
     <Screen tone="hero">
       <HeroScroll>
-        <CardHero card={card} finish={finish} />
+        <CardHero
+          card={card}
+          finish={finish}
+          actions={<WatchButton card={card} color="onHero" />}
+        />
         <View style={styles.content}>
           <View>
             <AppText role="heading" variant="heading">

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 import ProposalEditor from '../../components/offer/ProposalEditor';
 import ErrorState from '../../components/shared/ErrorState';
@@ -5,22 +6,48 @@ import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SkeletonList from '../../components/shared/SkeletonList';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useOfferPricing} from '../../hooks/useOfferPricing';
+import {usePricing} from '../../hooks/usePricing';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getErrorCode} from '../../services/apiError';
-import {useGetListingQuery} from '../../services/generatedApi';
+import {useGetListingQuery, type Trade} from '../../services/generatedApi';
+import {buildMatchDraft} from '../../utils/matches';
 import {buildProposalDraft} from '../../utils/offerDraft';
 
 function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
+  const {listingId, match} = route.params;
   const {t} = useTranslation('offer');
   const {id: userId} = useCurrentUser();
+  const {currency} = usePricing();
+  const {getOfferValue} = useOfferPricing();
   const {
     currentData: listing,
     error,
     isFetching,
     refetch,
-  } = useGetListingQuery({id: route.params.listingId});
+  } = useGetListingQuery(match ? skipToken : {id: listingId});
+  const partner = match?.user ?? listing?.owner;
+  const openRoom = (trade: Trade) =>
+    navigation.replace('TradeRoom', {tradeId: trade.id});
 
   function renderContent() {
+    if (match) {
+      return (
+        <ProposalEditor
+          listingId={listingId}
+          partner={match.user}
+          buildInitialDraft={serverTime =>
+            buildMatchDraft(match, {
+              userId,
+              serverTime,
+              currency,
+              getOfferValue,
+            })
+          }
+          onSent={openRoom}
+        />
+      );
+    }
     if (listing) {
       return (
         <ProposalEditor
@@ -29,7 +56,7 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
           buildInitialDraft={serverTime =>
             buildProposalDraft(listing, userId, serverTime)
           }
-          onSent={trade => navigation.replace('TradeRoom', {tradeId: trade.id})}
+          onSent={openRoom}
         />
       );
     }
@@ -45,8 +72,8 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
       <ScreenHeader
         leading="close"
         title={
-          listing
-            ? t('propose.titleWithName', {name: listing.owner.displayName})
+          partner
+            ? t('propose.titleWithName', {name: partner.displayName})
             : t('propose.title')
         }
       />

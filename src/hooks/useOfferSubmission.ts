@@ -14,6 +14,7 @@ import {useAppDispatch} from './useAppDispatch';
 import {useCardText} from './useCardText';
 import {useCurrentUser} from './useCurrentUser';
 import type {OfferForm} from './useOfferForm';
+import {useProAction} from './useProAction';
 
 export type OfferSender = (
   terms: TradeTerms,
@@ -34,6 +35,7 @@ export function useOfferSubmission(
     error: unknown;
     draft: OfferDraft;
   } | null>(null);
+  const {resumeAfterPurchase} = useProAction(submitOffer);
 
   async function syncAndSend(terms: TradeTerms): ReturnType<OfferSender> {
     // An offered card, or its latest quantity, may exist only in the edit queue.
@@ -41,7 +43,7 @@ export function useOfferSubmission(
     return error === null ? sendOffer(terms) : {error};
   }
 
-  async function submitOffer() {
+  async function submitOffer(): Promise<void> {
     const {safeZone} = draft;
     setHasAttempted(true);
     setFailure(null);
@@ -55,7 +57,9 @@ export function useOfferSubmission(
     setIsSending(false);
     if (data !== undefined) {
       onSent(data);
-    } else if (error !== undefined && !isProError(error)) {
+    } else if (isProError(error)) {
+      resumeAfterPurchase();
+    } else if (error !== undefined) {
       setFailure({error, draft});
     }
   }

@@ -5,12 +5,14 @@ import ErrorState from '../../components/shared/ErrorState';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SkeletonList from '../../components/shared/SkeletonList';
+import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useOfferPricing} from '../../hooks/useOfferPricing';
 import {usePricing} from '../../hooks/usePricing';
 import type {RootScreenProps} from '../../navigation/routes';
 import {getErrorCode} from '../../services/apiError';
 import {useGetListingQuery, type Trade} from '../../services/generatedApi';
+import {selectCollectionStatus} from '../../store/collection/selectors';
 import {buildMatchDraft} from '../../utils/matches';
 import {buildProposalDraft} from '../../utils/offerDraft';
 
@@ -18,6 +20,7 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
   const {listingId, match} = route.params;
   const {t} = useTranslation('offer');
   const {id: userId} = useCurrentUser();
+  const collectionStatus = useAppSelector(selectCollectionStatus);
   const {currency} = usePricing();
   const {getOfferValue} = useOfferPricing();
   const {
@@ -31,7 +34,8 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
     navigation.replace('TradeRoom', {tradeId: trade.id});
 
   function renderContent() {
-    if (match) {
+    // The initial cash needs the exchange rates, which load with the collection.
+    if (match && collectionStatus !== 'loading') {
       return (
         <ProposalEditor
           listingId={listingId}

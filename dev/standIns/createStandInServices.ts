@@ -7,6 +7,7 @@ import {
   createMemoryKeyValueStorage,
   createMemoryTokenStorage,
 } from './memoryStorage';
+import {createStandInPhotoPicker} from './photoPicker';
 import {createFakePushService} from './push';
 import {
   createRecordingCrashReporter,
@@ -27,6 +28,7 @@ export function createStandInServices(apiBaseUrl: string) {
     connectivity: createStandInConnectivity(),
     locale: {getLocale: () => ({languageCode: 'es', countryCode: 'ES'})},
     location: createStandInLocationService(),
+    photoPicker: createStandInPhotoPicker(),
     haptics: createRecordingHaptics(),
     share: createRecordingShareService(),
     push: createFakePushService(),

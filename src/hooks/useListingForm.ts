@@ -26,6 +26,8 @@ import {createFormValidator} from '../utils/validation';
 import {useAppDispatch} from './useAppDispatch';
 import {useCurrentUser} from './useCurrentUser';
 import {useFormatLocale} from './useFormatLocale';
+import {useListingPhotos} from './useListingPhotos';
+import {useProAction} from './useProAction';
 
 /** Updates `listing` if `item` already has one, and otherwise creates it. */
 export function useListingForm(
@@ -47,6 +49,7 @@ export function useListingForm(
   );
   const [currency] = useState(listing?.askPrice?.currency ?? user.currency);
   const [errorCode, setErrorCode] = useState<RequestErrorCode | null>(null);
+  const photos = useListingPhotos(listing?.photoKeys ?? []);
   const quantityRange = getListingQuantityRange(
     getAvailableQuantity(item),
     listing,
@@ -77,19 +80,25 @@ export function useListingForm(
       : publishTerms(terms);
   }
 
+  const {resumeAfterPurchase} = useProAction((): unknown => form.submitForm());
   const form = useFormik({
     initialValues,
     validate: createFormValidator(schema),
     async onSubmit(values) {
       setErrorCode(null);
-      const {data, error} = await saveTerms(v.parse(schema, values));
+      const {data, error} = await saveTerms({
+        ...v.parse(schema, values),
+        photoKeys: photos.keys,
+      });
       if (data !== undefined) {
         onSaved(data);
-      } else if (!isProError(error)) {
+      } else if (isProError(error)) {
+        resumeAfterPurchase();
+      } else {
         setErrorCode(getErrorCode(error));
       }
     },
   });
 
-  return {form, currency, quantityRange, errorCode};
+  return {form, photos, currency, quantityRange, errorCode};
 }

@@ -12,7 +12,7 @@ const QUERY_RADIUS_FACTOR = 2.5;
 
 export type ExploreFilters = Pick<
   ExploreListingsApiArg,
-  'game' | 'q' | 'regionId'
+  'game' | 'q' | 'condition' | 'finish' | 'set' | 'regionId'
 >;
 
 /** The previous pins stay while a request is pending, and go if it fails. */

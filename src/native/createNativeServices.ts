@@ -9,6 +9,7 @@ import IosDateTimePicker from './IosDateTimePicker';
 import {hapticsService} from './haptics';
 import {localeService} from './locale';
 import {createLocationService} from './location';
+import {photoPickerService} from './photoPicker';
 import {shareService} from './share';
 import {tokenStorage} from './tokenStorage';
 import {unavailableBillingService} from './unavailableBilling';
@@ -27,6 +28,7 @@ export function createNativeServices({
     connectivity: createConnectivityService(apiBaseUrl),
     locale: localeService,
     location: createLocationService(),
+    photoPicker: photoPickerService,
     haptics: hapticsService,
     share: shareService,
     push: unavailablePushService,

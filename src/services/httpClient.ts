@@ -1,8 +1,14 @@
-import axios, {AxiosError, type AxiosResponse} from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import type {PickedFile} from '../types/platformServices';
 import {isRequestError, type RequestError} from './apiError';
 import type {ServerClock} from './serverClock';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 export interface HttpRequest {
   url: string;
@@ -11,11 +17,19 @@ export interface HttpRequest {
   body?: unknown;
 }
 
+export interface UploadRequest extends Pick<HttpRequest, 'url' | 'params'> {
+  file: PickedFile;
+  /** Receives the sent fraction, from 0 to 1, and is not called after the result. */
+  onProgress?: (progress: number) => void;
+}
+
 export type HttpResult = {data: unknown} | {error: RequestError};
 
 export interface HttpClient {
   /** Resolves with `error` when the request fails. */
   sendRequest(request: HttpRequest, signal?: AbortSignal): Promise<HttpResult>;
+  /** Posts `file` as the multipart field `file`, with a longer timeout. */
+  uploadFile(request: UploadRequest, signal?: AbortSignal): Promise<HttpResult>;
 }
 
 interface HttpClientOptions {
@@ -52,34 +66,57 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     validateStatus: () => true,
   });
 
-  return {
-    async sendRequest({url, method, params, body}, signal) {
-      const token = getToken();
-      const sentAt = Date.now();
-      try {
-        const response = await instance.request<unknown>({
-          url,
-          method,
-          params,
-          data: body,
-          signal,
-          headers: token === null ? {} : {Authorization: `Bearer ${token}`},
-        });
-        serverClock.recordSample({
-          serverTime: Date.parse(String(response.headers['x-server-time'])),
-          sentAt,
-          receivedAt: Date.now(),
-        });
-        if (response.status === 401 && token !== null && token === getToken()) {
-          onUnauthorized();
-        }
-        return convertResponse(response);
-      } catch (error) {
-        if (!axios.isAxiosError(error)) {
-          throw error;
-        }
-        return {error: convertTransportError(error)};
+  async function executeRequest(
+    config: AxiosRequestConfig,
+  ): Promise<HttpResult> {
+    const token = getToken();
+    const sentAt = Date.now();
+    try {
+      const response = await instance.request<unknown>({
+        ...config,
+        headers: token === null ? {} : {Authorization: `Bearer ${token}`},
+      });
+      serverClock.recordSample({
+        serverTime: Date.parse(String(response.headers['x-server-time'])),
+        sentAt,
+        receivedAt: Date.now(),
+      });
+      if (response.status === 401 && token !== null && token === getToken()) {
+        onUnauthorized();
       }
+      return convertResponse(response);
+    } catch (error) {
+      if (!axios.isAxiosError(error)) {
+        throw error;
+      }
+      return {error: convertTransportError(error)};
+    }
+  }
+
+  return {
+    sendRequest: ({url, method, params, body}, signal) =>
+      executeRequest({url, method, params, data: body, signal}),
+    async uploadFile({url, params, file, onProgress}, signal) {
+      const data = new FormData();
+      // React Native's FormData also takes a file descriptor where the standard takes a Blob.
+      data.append('file', file.uploadPart as Blob);
+      let isSettled = false;
+      const result = await executeRequest({
+        url,
+        method: 'POST',
+        params,
+        data,
+        signal,
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress({progress = 0}) {
+          // axios throttles these events, so one can follow a failure.
+          if (!isSettled) {
+            onProgress?.(progress);
+          }
+        },
+      });
+      isSettled = true;
+      return result;
     },
   };
 }

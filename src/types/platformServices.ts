@@ -63,6 +63,7 @@ export interface LocationService {
 
 export interface CachedImageProps {
   uri: string;
+  headers?: Record<string, string>;
   style: StyleProp<ImageStyle>;
   resizeMode: 'contain' | 'cover';
   onLoad?: () => void;
@@ -102,6 +103,25 @@ export interface MapViewProps {
   circles?: GeoCircle[];
   /** Called for a tap outside every marker. */
   onPress?: () => void;
+}
+
+export interface PickedFile {
+  /** Displays the file on this device. */
+  uri: string;
+  /** The value that the platform's `FormData` takes for the file. */
+  uploadPart: Blob | {uri: string; name: string; type: string};
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+/** `files` is empty when the user cancels. */
+export type PhotoPickerResult =
+  {status: 'picked'; files: PickedFile[]} | {status: 'denied' | 'unavailable'};
+
+export interface PhotoPickerService {
+  /** Requests the permission that `source` needs. The camera returns one file at most. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickerResult>;
+  openSettings(): Promise<void>;
 }
 
 export interface HapticsService {
@@ -164,6 +184,7 @@ export interface PlatformServices {
   connectivity: ConnectivityService;
   locale: LocaleService;
   location: LocationService;
+  photoPicker: PhotoPickerService;
   haptics: HapticsService;
   share: ShareService;
   push: PushService;

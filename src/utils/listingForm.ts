@@ -21,6 +21,7 @@ export interface ListingFormValues {
   quantity: number;
   askPrice: string;
   note: string;
+  boostRequested: boolean;
 }
 
 export interface QuantityRange {
@@ -48,6 +49,8 @@ export function getInitialListingValues(
       ? formatAmountInput(listing.askPrice.amount, locale)
       : '',
     note: listing?.note ?? '',
+    // After a lapse the switch is off, whatever was requested before.
+    boostRequested: listing?.boosted ?? false,
   };
 }
 
@@ -68,6 +71,7 @@ export function createListingSchema(
       createAmountSchema(currency, t),
       v.transform(amount => (amount === null ? null : {amount, currency})),
     ),
+    boostRequested: v.boolean(),
     note: v.pipe(
       v.string(),
       v.trim(),

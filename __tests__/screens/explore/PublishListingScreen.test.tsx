@@ -71,6 +71,8 @@ test('publishing sends the entered terms', async () => {
     quantity: 2,
     askPrice: {amount: '1250.50', currency: 'EUR'},
     note: 'En funda',
+    photoKeys: [],
+    boostRequested: false,
   });
 });
 

@@ -18,6 +18,8 @@ interface ExploreHeaderProps {
   onChangeSearchText: (text: string) => void;
   gameId: GameId | null;
   onChangeGameId: (gameId: GameId | null) => void;
+  /** Below the game chips. */
+  extraFilters: ReactNode;
   isMapVisible: boolean;
   onToggleMap: () => void;
   onOpenMyListings: () => void;
@@ -29,6 +31,7 @@ function ExploreHeader({
   onChangeSearchText,
   gameId,
   onChangeGameId,
+  extraFilters,
   isMapVisible,
   onToggleMap,
   onOpenMyListings,
@@ -66,12 +69,13 @@ function ExploreHeader({
           onPress={onOpenMyListings}
         />
       </View>
-      <View style={styles.games}>
+      <View style={styles.filters}>
         <GameChips
           allLabel={t('explore.allGames')}
           value={gameId}
           onChange={onChangeGameId}
         />
+        {extraFilters}
       </View>
     </ScreenHeader>
   );
@@ -86,7 +90,7 @@ const createStyles = ({spacing}: Theme) =>
       paddingHorizontal: spacing.lg,
     },
     search: {flex: 1},
-    games: {paddingVertical: spacing.xs + spacing.xxs},
+    filters: {paddingVertical: spacing.xs + spacing.xxs},
   });
 
 export default ExploreHeader;

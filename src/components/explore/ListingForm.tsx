@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useListingForm} from '../../hooks/useListingForm';
+import {useProAction} from '../../hooks/useProAction';
 import {useTheme} from '../../hooks/useTheme';
 import type {CollectionItem} from '../../services/collection/types';
 import type {Listing} from '../../services/generatedApi';
 import {MAX_NOTE_LENGTH} from '../../utils/listingForm';
 import {countCodePoints} from '../../utils/validation';
+import BoostSwitch from '../listings/BoostSwitch';
+import ListingPhotosField from '../photo/ListingPhotosField';
 import ActionBar from '../shared/ActionBar';
 import Banner from '../shared/Banner';
 import Button from '../shared/Button';
@@ -28,9 +31,16 @@ interface ListingFormProps {
 }
 
 function ListingForm({item, listing, onSaved}: ListingFormProps) {
-  const {t} = useTranslation(['market', 'common', 'card', 'errors']);
+  const {t} = useTranslation([
+    'market',
+    'common',
+    'card',
+    'errors',
+    'listings',
+    'photos',
+  ]);
   const {spacing} = useTheme();
-  const {form, currency, quantityRange, errorCode} = useListingForm(
+  const {form, photos, currency, quantityRange, errorCode} = useListingForm(
     item,
     listing,
     savedListing => {
@@ -38,8 +48,12 @@ function ListingForm({item, listing, onSaved}: ListingFormProps) {
       onSaved(savedListing);
     },
   );
-  const {dialogProps, allowLeaving} = useDiscardGuard(form.dirty);
+  const {dialogProps, allowLeaving} = useDiscardGuard(
+    form.dirty || photos.isDirty,
+  );
   const {values, errors, touched, setFieldValue, setFieldTouched} = form;
+  const hasFailedPhoto = photos.errorCode !== undefined;
+  const boostAction = useProAction(() => setFieldValue('boostRequested', true));
 
   return (
     <>
@@ -87,6 +101,18 @@ function ListingForm({item, listing, onSaved}: ListingFormProps) {
           error={errors.note}
           onChangeText={text => setFieldValue('note', text)}
         />
+        <ListingPhotosField photos={photos} />
+        <Panel padding="none">
+          <BoostSwitch
+            subtitle={t('listings:boost.hint')}
+            value={values.boostRequested}
+            onChange={isOn =>
+              isOn
+                ? boostAction.runWithPro()
+                : setFieldValue('boostRequested', false)
+            }
+          />
+        </Panel>
         <Footnote icon="shield-lock" text={t('publish.privacy')} />
       </ScreenScroll>
       <ActionBar>
@@ -96,8 +122,16 @@ function ListingForm({item, listing, onSaved}: ListingFormProps) {
         {form.submitCount > 0 && !form.isValid && (
           <Banner tone="error" message={t('publish.invalid')} />
         )}
+        {hasFailedPhoto && (
+          <Banner tone="error" message={t('photos:field.failed')} />
+        )}
         <Button
-          label={t(listing ? 'publish.save' : 'publish.submit')}
+          label={
+            photos.isUploading
+              ? t('photos:field.waiting')
+              : t(listing ? 'publish.save' : 'publish.submit')
+          }
+          isDisabled={photos.isUploading || hasFailedPhoto}
           onPress={form.submitForm}
         />
       </ActionBar>

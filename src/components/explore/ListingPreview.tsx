@@ -9,10 +9,12 @@ import type {Listing} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import CardBadges from '../card/CardBadges';
 import CardImage from '../card/CardImage';
+import PhotoCountBadge from '../photo/PhotoCountBadge';
 import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Panel from '../shared/Panel';
 import RatingSummary from '../user/RatingSummary';
+import UserName from '../user/UserName';
 
 interface ListingPreviewProps {
   listing: Listing;
@@ -41,11 +43,12 @@ function ListingPreview({listing, width}: ListingPreviewProps) {
         </AppText>
         <CardBadges condition={condition} finish={finish} language={language}>
           {listing.boosted && <Badge label={t('boosted')} tone="pro" />}
+          <PhotoCountBadge count={listing.photoKeys.length} />
         </CardBadges>
         <AppText variant="price">{describeAsk(listing)}</AppText>
+        <UserName user={owner} variant="metadataStrong" />
         <RatingSummary
           user={owner}
-          prefix={owner.displayName}
           details={[describeDistance(listing, 'distance')]}
         />
       </View>

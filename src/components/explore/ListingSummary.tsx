@@ -5,6 +5,7 @@ import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Listing} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import CardBadges from '../card/CardBadges';
+import PhotoGallery from '../photo/PhotoGallery';
 import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Banner from '../shared/Banner';
@@ -60,6 +61,9 @@ function ListingSummary({listing, isOwn}: ListingSummaryProps) {
         <Banner tone="neutral" message={t('detail.closedNotice')} />
       )}
       <ListingPrices listing={listing} isOwn={isOwn} />
+      {listing.photoKeys.length > 0 && (
+        <PhotoGallery photoKeys={listing.photoKeys} />
+      )}
       <SellerPanel listing={listing} isOwn={isOwn} />
       {!isOwn && state === 'active' && (
         <Footnote icon="shield-check" text={t('detail.safety')} />

@@ -9,10 +9,12 @@ import type {Listing} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import CardBadges from '../card/CardBadges';
 import CardImage from '../card/CardImage';
+import PhotoCountBadge from '../photo/PhotoCountBadge';
 import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Panel from '../shared/Panel';
 import RatingSummary from '../user/RatingSummary';
+import UserName from '../user/UserName';
 
 /** A longer amount, such as one in COP, overflows a tile at the regular size. */
 const MAX_REGULAR_PRICE_LENGTH = 11;
@@ -46,6 +48,7 @@ function ListingTile({listing, cardWidth}: ListingTileProps) {
         {listing.mode === 'trade' && listing.askPrice !== null && (
           <Badge label={t('modes.trade')} tone="accent" />
         )}
+        <PhotoCountBadge count={listing.photoKeys.length} />
       </CardBadges>
       <View style={styles.priceRow}>
         <AppText
@@ -59,9 +62,9 @@ function ListingTile({listing, cardWidth}: ListingTileProps) {
         </AppText>
         {listing.boosted && <Badge label={t('boosted')} tone="pro" />}
       </View>
+      <UserName user={owner} variant="metadataStrong" />
       <RatingSummary
         user={owner}
-        prefix={owner.displayName}
         details={[describeDistance(listing, 'distance')]}
       />
     </Panel>

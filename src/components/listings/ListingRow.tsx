@@ -11,6 +11,7 @@ import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
 import CardBadges from '../card/CardBadges';
 import CardImage from '../card/CardImage';
+import PhotoCountBadge from '../photo/PhotoCountBadge';
 import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Panel from '../shared/Panel';
@@ -21,9 +22,15 @@ interface ListingRowProps {
   /** Shows the state and the reserved copies, which concern only the owner. */
   isOwn?: boolean;
   trailing?: ReactNode;
+  footer?: ReactNode;
 }
 
-function ListingRow({listing, isOwn = false, trailing}: ListingRowProps) {
+function ListingRow({
+  listing,
+  isOwn = false,
+  trailing,
+  footer,
+}: ListingRowProps) {
   const {
     card,
     condition,
@@ -42,53 +49,64 @@ function ListingRow({listing, isOwn = false, trailing}: ListingRowProps) {
   const {describeAsk} = useListingText();
 
   return (
-    <Panel padding="none" style={styles.panel}>
-      <Touchable
-        onPress={() =>
-          navigation.navigate('ListingDetail', {listingId: listing.id})
-        }
-        style={styles.content}>
-        <CardImage card={card} finish={finish} width={sizes.card.md} />
-        <View style={styles.text}>
-          <View>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {getCardName(card)}
-            </AppText>
-            <AppText variant="metadata" color="secondary" numberOfLines={1}>
-              {joinDetails([card.setName, card.number])}
-            </AppText>
+    <Panel padding="none">
+      <View style={styles.row}>
+        <Touchable
+          onPress={() =>
+            navigation.navigate('ListingDetail', {listingId: listing.id})
+          }
+          style={styles.content}>
+          <CardImage card={card} finish={finish} width={sizes.card.md} />
+          <View style={styles.text}>
+            <View>
+              <AppText variant="rowTitle" numberOfLines={2}>
+                {getCardName(card)}
+              </AppText>
+              <AppText variant="metadata" color="secondary" numberOfLines={1}>
+                {joinDetails([card.setName, card.number])}
+              </AppText>
+            </View>
+            <CardBadges
+              condition={condition}
+              finish={finish}
+              language={language}>
+              {availableQty > 1 && <Badge label={`×${availableQty}`} />}
+              {(mode !== 'trade' || listing.askPrice !== null) && (
+                <Badge label={t(`modes.${mode}`)} tone="accent" />
+              )}
+              <PhotoCountBadge count={listing.photoKeys.length} />
+            </CardBadges>
+            <View style={styles.priceRow}>
+              <AppText variant="price">{describeAsk(listing)}</AppText>
+              {isOwn && (
+                <Badge
+                  label={t(`states.${state}`)}
+                  tone={state === 'active' ? 'success' : 'warning'}
+                />
+              )}
+              {isOwn && state === 'active' && reservedQty > 0 && (
+                <Badge
+                  label={t('detail.reserved', {count: reservedQty})}
+                  tone="warning"
+                />
+              )}
+            </View>
           </View>
-          <CardBadges condition={condition} finish={finish} language={language}>
-            {availableQty > 1 && <Badge label={`×${availableQty}`} />}
-            {(mode !== 'trade' || listing.askPrice !== null) && (
-              <Badge label={t(`modes.${mode}`)} tone="accent" />
-            )}
-          </CardBadges>
-          <View style={styles.priceRow}>
-            <AppText variant="price">{describeAsk(listing)}</AppText>
-            {isOwn && (
-              <Badge
-                label={t(`states.${state}`)}
-                tone={state === 'active' ? 'success' : 'warning'}
-              />
-            )}
-            {isOwn && state === 'active' && reservedQty > 0 && (
-              <Badge
-                label={t('detail.reserved', {count: reservedQty})}
-                tone="warning"
-              />
-            )}
-          </View>
-        </View>
-      </Touchable>
-      {trailing}
+        </Touchable>
+        {trailing}
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Panel>
   );
 }
 
-const createStyles = ({spacing}: Theme) =>
+const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({
-    panel: {flexDirection: 'row', alignItems: 'center'},
+    footer: {
+      borderTopColor: colors.border,
+      borderTopWidth: StyleSheet.hairlineWidth,
+    },
+    row: {flexDirection: 'row', alignItems: 'center'},
     content: {
       flex: 1,
       flexDirection: 'row',

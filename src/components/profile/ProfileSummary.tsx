@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {AvatarEditor} from '../../hooks/useAvatarEditor';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {PublicUser} from '../../services/generatedApi';
@@ -8,14 +9,17 @@ import {getPublicAverage} from '../../utils/rating';
 import AppText from '../shared/AppText';
 import Avatar from '../user/Avatar';
 import UserName from '../user/UserName';
+import AvatarButton from './AvatarButton';
 import ProfileStatistic from './ProfileStatistic';
 
 interface ProfileSummaryProps {
   user: PublicUser;
+  /** Only for the signed-in user's own profile. */
+  avatarEditor?: AvatarEditor;
 }
 
 /** The user's identity and figures, for use on a `HeroGradient`. */
-function ProfileSummary({user}: ProfileSummaryProps) {
+function ProfileSummary({user, avatarEditor}: ProfileSummaryProps) {
   const {t} = useTranslation(['profile', 'common']);
   const {formatMonth, formatNumber} = useFormatters();
   const styles = useThemedStyles(createStyles);
@@ -23,7 +27,11 @@ function ProfileSummary({user}: ProfileSummaryProps) {
 
   return (
     <View style={styles.summary}>
-      <Avatar user={user} size="xl" />
+      {avatarEditor ? (
+        <AvatarButton user={user} editor={avatarEditor} />
+      ) : (
+        <Avatar user={user} size="xl" />
+      )}
       <View style={styles.identity}>
         <UserName user={user} variant="title" />
         <AppText variant="secondary" color="secondary" align="center">

@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  titleBadge?: ReactNode;
   subtitle?: string;
   /** Secondary text at the right. */
   value?: string;
@@ -25,6 +26,7 @@ export interface ListRowProps {
 
 function ListRow({
   title,
+  titleBadge,
   subtitle,
   value,
   icon,
@@ -56,11 +58,15 @@ function ListRow({
       )}
       {leading}
       <View style={styles.text}>
-        <AppText
-          variant={isSelected ? 'bodyStrong' : 'body'}
-          color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            style={styles.title}
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            color={isDestructive ? 'error' : 'text'}>
+            {title}
+          </AppText>
+          {titleBadge}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="metadata" color="secondary">
             {subtitle}
@@ -108,6 +114,8 @@ const createStyles = ({colors, opacity, sizes, spacing}: Theme) =>
     },
     disabled: {opacity: opacity.disabled},
     text: {flex: 1, paddingVertical: spacing.xs},
+    titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    title: {flexShrink: 1},
     value: {maxWidth: '50%'},
   });
 

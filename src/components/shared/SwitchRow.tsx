@@ -4,7 +4,7 @@ import ListRow, {type ListRowProps} from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'hasDivider' | 'isDisabled'
+  'title' | 'titleBadge' | 'subtitle' | 'icon' | 'hasDivider' | 'isDisabled'
 > {
   value: boolean;
   onChange: (value: boolean) => void;

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../hooks/usePlatform';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {PublicUser} from '../../services/generatedApi';
 import {avatarColors} from '../../theme/colors';
 import type {Theme} from '../../theme/theme';
 import {hashText} from '../../utils/text';
+import ApiImage from '../photo/ApiImage';
 import AppText from '../shared/AppText';
 
 const INITIAL_SCALE = 0.42;
@@ -17,7 +17,6 @@ interface AvatarProps {
 
 /** Decorative: the user's name always appears beside it or labels its button. */
 function Avatar({user, size = 'md'}: AvatarProps) {
-  const {CachedImage} = usePlatform();
   const {colors, sizes} = useTheme();
   const styles = useThemedStyles(createStyles);
   const diameter = sizes.avatar[size];
@@ -41,8 +40,8 @@ function Avatar({user, size = 'md'}: AvatarProps) {
         {initial}
       </AppText>
       {user.avatarUrl !== null && (
-        <CachedImage
-          uri={user.avatarUrl}
+        <ApiImage
+          path={user.avatarUrl}
           resizeMode="cover"
           style={StyleSheet.absoluteFill}
         />

@@ -11,12 +11,10 @@ import Icon from '../shared/Icon';
 
 interface RatingSummaryProps {
   user: Pick<PublicUser, 'ratingAvg' | 'ratingCount'>;
-  /** Text before the rating. It is truncated first when the line is too long. */
-  prefix?: string;
   details?: readonly string[];
 }
 
-function RatingSummary({user, prefix, details = []}: RatingSummaryProps) {
+function RatingSummary({user, details = []}: RatingSummaryProps) {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const styles = useThemedStyles(createStyles);
@@ -29,27 +27,10 @@ function RatingSummary({user, prefix, details = []}: RatingSummaryProps) {
   return (
     <View
       accessible
-      aria-label={joinDetails([prefix, spokenRating, ...details])}
+      aria-label={joinDetails([spokenRating, ...details])}
       style={styles.row}>
-      {prefix !== undefined && (
-        <>
-          <AppText
-            variant="metadata"
-            color="secondary"
-            numberOfLines={1}
-            style={styles.shrinking}>
-            {prefix}
-          </AppText>
-          <AppText variant="metadata" color="secondary">
-            ·
-          </AppText>
-        </>
-      )}
       {average !== null && <Icon name="star" size="xs" color="star" />}
-      <AppText
-        variant="metadata"
-        color="secondary"
-        style={prefix === undefined ? styles.shrinking : styles.fixed}>
+      <AppText variant="metadata" color="secondary" style={styles.shrinking}>
         {joinDetails([average ?? t('user.new'), ...details])}
       </AppText>
     </View>
@@ -65,7 +46,6 @@ const createStyles = ({spacing}: Theme) =>
       gap: spacing.xxs,
     },
     shrinking: {flexShrink: 1},
-    fixed: {flexShrink: 0, maxWidth: '80%'},
   });
 
 export default RatingSummary;

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useUserName} from '../../hooks/useUserName';
@@ -6,7 +5,7 @@ import type {PublicUser} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import type {TextVariant} from '../../theme/typography';
 import AppText from '../shared/AppText';
-import Badge from '../shared/Badge';
+import ProBadge from './ProBadge';
 
 interface UserNameProps {
   user: Pick<PublicUser, 'displayName' | 'isPro' | 'isDeleted'>;
@@ -14,7 +13,6 @@ interface UserNameProps {
 }
 
 function UserName({user, variant = 'rowTitle'}: UserNameProps) {
-  const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const getUserName = useUserName();
 
@@ -27,7 +25,7 @@ function UserName({user, variant = 'rowTitle'}: UserNameProps) {
         style={styles.name}>
         {getUserName(user)}
       </AppText>
-      {user.isPro && <Badge label={t('user.pro')} tone="pro" />}
+      {user.isPro && <ProBadge />}
     </View>
   );
 }

@@ -5,39 +5,37 @@ import ExploreEmptyState from '../../components/explore/ExploreEmptyState';
 import ExploreHeader from '../../components/explore/ExploreHeader';
 import ExploreList from '../../components/explore/ExploreList';
 import ExploreMap from '../../components/explore/ExploreMap';
+import ProFilterChips from '../../components/explore/ProFilterChips';
 import RegionChip from '../../components/explore/RegionChip';
 import FloatingButton from '../../components/shared/FloatingButton';
 import Screen from '../../components/shared/Screen';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useExploreFilters} from '../../hooks/useExploreFilters';
 import {useHomeRegion} from '../../hooks/useHomeRegion';
-import type {GameId} from '../../services/generatedApi';
 
 function ExploreScreen() {
   const {t} = useTranslation('market');
   const navigation = useNavigation();
-  const {regions} = useCurrentUser();
+  const {isPro, regions} = useCurrentUser();
   const {region: homeRegion} = useHomeRegion();
-  const [searchText, setSearchText] = useState('');
-  const [gameId, setGameId] = useState<GameId | null>(null);
+  const {
+    query,
+    hasFilters,
+    searchText,
+    setSearchText,
+    gameId,
+    selectGame,
+    proFilters,
+    setProFilters,
+    clearFilters,
+  } = useExploreFilters();
   const [regionId, setRegionId] = useState<string | null>(null);
   const [isMapVisible, setIsMapVisible] = useState(false);
-  const nameQuery = useDebouncedValue(searchText.trim());
   // A deleted region is not found, which selects all of them again.
   const selectedRegion = regions.find(region => region.id === regionId);
   const focusedRegion = selectedRegion ?? homeRegion;
   const visibleRegions = selectedRegion ? [selectedRegion] : regions;
-  const hasFilters = gameId !== null || nameQuery !== '';
-  const filters = {
-    game: gameId ?? undefined,
-    q: nameQuery || undefined,
-    regionId: selectedRegion?.id,
-  };
-
-  function clearFilters() {
-    setSearchText('');
-    setGameId(null);
-  }
+  const filters = {...query, regionId: selectedRegion?.id};
 
   return (
     <Screen>
@@ -51,7 +49,17 @@ function ExploreScreen() {
         searchText={searchText}
         onChangeSearchText={setSearchText}
         gameId={gameId}
-        onChangeGameId={setGameId}
+        onChangeGameId={selectGame}
+        extraFilters={
+          isPro && (
+            <ProFilterChips
+              value={proFilters}
+              onChange={setProFilters}
+              gameId={gameId}
+              onSelectGame={selectGame}
+            />
+          )
+        }
         isMapVisible={isMapVisible}
         onToggleMap={() => setIsMapVisible(!isMapVisible)}
         onOpenMyListings={() => navigation.navigate('MyListings')}

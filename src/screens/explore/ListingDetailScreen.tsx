@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import CardHero from '../../components/card/CardHero';
 import ListingDetailSkeleton from '../../components/explore/ListingDetailSkeleton';
 import ListingSummary from '../../components/explore/ListingSummary';
@@ -14,6 +15,7 @@ import HeroScroll from '../../components/shared/HeroScroll';
 import IconButton from '../../components/shared/IconButton';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
+import WatchButton from '../../components/watchlist/WatchButton';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSafetyActions} from '../../hooks/useSafetyActions';
@@ -101,12 +103,14 @@ function ListingDetailScreen({
         <OwnListingActions listing={listing} />
       )}
       {!isOwn && (
-        <ActionBar>
+        <ActionBar direction="row">
+          <WatchButton card={listing.card} variant="labeled" />
           <Button
             label={t('detail.propose')}
             icon="swap-horizontal"
             isDisabled={listing.state !== 'active' || !isOnline}
             onPress={() => navigation.navigate('Propose', {listingId})}
+            style={styles.propose}
           />
         </ActionBar>
       )}
@@ -119,5 +123,7 @@ function ListingDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({propose: {flex: 1}});
 
 export default ListingDetailScreen;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import ListingBoost from '../../components/listings/ListingBoost';
 import ListingRow from '../../components/listings/ListingRow';
 import ListingUsage from '../../components/listings/ListingUsage';
 import MyListingMenu from '../../components/listings/MyListingMenu';
@@ -58,6 +59,14 @@ function MyListingsScreen({navigation}: RootScreenProps<'MyListings'>) {
           <ListingRow
             isOwn
             listing={listing}
+            footer={
+              listing.state === 'active' && (
+                <ListingBoost
+                  key={`${listing.id}:${listing.boosted}`}
+                  listing={listing}
+                />
+              )
+            }
             trailing={
               <IconButton
                 icon="dots-vertical"

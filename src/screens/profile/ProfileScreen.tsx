@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ListingRow from '../../components/listings/ListingRow';
+import AvatarMenu from '../../components/profile/AvatarMenu';
 import BlockedNotice from '../../components/profile/BlockedNotice';
 import ProfileListPlaceholder from '../../components/profile/ProfileListPlaceholder';
 import ProfileSections from '../../components/profile/ProfileSections';
@@ -19,6 +20,7 @@ import ListFooter from '../../components/shared/ListFooter';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import ThemedRefreshControl from '../../components/shared/ThemedRefreshControl';
+import {useAvatarEditor} from '../../hooks/useAvatarEditor';
 import {useProfile} from '../../hooks/useProfile';
 import {useSafetyActions} from '../../hooks/useSafetyActions';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -38,6 +40,7 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
   const {user, isOwnProfile, isBlocked, error, section, setSection, list} =
     useProfile(route.params.userId);
   const safety = useSafetyActions({user, isBlocked});
+  const avatarEditor = useAvatarEditor();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const openProfile = useCallback(
     (userId: string) => navigation.push('Profile', {userId}),
@@ -100,7 +103,14 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
           ListHeaderComponent={
             <>
               <HeroGradient>
-                {user ? <ProfileSummary user={user} /> : <ProfileSkeleton />}
+                {user ? (
+                  <ProfileSummary
+                    user={user}
+                    avatarEditor={isOwnProfile ? avatarEditor : undefined}
+                  />
+                ) : (
+                  <ProfileSkeleton />
+                )}
               </HeroGradient>
               {!isBlocked && (
                 <ProfileSections
@@ -141,6 +151,7 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
         onClose={() => setIsMenuVisible(false)}
         actions={safety.actions}
       />
+      <AvatarMenu editor={avatarEditor} hasAvatar={Boolean(user?.avatarUrl)} />
       <ConfirmDialog {...safety.dialogProps} />
     </Screen>
   );

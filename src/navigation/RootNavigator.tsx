@@ -24,6 +24,7 @@ import {RootStack} from './RootStack';
 import type {RootStackParamList} from './routes';
 import TabNavigator from './TabNavigator';
 import {renderTradeScreens} from './tradeScreens';
+import {renderWatchlistScreens} from './watchlistScreens';
 
 function RootNavigator() {
   const dispatch = useAppDispatch();
@@ -60,6 +61,7 @@ function RootNavigator() {
             {renderCollectionScreens()}
             {renderOfferScreens()}
             {renderTradeScreens()}
+            {renderWatchlistScreens()}
             {renderAccountScreens()}
           </>
         )}

@@ -40,7 +40,7 @@ function ProBenefits() {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    panel: {gap: spacing.md, margin: spacing.lg, padding: spacing.lg},
+    panel: {gap: spacing.sm, margin: spacing.lg, padding: spacing.md},
     benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     text: {flex: 1},
   });

@@ -10,6 +10,7 @@ import ScreenHeader from '../../components/shared/ScreenHeader';
 import ScreenScroll from '../../components/shared/ScreenScroll';
 import SectionLabel from '../../components/shared/SectionLabel';
 import Avatar from '../../components/user/Avatar';
+import OverlapSwitchRow from '../../components/watchlist/OverlapSwitchRow';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useRenewalText} from '../../hooks/useRenewalText';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -43,6 +44,7 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
         <MarketSettings />
         <SectionLabel label={t('safety:settingsSection')} />
         <Panel padding="none">
+          <OverlapSwitchRow />
           <ListRow
             hasDivider
             icon="account-cancel-outline"

@@ -47,15 +47,20 @@ function matchesRoute(route: string, {method, path}: RecordedRequest): boolean {
   return new RegExp(`^${pattern}$`).test(`${method} ${path}`);
 }
 
+function parseJson(bodyText: string): unknown {
+  return bodyText === '' ? undefined : JSON.parse(bodyText);
+}
+
 async function readRequest(message: IncomingMessage): Promise<RecordedRequest> {
   const url = new URL(message.url, 'http://127.0.0.1');
   const bodyText = await text(message);
+  const isMultipart = message.headers['content-type']?.startsWith('multipart/');
   return {
     method: message.method,
     path: url.pathname,
     query: Object.fromEntries(url.searchParams),
     headers: message.headers,
-    body: bodyText === '' ? undefined : JSON.parse(bodyText),
+    body: isMultipart ? bodyText : parseJson(bodyText),
   };
 }
 

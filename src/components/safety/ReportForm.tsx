@@ -23,6 +23,7 @@ import ScreenScroll from '../shared/ScreenScroll';
 import SwitchRow from '../shared/SwitchRow';
 import TextField from '../shared/TextField';
 import Avatar from '../user/Avatar';
+import ProBadge from '../user/ProBadge';
 import ReasonField from './ReasonField';
 
 interface ReportFormProps {
@@ -54,6 +55,7 @@ function ReportForm({user, target, onSent}: ReportFormProps) {
           <ListRow
             leading={<Avatar user={user} size="md" />}
             title={name}
+            titleBadge={user.isPro && <ProBadge />}
             subtitle={t(`report.subjects.${subject}`)}
           />
         </Panel>

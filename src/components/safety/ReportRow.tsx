@@ -11,6 +11,7 @@ import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Panel from '../shared/Panel';
 import Avatar from '../user/Avatar';
+import ProBadge from '../user/ProBadge';
 
 const STATE_TONES = {
   open: 'warning',
@@ -39,6 +40,7 @@ function ReportRow({report}: ReportRowProps) {
             {joinDetails([getUserName(targetUser), formatDate(createdAt)])}
           </AppText>
         </View>
+        {targetUser.isPro && <ProBadge />}
       </View>
       {details !== '' && <AppText variant="secondary">{details}</AppText>}
       <View style={styles.row}>

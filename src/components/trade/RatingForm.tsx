@@ -23,6 +23,7 @@ import EmptyState from '../shared/EmptyState';
 import ScreenScroll from '../shared/ScreenScroll';
 import TextField from '../shared/TextField';
 import Avatar from '../user/Avatar';
+import ProBadge from '../user/ProBadge';
 import OfferPreview from './OfferPreview';
 import StarPicker, {type StarCount} from './StarPicker';
 import * as v from 'valibot';
@@ -101,6 +102,7 @@ function RatingForm({trade}: RatingFormProps) {
       <ScreenScroll>
         <View style={styles.header}>
           <Avatar user={trade.counterparty} size="xl" />
+          {trade.counterparty.isPro && <ProBadge />}
           <AppText role="heading" variant="heading" align="center">
             {t('rate.question', {name})}
           </AppText>

@@ -8,6 +8,7 @@ import Panel from '../../components/shared/Panel';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import Avatar from '../../components/user/Avatar';
+import ProBadge from '../../components/user/ProBadge';
 import {useBlockDialog} from '../../hooks/useBlockDialog';
 import {usePagedList} from '../../hooks/usePagedList';
 import {useUserName} from '../../hooks/useUserName';
@@ -32,6 +33,7 @@ function BlockedUsersScreen() {
             <ListRow
               leading={<Avatar user={user} size="md" />}
               title={getUserName(user)}
+              titleBadge={user.isPro && <ProBadge />}
               trailing={
                 <Button
                   label={t('unblock.action')}

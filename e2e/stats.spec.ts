@@ -52,9 +52,9 @@ test('the header follows the finger until it lifts', async ({openApp}) => {
   await fulfillHistory(page, user, [0.5, 0.75, 1]);
   await openStats(page);
 
-  await pressChart(page, 0.5);
+  const releaseChart = await pressChart(page, 0.5);
   await expect(page.getByText('75,00 €', {exact: true})).toBeVisible();
-  await page.mouse.up();
+  await releaseChart();
 
   await expect(page.getByText('Valor de la colección')).toBeVisible();
 });

@@ -25,9 +25,9 @@ test('statistics and missing cards in pesos', async ({openApp}) => {
   await expect(page.getByText(/en 30 días/)).toBeVisible();
   await captureScene(page, 'stats', {includeSmall: true});
 
-  await pressChart(page, 0.6);
+  const releaseChart = await pressChart(page, 0.6);
   await captureScene(page, 'stats-scrub');
-  await page.mouse.up();
+  await releaseChart();
 
   await page
     .getByText(/más valiosas/)
@@ -39,7 +39,7 @@ test('statistics and missing cards in pesos', async ({openApp}) => {
 
   await page
     .getByRole('dialog')
-    .getByRole('button', {name: /tienes/})
+    .getByRole('button', {name: /^Base Set/})
     .first()
     .click();
   await page

@@ -24,7 +24,7 @@ export async function fulfillHistory(
   await fulfillRoute(page, 'GET /stats', {...stats, history});
 }
 
-/** Presses the chart at `fraction` of its width, and does not release it. */
+/** Touches the chart at `fraction` of its width. Returns a function that ends the touch. */
 export async function pressChart(page: Page, fraction: number) {
   const chart = page.getByRole('img', {name: /^Gráfica del valor/});
   await chart.locator('svg').first().waitFor();
@@ -32,6 +32,14 @@ export async function pressChart(page: Page, fraction: number) {
   if (box === null) {
     throw new Error('the chart has no bounding box');
   }
-  await page.mouse.move(box.x + box.width * fraction, box.y + box.height / 2);
-  await page.mouse.down();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{x: box.x + box.width * fraction, y: box.y + box.height / 2}],
+  });
+  return () =>
+    session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
 }

@@ -4,8 +4,15 @@ import {createWatchLookup} from '../utils/watchLookup';
 
 /** Loads the whole watchlist, for a list whose rows would otherwise each request their status. Needs Pro. */
 export function useWatchLookup() {
-  const {data, isLoading, isFetching, isError, hasNextPage, fetchNextPage} =
-    useWatchItemPagesInfiniteQuery({});
+  const {
+    data,
+    isLoading,
+    isFetching,
+    isError,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useWatchItemPagesInfiniteQuery({});
 
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) {
@@ -17,5 +24,10 @@ export function useWatchLookup() {
     () => createWatchLookup(data?.pages.flatMap(page => page.items) ?? []),
     [data],
   );
-  return {findItem, isLoading: isLoading || (hasNextPage && !isError)};
+  return {
+    findItem,
+    isError,
+    refetch,
+    isLoading: isLoading || (hasNextPage && !isError),
+  };
 }

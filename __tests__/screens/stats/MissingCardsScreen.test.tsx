@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import MissingCardsScreen from '../../../src/screens/stats/MissingCardsScreen';
 import {buildCatalogCard, buildPage, buildUser} from '../../support/factories';
-import {setUpFakeApi} from '../../support/fakeApi';
+import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
 import {renderScreen} from '../../support/render';
 
 const api = setUpFakeApi();
@@ -63,4 +63,12 @@ test('a set without missing cards is complete', async () => {
   await renderMissingCards([]);
 
   expect(await screen.findByText('¡Edición completa!')).toBeOnTheScreen();
+});
+
+test('a failed watchlist request is reported', async () => {
+  api.handle('GET /watchlist', () => buildErrorResponse(500, 'internal_error'));
+
+  await renderMissingCards([card]);
+
+  expect(await screen.findByText(/cuáles sigues ya/)).toBeOnTheScreen();
 });

@@ -1,13 +1,18 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
 import {usePendingAction} from '../../hooks/usePendingAction';
 import {usePricing} from '../../hooks/usePricing';
+import {useTheme} from '../../hooks/useTheme';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useWatchActions} from '../../hooks/useWatchActions';
 import type {CatalogCard, WatchItem} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
 import {getDefaultFinish} from '../../services/collection/cardForm';
 import {joinDetails} from '../../utils/text';
-import CardLine from '../card/CardLine';
+import CardImage from '../card/CardImage';
 import PriceLabel from '../card/PriceLabel';
+import AppText from '../shared/AppText';
 import IconButton from '../shared/IconButton';
 import Panel from '../shared/Panel';
 
@@ -24,6 +29,8 @@ function MissingCardRow({
   isWatchlistLoading,
 }: MissingCardRowProps) {
   const {t} = useTranslation('watchlist');
+  const {sizes} = useTheme();
+  const styles = useThemedStyles(createStyles);
   const name = useCardText().getCardName(card);
   const price = usePricing().getReferencePrice(card, getDefaultFinish(card));
   const {watchCard, removeItem} = useWatchActions();
@@ -32,25 +39,37 @@ function MissingCardRow({
   );
 
   return (
-    <Panel>
-      <CardLine
-        card={card}
-        subtitle={joinDetails([card.setCode.toUpperCase(), card.number])}
-        trailing={
-          <>
-            <PriceLabel {...price} variant="secondaryStrong" align="right" />
-            <IconButton
-              icon={watchItem ? 'eye-check' : 'eye-plus-outline'}
-              label={t(watchItem ? 'toggle.remove' : 'toggle.add', {name})}
-              variant={watchItem ? 'filled' : 'tinted'}
-              isDisabled={isPending || isWatchlistLoading}
-              onPress={runAction}
-            />
-          </>
-        }
+    <Panel style={styles.row}>
+      <CardImage card={card} width={sizes.card.sm} />
+      <View style={styles.text}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="metadata" color="secondary">
+          {joinDetails([card.setCode.toUpperCase(), card.number])}
+        </AppText>
+        <PriceLabel {...price} variant="metadataStrong" />
+      </View>
+      <IconButton
+        icon={watchItem ? 'eye-check' : 'eye-plus-outline'}
+        label={t(watchItem ? 'toggle.remove' : 'toggle.add', {name})}
+        variant={watchItem ? 'filled' : 'tinted'}
+        isDisabled={isPending || isWatchlistLoading}
+        onPress={runAction}
       />
     </Panel>
   );
 }
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: spacing.sm,
+    },
+    text: {flex: 1, gap: spacing.xxs},
+  });
 
 export default MissingCardRow;

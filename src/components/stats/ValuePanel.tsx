@@ -130,7 +130,7 @@ function ValuePanel({stats}: ValuePanelProps) {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     panel: {gap: spacing.xs},
-    header: {gap: spacing.xxs},
+    header: {gap: spacing.xxs, marginBottom: spacing.xs},
   });
 
 export default ValuePanel;

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/shared/AppText';
+import Banner from '../../components/shared/Banner';
 import EmptyState from '../../components/shared/EmptyState';
 import PagedListView from '../../components/shared/PagedListView';
 import Panel from '../../components/shared/Panel';
@@ -13,16 +14,23 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {useMissingCardPagesInfiniteQuery} from '../../services/pagedApi';
 
 function MissingCardsScreen({route}: RootScreenProps<'MissingCards'>) {
-  const {t} = useTranslation('stats');
+  const {t} = useTranslation(['stats', 'common']);
   const {set} = route.params;
   const list = usePagedList(
     useMissingCardPagesInfiniteQuery({game: set.gameId, set: set.setCode}),
   );
-  const {findItem, isLoading} = useWatchLookup();
+  const {findItem, isLoading, isError, refetch} = useWatchLookup();
 
   return (
     <Screen>
       <ScreenHeader title={t('missing.title')} />
+      {isError && list.items.length > 0 && (
+        <Banner
+          variant="strip"
+          message={t('missing.watchlistFailed')}
+          action={{label: t('common:actions.retry'), onPress: refetch}}
+        />
+      )}
       <PagedListView
         hasBottomInset
         list={list}

@@ -13,7 +13,12 @@ import (
 	"trocarta/server/internal/database"
 )
 
+// PublicationHook runs inside the transaction that creates a listing.
+type PublicationHook func(tx *database.Tx, listingID uuid.UUID) error
+
 type Service struct {
+	publicationHooks []PublicationHook
+
 	db          *gorm.DB
 	catalog     *catalog.Service
 	clock       database.Clock
@@ -22,6 +27,11 @@ type Service struct {
 
 func NewService(db *gorm.DB, catalogService *catalog.Service, clock database.Clock, onReduction ReductionHook) *Service {
 	return &Service{db: db, catalog: catalogService, clock: clock, onReduction: onReduction}
+}
+
+// AddPublicationHook must be called before the service handles a request.
+func (s *Service) AddPublicationHook(hook PublicationHook) {
+	s.publicationHooks = append(s.publicationHooks, hook)
 }
 
 // CreateListing publishes copies of one of the user's cards. Repeating listingID returns that listing.
@@ -72,6 +82,11 @@ func (s *Service) insertListing(tx *database.Tx, user *account.User, listingID, 
 	}
 	if err := tx.Create(listing).Error; err != nil {
 		return err
+	}
+	for _, hook := range s.publicationHooks {
+		if err := hook(tx, listing.ID); err != nil {
+			return err
+		}
 	}
 	return s.saveProTerms(tx, user, listing, terms)
 }

@@ -6,6 +6,7 @@ import {fetchServerTime} from '../standIns/fetchServerTime';
 import {createFakePushService} from '../standIns/push';
 import {API_BASE_URL} from './apiBaseUrl';
 import {deviceState, getPushToken, updateDeviceState} from './deviceState';
+import PreviewImage from './PreviewImage';
 
 /** Connects the stand-ins to the tab's device state. */
 export function createPreviewServices(): PlatformServices {
@@ -29,6 +30,7 @@ export function createPreviewServices(): PlatformServices {
 
   return {
     ...standIns,
+    CachedImage: PreviewImage,
     push,
     billing,
     tokenStorage: {

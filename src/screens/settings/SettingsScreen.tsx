@@ -10,6 +10,7 @@ import ScreenHeader from '../../components/shared/ScreenHeader';
 import ScreenScroll from '../../components/shared/ScreenScroll';
 import SectionLabel from '../../components/shared/SectionLabel';
 import Avatar from '../../components/user/Avatar';
+import ProBadge from '../../components/user/ProBadge';
 import OverlapSwitchRow from '../../components/watchlist/OverlapSwitchRow';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useRenewalText} from '../../hooks/useRenewalText';
@@ -30,6 +31,7 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
             hasDivider
             leading={<Avatar user={user} size="md" />}
             title={user.displayName}
+            titleBadge={user.isPro && <ProBadge />}
             subtitle={user.email}
           />
           <ListRow

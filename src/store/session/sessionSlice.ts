@@ -31,6 +31,8 @@ const {
   saveRegion,
   deleteRegion,
   submitPurchase,
+  setAvatar,
+  deleteAvatar,
 } = generatedApi.endpoints;
 
 const isUserResponse = isAnyOf(
@@ -40,6 +42,8 @@ const isUserResponse = isAnyOf(
   saveRegion.matchFulfilled,
   deleteRegion.matchFulfilled,
   submitPurchase.matchFulfilled,
+  setAvatar.matchFulfilled,
+  deleteAvatar.matchFulfilled,
 );
 
 function getSessionStatus({

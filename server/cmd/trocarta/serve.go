@@ -23,6 +23,7 @@ type serverConfig struct {
 	IsProviderSyncEnabled bool       `env:"PROVIDER_SYNC" envDefault:"true"`
 	App                   app.Config
 	Providers             app.ProviderConfig
+	Stores                storeConfig
 	SMTP                  smtp.Config
 }
 
@@ -35,11 +36,16 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	storeVerifiers, err := buildStoreVerifiers(ctx, config.Stores)
+	if err != nil {
+		return err
+	}
 	dependencies := app.Dependencies{
-		Clock:      database.GetSystemTime,
-		Logger:     slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
-		Mailer:     mailer,
-		PushSender: notification.UnavailablePushSender{},
+		Clock:          database.GetSystemTime,
+		Logger:         slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Mailer:         mailer,
+		PushSender:     notification.UnavailablePushSender{},
+		StoreVerifiers: storeVerifiers,
 	}
 	if config.IsProviderSyncEnabled {
 		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)

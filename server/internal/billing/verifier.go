@@ -4,6 +4,7 @@ package billing
 import (
 	"context"
 	"errors"
+	"net/url"
 	"time"
 
 	"github.com/google/uuid"
@@ -62,3 +63,11 @@ type Verifier interface {
 
 // Verifiers has no entry for a store without settings.
 type Verifiers map[Store]Verifier
+
+// RedactURL removes the request's URL, which holds a token, from an HTTP client's error.
+func RedactURL(err error) error {
+	if urlErr, ok := errors.AsType[*url.Error](err); ok {
+		return urlErr.Err
+	}
+	return err
+}

@@ -32,6 +32,7 @@ type devConfig struct {
 	Port                   string     `env:"PORT" envDefault:"8080"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
 	DatabaseURL            string     `env:"DATABASE_URL" envDefault:"postgres://localhost:5432/trocarta_dev"`
+	PhotoDirectory         string     `env:"PHOTO_DIRECTORY" envDefault:"var/photos"`
 	ReferenceDataDirectory string     `env:"REFERENCE_DATA_DIRECTORY"`
 	AllowedOrigins         []string   `env:"ALLOWED_ORIGINS" envDefault:"http://localhost:*,http://127.0.0.1:*"`
 	// IsDatabaseTemporary runs on a new database beside DatabaseURL's, and drops it on exit.
@@ -77,7 +78,11 @@ func runOnTemporaryDatabase(ctx context.Context, config devConfig) error {
 	}
 	databaseURL.Path = "trocarta_temporary_" + strings.ToLower(rand.Text())
 	config.DatabaseURL = databaseURL.String()
-	return errors.Join(runServer(ctx, config), dropDatabase(context.WithoutCancel(ctx), config.DatabaseURL))
+	config.PhotoDirectory, err = os.MkdirTemp("", "trocarta-photos-")
+	if err != nil {
+		return err
+	}
+	return errors.Join(runServer(ctx, config), dropDatabase(context.WithoutCancel(ctx), config.DatabaseURL), os.RemoveAll(config.PhotoDirectory))
 }
 
 func runServer(ctx context.Context, config devConfig) error {
@@ -100,6 +105,7 @@ func runServer(ctx context.Context, config devConfig) error {
 		Database:            app.DatabaseConfig{URL: config.DatabaseURL, MaxConnectionCount: maxConnectionCount},
 		JWTSecret:           sha256.Sum256([]byte("development JWT secret")),
 		EncryptionKey:       sha256.Sum256([]byte("development encryption key")),
+		PhotoDirectory:      config.PhotoDirectory,
 		AllowedOrigins:      config.AllowedOrigins,
 		CatalogRestrictions: config.CatalogRestrictions,
 	}, dependencies)

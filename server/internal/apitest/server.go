@@ -36,19 +36,21 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	return startServer(t, databasetest.CreateDatabase(t), &standin.Clock{}, options)
 }
 
-// StartReplica starts another server on the same database and clock.
+// StartReplica starts another server on the same database, photo directory and clock.
 func (s *Server) StartReplica(options ...Option) *Server {
 	s.t.Helper()
-	return startServer(s.t, s.App.Database.URL, s.Clock, options)
+	sharePhotos := func(config *app.Config, _ *app.Dependencies) { config.PhotoDirectory = s.App.PhotoDirectory }
+	return startServer(s.t, s.App.Database.URL, s.Clock, append([]Option{sharePhotos}, options...))
 }
 
 func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options []Option) *Server {
 	t.Helper()
 	mailer, pushSender := standin.NewMailer(), standin.NewPushSender(slog.New(slog.DiscardHandler))
 	config := app.Config{
-		Database:      app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
-		JWTSecret:     sha256.Sum256([]byte("test JWT secret")),
-		EncryptionKey: sha256.Sum256([]byte("test encryption key")),
+		Database:       app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
+		JWTSecret:      sha256.Sum256([]byte("test JWT secret")),
+		PhotoDirectory: t.TempDir(),
+		EncryptionKey:  sha256.Sum256([]byte("test encryption key")),
 	}
 	dependencies := app.Dependencies{
 		Clock:          clock.Now,

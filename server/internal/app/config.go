@@ -27,6 +27,7 @@ type Config struct {
 	CatalogRestrictions catalog.Restrictions
 	JWTSecret           Secret   `env:"JWT_SECRET,notEmpty"`
 	EncryptionKey       Secret   `env:"ENCRYPTION_KEY,notEmpty"`
+	PhotoDirectory      string   `env:"PHOTO_DIRECTORY,notEmpty"`
 	AllowedOrigins      []string `env:"ALLOWED_ORIGINS"`
 }
 

@@ -49,6 +49,6 @@ func encodeListingPage(page database.Page[listing.Detail], now time.Time) api.Li
 func decodeListingTerms(terms api.ListingTerms) listing.Terms {
 	return listing.Terms{
 		Mode: listing.Mode(terms.Mode), Quantity: terms.Quantity, AskPrice: decodeMoney(terms.AskPrice), Note: lo.FromPtr(terms.Note),
-		BoostRequested: terms.BoostRequested,
+		PhotoKeys: terms.PhotoKeys, BoostRequested: terms.BoostRequested,
 	}
 }

@@ -26,7 +26,8 @@ func TestCreateListingReturnsTermsAndCard(t *testing.T) {
 	actual := apitest.DecodeBody[api.Listing](user.Post("/listings", request))
 
 	expected := api.Listing{
-		ID: request.ID, UserID: user.ID, OwnedCardID: request.OwnedCardID, CreatedAt: actual.CreatedAt,
+		PhotoKeys: []uuid.UUID{},
+		ID:        request.ID, UserID: user.ID, OwnedCardID: request.OwnedCardID, CreatedAt: actual.CreatedAt,
 		Owner: apitest.DecodeBody[api.PublicUser](user.Get("/users/" + user.ID.String())), Card: user.GetCollection().CatalogCards[0],
 		Condition: api.ConditionNM, Finish: api.FinishNormal, Language: api.CardLanguageEs,
 		Mode: api.ListingModeSell, State: api.ListingStateActive, Quantity: 2, AvailableQty: 2,

@@ -36,5 +36,9 @@ func loadOperations() (operationTable, error) {
 
 // findRoute returns nil for a request outside openapi.yaml, such as the socket's.
 func (t operationTable) findRoute(c *echo.Context) *routers.Route {
-	return t[routeKey{method: c.Request().Method, echoPath: c.Path()}]
+	return t[getRouteKey(c)]
+}
+
+func getRouteKey(c *echo.Context) routeKey {
+	return routeKey{method: c.Request().Method, echoPath: c.Path()}
 }

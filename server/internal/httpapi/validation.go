@@ -32,6 +32,8 @@ func validateRequests(operations operationTable) echo.MiddlewareFunc {
 		KeepValidatedValue:      true,
 		SchemaValidationOptions: []openapi3.SchemaValidationOption{uuidFormatOption},
 	}
+	multipartOptions := *options
+	multipartOptions.ExcludeRequestBody = true
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {
 			route := operations.findRoute(c)
@@ -40,6 +42,12 @@ func validateRequests(operations operationTable) echo.MiddlewareFunc {
 			}
 			input := &openapi3filter.RequestValidationInput{
 				Request: c.Request(), PathParams: getPathParams(c), QueryParams: c.QueryParams(), Route: route, Options: options,
+			}
+			if _, isMultipart := getMaxFileBytes(c); isMultipart {
+				if err := validateMultipartHeader(c.Request()); err != nil {
+					return err
+				}
+				input.Options = &multipartOptions
 			}
 			if err := openapi3filter.ValidateRequest(c.Request().Context(), input); err != nil {
 				return describeValidationError(err)

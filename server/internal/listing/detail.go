@@ -95,9 +95,16 @@ func (s *Service) buildDetails(ctx context.Context, viewer *viewer, listings []*
 	if err != nil {
 		return nil, err
 	}
+	photoKeys, err := getPhotoKeys(s.db.WithContext(ctx), lo.Map(listings, func(listing *Listing, _ int) uuid.UUID { return listing.ID })...)
+	if err != nil {
+		return nil, err
+	}
 	return lo.FilterMap(listings, func(listing *Listing, _ int) (Detail, bool) {
 		owner := owners[listing.UserID]
-		detail := Detail{Listing: listing, Owner: owner, Card: cards[listing.CatalogCardID], DistanceMeters: viewer.getDistanceMeters(listing.Position)}
+		detail := Detail{
+			Listing: listing, Owner: owner, Card: cards[listing.CatalogCardID], PhotoKeys: photoKeys[listing.ID],
+			DistanceMeters: viewer.getDistanceMeters(listing.Position),
+		}
 		return detail, viewer.canSee(owner)
 	}), nil
 }

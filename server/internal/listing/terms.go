@@ -3,6 +3,8 @@ package listing
 import (
 	"strings"
 
+	"github.com/google/uuid"
+
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/money"
@@ -15,6 +17,8 @@ type Terms struct {
 	Quantity int
 	AskPrice *money.Money
 	Note     string
+	// PhotoKeys is in display order, or nil to leave the photos unchanged.
+	PhotoKeys *[]uuid.UUID
 	// BoostRequested is nil to leave the boost unchanged.
 	BoostRequested *bool
 }
@@ -26,6 +30,11 @@ func (l *Listing) setTerms(terms Terms) {
 
 // saveProTerms requires Pro only for what terms adds, so that a lapsed owner can still edit the listing.
 func (s *Service) saveProTerms(tx *database.Tx, user *account.User, listing *Listing, terms Terms) error {
+	if terms.PhotoKeys != nil {
+		if err := s.savePhotos(tx, user, listing.ID, *terms.PhotoKeys); err != nil {
+			return err
+		}
+	}
 	if terms.BoostRequested == nil || *terms.BoostRequested == listing.BoostRequested {
 		return nil
 	}

@@ -576,6 +576,8 @@ paths:
     delete:
       operationId: deleteWatchItem
       tags: [Watchlist, Matches]
+      description: |
+        `id` is the item's own `catalogCardId`.
       responses:
         '204':
           description: The card is not watched.
@@ -813,6 +815,7 @@ components:
         - card_reserved
         - card_changed
         - collection_full
+        - watchlist_full
         - insufficient_quantity
         - already_listed
         - listing_unavailable

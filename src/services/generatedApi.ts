@@ -985,6 +985,7 @@ export type ErrorCode =
   | "card_reserved"
   | "card_changed"
   | "collection_full"
+  | "watchlist_full"
   | "insufficient_quantity"
   | "already_listed"
   | "listing_unavailable"

@@ -22,6 +22,7 @@ import (
 	"trocarta/server/internal/httpapi"
 	"trocarta/server/internal/jobrun"
 	"trocarta/server/internal/listing"
+	"trocarta/server/internal/match"
 	"trocarta/server/internal/moderation"
 	"trocarta/server/internal/notification"
 	"trocarta/server/internal/rating"
@@ -29,6 +30,7 @@ import (
 	"trocarta/server/internal/safezone"
 	"trocarta/server/internal/stats"
 	"trocarta/server/internal/trade"
+	"trocarta/server/internal/watchlist"
 )
 
 type App struct {
@@ -43,6 +45,9 @@ type App struct {
 	Billing        *billing.Service
 	Inventory      *listing.Inventory
 	Listings       *listing.Service
+	Watchlist      *watchlist.Service
+	WatchAlerts    *watchlist.AlertService
+	Matches        *match.Service
 	CollectionSync *collectionsync.Service
 	AccountData    *accountdata.Service
 	Catalog        *catalog.Service
@@ -106,6 +111,10 @@ func (a *App) wireServices() error {
 	a.Ratings = rating.NewService(a.DB, a.Notifications, a.Clock)
 	a.Moderation = moderation.NewService(a.DB, a.Clock, a.Trades.SweepUserTrades)
 	a.Listings = listing.NewService(a.DB, a.Catalog, a.Clock, a.Trades.SweepUserTrades)
+	a.Watchlist = watchlist.NewService(a.DB, a.Catalog, a.Listings, a.Clock)
+	a.WatchAlerts = watchlist.NewAlertService(a.DB, a.Notifications, a.Clock, a.Logger)
+	a.Listings.AddPublicationHook(a.WatchAlerts.QueueAlerts)
+	a.Matches = match.NewService(a.DB, a.Listings, a.Clock)
 	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
 	return nil
@@ -120,6 +129,7 @@ func (a *App) wireRouter() error {
 		CollectionHandlers:   httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
 		ListingHandlers:      httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
 		AccountHandlers:      httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
+		WatchlistHandlers:    httpapi.WatchlistHandlers{Watchlist: a.Watchlist, Matches: a.Matches, Clock: a.Clock},
 		SafeZoneHandlers:     httpapi.SafeZoneHandlers{SafeZones: a.SafeZones},
 		TradeHandlers:        httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},
 		NotificationHandlers: httpapi.NotificationHandlers{Notifications: a.Notifications, Pushes: a.Pushes, Clock: a.Clock},

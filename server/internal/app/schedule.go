@@ -27,6 +27,8 @@ func (a *App) listJobs() []scheduledJob {
 		{name: "delete expired sign-in rows", schedule: "@hourly", run: a.Auth.DeleteExpiredRows},
 		{name: "sweep trades", schedule: "* * * * *", run: a.Trades.Sweep},
 		{name: "send meeting reminders", schedule: "* * * * *", run: a.Trades.SendReminders},
+		{name: "send watch alerts", schedule: "* * * * *", run: a.WatchAlerts.SendPendingAlerts},
+		{name: "refresh name keys of watch items", schedule: "@hourly", run: a.Watchlist.RefreshNameKeys},
 		{name: "send due pushes", schedule: "* * * * *", run: a.Pushes.SendDuePushes},
 		{name: "delete old notifications", schedule: "@hourly", run: a.Notifications.DeleteOldNotifications},
 		{name: "recheck purchases", schedule: "* * * * *", run: a.Billing.RecheckDuePurchases},

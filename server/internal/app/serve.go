@@ -29,6 +29,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		return nil
 	})
 	group.Go(func() error {
+		a.WatchAlerts.RunWorker(ctx)
+		return nil
+	})
+	group.Go(func() error {
 		events.Listen(ctx, a.Database.URL, a.Realtime, a.Logger)
 		return nil
 	})

@@ -31,6 +31,7 @@ type Handlers struct {
 	BillingHandlers
 	CollectionHandlers
 	ListingHandlers
+	WatchlistHandlers
 	CatalogHandlers
 	StatsHandlers
 	SafeZoneHandlers

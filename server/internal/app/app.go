@@ -25,6 +25,7 @@ import (
 	"trocarta/server/internal/match"
 	"trocarta/server/internal/moderation"
 	"trocarta/server/internal/notification"
+	"trocarta/server/internal/photo"
 	"trocarta/server/internal/rating"
 	"trocarta/server/internal/realtime"
 	"trocarta/server/internal/safezone"
@@ -48,6 +49,7 @@ type App struct {
 	Watchlist      *watchlist.Service
 	WatchAlerts    *watchlist.AlertService
 	Matches        *match.Service
+	Photos         *photo.Service
 	CollectionSync *collectionsync.Service
 	AccountData    *accountdata.Service
 	Catalog        *catalog.Service
@@ -95,6 +97,10 @@ func (a *App) wireServices() error {
 	}
 	publisher := events.NewPublisher(a.DB, a.Logger)
 
+	a.Photos, err = photo.NewService(a.DB, cipher, a.PhotoDirectory, a.Clock, a.Logger)
+	if err != nil {
+		return err
+	}
 	a.Accounts = account.NewService(a.DB, cipher, a.Clock)
 	a.Catalog = catalog.NewService(a.DB, a.Clock, catalog.WithRestrictions(a.CatalogRestrictions))
 	a.CatalogSync = catalogsync.NewService(a.DB, a.Catalog, a.Clock)
@@ -138,6 +144,7 @@ func (a *App) wireRouter() error {
 		ModerationHandlers:   httpapi.ModerationHandlers{Moderation: a.Moderation, Clock: a.Clock},
 	}
 	handlers.BillingHandlers = httpapi.BillingHandlers{Billing: a.Billing, Account: handlers.AccountHandlers}
+	handlers.PhotoHandlers = httpapi.PhotoHandlers{Photos: a.Photos, Account: handlers.AccountHandlers}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {
 		return err

@@ -32,6 +32,7 @@ type Handlers struct {
 	CollectionHandlers
 	ListingHandlers
 	WatchlistHandlers
+	PhotoHandlers
 	CatalogHandlers
 	StatsHandlers
 	SafeZoneHandlers
@@ -67,7 +68,7 @@ func NewRouter(handlers Handlers, config RouterConfig) (*echo.Echo, error) {
 		ExposeHeaders: []string{serverTimeHeader, echo.HeaderRetryAfter},
 		MaxAge:        preflightLifetimeSeconds,
 	}))
-	router.Use(middleware.BodyLimit(maxJSONBodyBytes), requireSession(config.Auth, operations), validateRequests(operations))
+	router.Use(limitBodySize, requireSession(config.Auth, operations), validateRequests(operations))
 
 	api.RegisterHandlers(router, api.NewStrictHandler(&handlers, nil))
 	return router, nil

@@ -1,9 +1,15 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Button} from 'react-native';
+import {useBatchPublish} from '../../../src/hooks/useBatchPublish';
 import {useProAction} from '../../../src/hooks/useProAction';
 import {goProClosed} from '../../../src/store/pro/proRequired';
-import {buildUser} from '../../support/factories';
-import {setUpFakeApi} from '../../support/fakeApi';
+import {
+  buildCatalogCard,
+  buildListing,
+  buildOwnedCard,
+  buildUser,
+} from '../../support/factories';
+import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
 import {renderWithProviders} from '../../support/render';
 
 const api = setUpFakeApi();
@@ -48,4 +54,41 @@ test('a dismissed action does not resume after a later purchase', async () => {
   await closeGoPro(true);
 
   expect(action).not.toHaveBeenCalled();
+});
+
+function BatchButton({items}) {
+  const {state, startBatch} = useBatchPublish();
+  const title =
+    state.status === 'finished'
+      ? `Published ${state.report.publishedCount}`
+      : 'Publish';
+  return (
+    <Button
+      title={title}
+      onPress={() => startBatch(items, {mode: 'either', priceSource: 'none'})}
+    />
+  );
+}
+
+test('a resumed batch publishes the remaining cards and reports the total', async () => {
+  const items = [buildOwnedCard(), buildOwnedCard()].map(item => ({
+    ...item,
+    card: buildCatalogCard(),
+  }));
+  const created = {status: 200, body: buildListing()};
+  const responses = [
+    created,
+    buildErrorResponse(402, 'limit_reached'),
+    created,
+  ];
+  api.handle('POST /listings', () => responses.shift());
+  const {store} = await renderWithProviders(<BatchButton items={items} />, {
+    api,
+  });
+  fireEvent.press(screen.getByText('Publish'));
+  await screen.findByText('Published 1');
+
+  await act(async () => store.dispatch(goProClosed({hasUpgraded: true})));
+
+  expect(await screen.findByText('Published 2')).toBeOnTheScreen();
 });

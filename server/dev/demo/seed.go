@@ -47,7 +47,7 @@ func Seed(ctx context.Context, server *app.App, clock *standin.Clock) error {
 
 	// An interrupted run would leave half of the data, and no later run would complete it.
 	ctx = context.WithoutCancel(ctx)
-	steps := []func(context.Context) error{s.loadCards, s.createZones, s.createCollectors, s.createPastTrades, s.createListings, s.createOpenTrades, s.createValueHistories}
+	steps := []func(context.Context) error{s.loadCards, s.createZones, s.createCollectors, s.createPastTrades, s.createListings, s.createOpenTrades, s.createWatchlists, s.createValueHistories}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {
 			return fmt.Errorf("seed the demo data: %w", err)

@@ -2,6 +2,7 @@ package billing
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -28,7 +29,7 @@ const claimStatement = `
 	RETURNING *`
 
 // RecheckDuePurchases applies renewals, lapses and refunds. Replicas can run it at the same time. A failed
-// recheck changes neither the purchase nor Pro, and is repeated after retryDelay.
+// recheck changes neither the purchase nor Pro, and is repeated after retryDelay unless the store refused the token.
 func (s *Service) RecheckDuePurchases(ctx context.Context) error {
 	for {
 		now := s.clock()
@@ -58,11 +59,20 @@ func (s *Service) recheckPurchase(ctx context.Context, purchase Purchase) error 
 	storeCtx, cancel := context.WithTimeout(ctx, storeTimeout)
 	defer cancel()
 	subscription, err := verifier.GetSubscription(storeCtx, token)
+	if errors.Is(err, ErrInvalidReceipt) {
+		return errors.Join(err, s.scheduleRegularCheck(ctx, purchase))
+	}
 	if err != nil {
 		return err
 	}
 	_, err = s.applyReport(ctx, storeReport{Subscription: subscription, store: purchase.Store, checkedAt: checkedAt})
 	return err
+}
+
+// scheduleRegularCheck replaces the claim's retry, which would repeat a refused request for all of recoveryPeriod.
+func (s *Service) scheduleRegularCheck(ctx context.Context, purchase Purchase) error {
+	return s.db.WithContext(ctx).Exec("UPDATE purchases SET next_check_at = ? WHERE store = ? AND purchase_hash = ? AND checked_at = ?",
+		getNextCheckTime(purchase.ExpiresAt, s.clock()), purchase.Store, purchase.PurchaseHash, purchase.CheckedAt).Error
 }
 
 // getNextCheckTime returns nil after recoveryPeriod. After expiry the interval doubles from one minute,

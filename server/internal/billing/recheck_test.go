@@ -91,6 +91,19 @@ func TestFailedRecheckIsRetried(t *testing.T) {
 	assert.False(t, f.user.GetMe().IsPro)
 }
 
+func TestRefusedRecheckIsRepeatedDaily(t *testing.T) {
+	f := newFixture(t)
+	f.buySubscription()
+	f.store.outageError = billing.ErrInvalidReceipt
+	f.recheckAfter(day)
+	f.store.requestCount = 0
+
+	f.recheckAfter(time.Hour)
+	f.recheckAfter(day)
+
+	assert.Equal(t, 1, f.store.requestCount)
+}
+
 func TestPendingPurchaseGrantsProOncePaid(t *testing.T) {
 	f := newFixture(t)
 	f.subscription.Status = billing.StatusPending

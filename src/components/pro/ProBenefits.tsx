@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
-import AppText from '../shared/AppText';
-import IconTile from '../shared/IconTile';
 import Panel from '../shared/Panel';
+import BenefitRow from './BenefitRow';
 
 const BENEFITS = [
   {key: 'unlimited', icon: 'infinity'},
@@ -24,15 +23,13 @@ function ProBenefits() {
   return (
     <Panel style={styles.panel}>
       {BENEFITS.map(({key, icon}) => (
-        <View key={key} accessible style={styles.benefit}>
-          <IconTile icon={icon} />
-          <View style={styles.text}>
-            <AppText variant="rowTitle">{t(`benefits.${key}.title`)}</AppText>
-            <AppText variant="metadata" color="secondary">
-              {t(`benefits.${key}.description`)}
-            </AppText>
-          </View>
-        </View>
+        <BenefitRow
+          key={key}
+          icon={icon}
+          title={t(`benefits.${key}.title`)}
+          description={t(`benefits.${key}.description`)}
+          isCompact
+        />
       ))}
     </Panel>
   );
@@ -41,8 +38,6 @@ function ProBenefits() {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     panel: {gap: spacing.sm, margin: spacing.lg, padding: spacing.md},
-    benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    text: {flex: 1},
   });
 
 export default ProBenefits;

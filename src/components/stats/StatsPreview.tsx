@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
+import BenefitRow from '../pro/BenefitRow';
 import ActionBar from '../shared/ActionBar';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
-import IconTile from '../shared/IconTile';
-import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
 import ScreenScroll from '../shared/ScreenScroll';
 import ValueChart from './ValueChart';
@@ -46,13 +45,13 @@ function StatsPreview() {
             {t('preview.example')}
           </AppText>
         </Panel>
-        <Panel padding="none">
+        <Panel style={styles.features}>
           {FEATURES.map(({key, icon}) => (
-            <ListRow
+            <BenefitRow
               key={key}
-              leading={<IconTile icon={icon} />}
+              icon={icon}
               title={t(`preview.${key}.title`)}
-              subtitle={t(`preview.${key}.description`)}
+              description={t(`preview.${key}.description`)}
             />
           ))}
         </Panel>
@@ -69,6 +68,9 @@ function StatsPreview() {
 }
 
 const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({panel: {gap: spacing.sm, padding: spacing.lg}});
+  StyleSheet.create({
+    panel: {gap: spacing.sm, padding: spacing.lg},
+    features: {gap: spacing.lg, padding: spacing.lg},
+  });
 
 export default StatsPreview;

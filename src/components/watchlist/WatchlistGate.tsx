@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
+import BenefitRow from '../pro/BenefitRow';
 import ActionBar from '../shared/ActionBar';
 import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import HeroGradient from '../shared/HeroGradient';
 import Icon from '../shared/Icon';
-import IconTile from '../shared/IconTile';
 import Panel from '../shared/Panel';
 import ScreenScroll from '../shared/ScreenScroll';
 
@@ -50,17 +50,12 @@ function WatchlistGate({children}: WatchlistGateProps) {
         </HeroGradient>
         <Panel style={styles.features}>
           {FEATURES.map(({key, icon}) => (
-            <View key={key} accessible style={styles.feature}>
-              <IconTile icon={icon} />
-              <View style={styles.text}>
-                <AppText variant="rowTitle">
-                  {t(`preview.${key}.title`)}
-                </AppText>
-                <AppText variant="secondary" color="secondary">
-                  {t(`preview.${key}.description`)}
-                </AppText>
-              </View>
-            </View>
+            <BenefitRow
+              key={key}
+              icon={icon}
+              title={t(`preview.${key}.title`)}
+              description={t(`preview.${key}.description`)}
+            />
           ))}
         </Panel>
       </ScreenScroll>
@@ -85,8 +80,6 @@ const createStyles = ({radii, spacing}: Theme) =>
       borderRadius: radii.row,
     },
     features: {gap: spacing.lg, padding: spacing.lg},
-    feature: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    text: {flex: 1, gap: spacing.xxs},
   });
 
 export default WatchlistGate;

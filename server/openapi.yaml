@@ -78,6 +78,14 @@ paths:
           description: The updated user.
           content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
         default: {$ref: '#/components/responses/Error'}
+  /me/export:
+    get:
+      operationId: exportAccountData
+      responses:
+        '200':
+          description: Everything that the server stores about the user, described in docs/export.md.
+          content: {application/json: {schema: {type: object, additionalProperties: true}}}
+        default: {$ref: '#/components/responses/Error'}
   /me/onboarding:
     post:
       operationId: completeOnboarding
@@ -258,6 +266,98 @@ paths:
         '200':
           description: One result for each edit, in order.
           content: {application/json: {schema: {$ref: '#/components/schemas/CollectionEditResults'}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /imports:
+    post:
+      operationId: createImport
+      tags: [Imports]
+      description: Reads a file or pasted text of up to 25 MB and 50,000 rows. The collection changes only on commit.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file: {type: string, format: binary}
+                text: {type: string, description: Instead of `file`.}
+                game: {description: For rows that name no game., allOf: [{$ref: '#/components/schemas/GameId'}]}
+      responses:
+        '200':
+          description: The preview.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Import'}}}
+        default: {$ref: '#/components/responses/Error'}
+    get:
+      operationId: listImports
+      tags: [Imports]
+      responses:
+        '200':
+          description: The latest committed and undone imports, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ImportPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getImport
+      tags: [Imports]
+      responses:
+        '200':
+          description: The import.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Import'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{id}/rows:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: listImportRows
+      tags: [Imports]
+      parameters:
+        - {name: status, in: query, required: true, schema: {$ref: '#/components/schemas/ImportRowStatus'}}
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: The rows with that status, in the file's order.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ImportRowPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{id}/corrections:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: correctImportRow
+      tags: [Imports]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ImportRowCorrection'}}}
+      responses:
+        '200':
+          description: The preview with new totals.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Import'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{id}/commit:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: commitImport
+      tags: [Imports, Me, Stats]
+      description: |
+        Adds the matched rows in one transaction. Repeating it returns the first result.
+      requestBody:
+        required: false
+        content: {application/json: {schema: {$ref: '#/components/schemas/ImportDefaults'}}}
+      responses:
+        '200':
+          description: The import.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Import'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{id}/undo:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: undoImport
+      tags: [Imports, Me, Stats, Listings]
+      description: |
+        Reverts the owned rows that have not changed since the commit.
+      responses:
+        '200':
+          description: The import.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Import'}}}
         default: {$ref: '#/components/responses/Error'}
 
   /listings:
@@ -794,6 +894,7 @@ components:
         code: {$ref: '#/components/schemas/ErrorCode'}
         message: {type: string, description: Technical English. The app translates `code`.}
         field: {type: string}
+        line: {type: integer, description: The line of an import file that caused the error.}
         limit: {$ref: '#/components/schemas/LimitName'}
         ownedCardId: {type: string, format: uuid, description: The card of an offer that caused the refusal.}
     ErrorCode:
@@ -832,6 +933,13 @@ components:
         - inaccurate_location
         - already_rated
         - rating_window_closed
+        - empty_file
+        - unsupported_file
+        - unknown_columns
+        - malformed_file
+        - too_many_rows
+        - game_required
+        - invalid_import_state
         - invalid_image
         - invalid_receipt
         - purchase_expired
@@ -1126,6 +1234,118 @@ components:
       required: [results]
       properties:
         results: {type: array, items: {$ref: '#/components/schemas/CollectionEditResult'}}
+
+    # Imports
+    ImportFormat:
+      type: string
+      enum: [trocarta, manabox, moxfield, deckbox, tcgplayer, dragonshield, sorted, collectr, archidekt, delverlens, dreamborn, decklist, spreadsheet]
+    Import:
+      description: '`totalQuantity` is the sum of the matched, unresolved and skipped quantities.'
+      type: object
+      required:
+        - id
+        - state
+        - fileName
+        - format
+        - totalQuantity
+        - matchedQuantity
+        - unconfirmedQuantity
+        - unresolvedQuantity
+        - skippedQuantity
+        - defaultedConditionQuantity
+        - defaultedLanguageQuantity
+        - defaultedFinishQuantity
+        - folders
+        - previouslyImportedAt
+        - keptQuantity
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        state: {type: string, enum: [preview, committed, undone]}
+        fileName: {type: string, description: Empty for pasted text.}
+        format: {$ref: '#/components/schemas/ImportFormat'}
+        totalQuantity: {type: integer}
+        matchedQuantity: {type: integer}
+        unconfirmedQuantity: {type: integer, description: The part of `matchedQuantity` that matched by name alone.}
+        unresolvedQuantity: {type: integer}
+        skippedQuantity: {type: integer}
+        defaultedConditionQuantity: {type: integer, description: Matched copies that take `ImportDefaults.condition`.}
+        defaultedLanguageQuantity: {type: integer, description: Matched copies that take `ImportDefaults.language`.}
+        defaultedFinishQuantity: {type: integer, description: 'Matched copies that become normal, or foil if the printing is foil only.'}
+        folders: {type: array, items: {$ref: '#/components/schemas/ImportFolder'}}
+        previouslyImportedAt: {type: string, format: date-time, nullable: true, description: When the same content was committed and not undone.}
+        keptQuantity: {type: integer, description: The copies that an undo left because their rows had changed.}
+        createdAt: {type: string, format: date-time}
+    ImportPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Import'}}
+        nextCursor: {type: string, nullable: true}
+    ImportFolder:
+      type: object
+      required: [sourceName, name, quantity, destination]
+      properties:
+        sourceName: {type: string}
+        name: {type: string, description: 'Differs from `sourceName` when that is too long.'}
+        quantity: {type: integer}
+        destination:
+          description: '`unfiled` is a folder over the free limit.'
+          type: string
+          enum: [existing, created, unfiled]
+    ImportRowStatus:
+      description: '`unconfirmed` matched by name alone. `kept` is a row that an undo left.'
+      type: string
+      enum: [matched, unconfirmed, unresolved, skipped, kept]
+    ImportRowCause:
+      type: string
+      enum:
+        - card_not_found
+        - ambiguous_card
+        - missing_name
+        - invalid_quantity
+        - invalid_condition
+        - invalid_language
+        - invalid_finish
+        - invalid_price
+        - unreadable_line
+        - unsupported_game
+        - proxy
+        - wish_list
+        - user_skipped
+    ImportRow:
+      type: object
+      required: [index, line, name, printing, gameId, quantity, status, cause, invalidValue, card]
+      properties:
+        index: {type: integer}
+        line: {type: integer}
+        name: {type: string, description: As the file has it.}
+        printing: {type: string, description: 'The set and number, as the file has them.'}
+        gameId: {nullable: true, allOf: [{$ref: '#/components/schemas/GameId'}]}
+        quantity: {type: integer}
+        status: {$ref: '#/components/schemas/ImportRowStatus'}
+        cause: {nullable: true, allOf: [{$ref: '#/components/schemas/ImportRowCause'}]}
+        invalidValue: {type: string, description: The cell that an `invalid_` cause refers to.}
+        card: {nullable: true, allOf: [{$ref: '#/components/schemas/CatalogCard'}]}
+    ImportRowPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ImportRow'}}
+        nextCursor: {type: string, nullable: true}
+    ImportRowCorrection:
+      description: Matches the row to a printing, with defaults for its invalid cells. Without `catalogCardId`, skips it.
+      type: object
+      required: [index]
+      properties:
+        index: {type: integer, minimum: 0}
+        catalogCardId: {$ref: '#/components/schemas/CatalogCardId'}
+    ImportDefaults:
+      description: For empty cells. NM and English when absent.
+      type: object
+      properties:
+        condition: {$ref: '#/components/schemas/Condition'}
+        language: {$ref: '#/components/schemas/CardLanguage'}
 
     # Listings
     ListingMode: {type: string, enum: [trade, sell, either]}

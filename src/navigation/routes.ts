@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {
   CatalogCard,
+  ImportRowStatus,
   LimitName,
   Match,
   NewReport,
@@ -27,6 +28,10 @@ export type RootStackParamList = {
   AddCard: {card: CatalogCard; folderId: string | null};
   CardDetail: {ownedCardId: string};
   EditCard: {ownedCardId: string};
+
+  Import: undefined;
+  ImportPreview: {importId: string};
+  ImportRows: {importId: string; status: ImportRowStatus};
 
   /** Without `ownedCardId`, the user picks the card first. */
   PublishListing: {ownedCardId?: string};

@@ -5,6 +5,7 @@ export const addTagTypes = [
   "Listings",
   "Stats",
   "Profiles",
+  "Imports",
   "SafeZones",
   "Trades",
   "Notifications",
@@ -66,6 +67,13 @@ const injectedRtkApi = api
           body: queryArg.userChanges,
         }),
         invalidatesTags: ["Me", "Explore", "Listings", "Stats"],
+      }),
+      exportAccountData: build.query<
+        ExportAccountDataApiResponse,
+        ExportAccountDataApiArg
+      >({
+        query: () => ({ url: `/me/export` }),
+        providesTags: [],
       }),
       completeOnboarding: build.mutation<
         CompleteOnboardingApiResponse,
@@ -226,6 +234,67 @@ const injectedRtkApi = api
           body: queryArg.collectionEditBatch,
         }),
         invalidatesTags: [],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Imports"],
+        },
+      ),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: () => ({ url: `/imports` }),
+        providesTags: ["Imports"],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Imports"],
+      }),
+      listImportRows: build.query<
+        ListImportRowsApiResponse,
+        ListImportRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/rows`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Imports"],
+      }),
+      correctImportRow: build.mutation<
+        CorrectImportRowApiResponse,
+        CorrectImportRowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/corrections`,
+          method: "POST",
+          body: queryArg.importRowCorrection,
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      commitImport: build.mutation<CommitImportApiResponse, CommitImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${encodeURIComponent(String(queryArg.id))}/commit`,
+            method: "POST",
+            body: queryArg.importDefaults,
+          }),
+          invalidatesTags: ["Imports", "Me", "Stats"],
+        },
+      ),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/undo`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Imports", "Me", "Stats", "Listings"],
       }),
       listMyListings: build.query<
         ListMyListingsApiResponse,
@@ -675,6 +744,11 @@ export type UpdateMeApiResponse = /** status 200 The updated user. */ User;
 export type UpdateMeApiArg = {
   userChanges: UserChanges;
 };
+export type ExportAccountDataApiResponse =
+  /** status 200 Everything that the server stores about the user, described in docs/export.md. */ {
+    [key: string]: any;
+  };
+export type ExportAccountDataApiArg = void;
 export type CompleteOnboardingApiResponse =
   /** status 200 The user. Repeating the request returns the first result. */ User;
 export type CompleteOnboardingApiArg = {
@@ -753,6 +827,45 @@ export type ApplyCollectionEditsApiResponse =
   /** status 200 One result for each edit, in order. */ CollectionEditResults;
 export type ApplyCollectionEditsApiArg = {
   collectionEditBatch: CollectionEditBatch;
+};
+export type CreateImportApiResponse = /** status 200 The preview. */ Import;
+export type CreateImportApiArg = {
+  body: {
+    file?: Blob;
+    /** Instead of `file`. */
+    text?: string;
+    /** For rows that name no game. */
+    game?: GameId;
+  };
+};
+export type ListImportsApiResponse =
+  /** status 200 The latest committed and undone imports, newest first. */ ImportPage;
+export type ListImportsApiArg = void;
+export type GetImportApiResponse = /** status 200 The import. */ Import;
+export type GetImportApiArg = {
+  id: string;
+};
+export type ListImportRowsApiResponse =
+  /** status 200 The rows with that status, in the file's order. */ ImportRowPage;
+export type ListImportRowsApiArg = {
+  id: string;
+  status: ImportRowStatus;
+  cursor?: string;
+};
+export type CorrectImportRowApiResponse =
+  /** status 200 The preview with new totals. */ Import;
+export type CorrectImportRowApiArg = {
+  id: string;
+  importRowCorrection: ImportRowCorrection;
+};
+export type CommitImportApiResponse = /** status 200 The import. */ Import;
+export type CommitImportApiArg = {
+  id: string;
+  importDefaults: ImportDefaults;
+};
+export type UndoImportApiResponse = /** status 200 The import. */ Import;
+export type UndoImportApiArg = {
+  id: string;
 };
 export type ListMyListingsApiResponse =
   /** status 200 The user's active and reserved listings, newest first. */ ListingPage;
@@ -1002,6 +1115,13 @@ export type ErrorCode =
   | "inaccurate_location"
   | "already_rated"
   | "rating_window_closed"
+  | "empty_file"
+  | "unsupported_file"
+  | "unknown_columns"
+  | "malformed_file"
+  | "too_many_rows"
+  | "game_required"
+  | "invalid_import_state"
   | "invalid_image"
   | "invalid_receipt"
   | "purchase_expired"
@@ -1013,6 +1133,8 @@ export type ApiError = {
   /** Technical English. The app translates `code`. */
   message: string;
   field?: string;
+  /** The line of an import file that caused the error. */
+  line?: number;
   limit?: LimitName;
   /** The card of an offer that caused the refusal. */
   ownedCardId?: string;
@@ -1309,6 +1431,100 @@ export type CollectionEdit = {
 };
 export type CollectionEditBatch = {
   edits: CollectionEdit[];
+};
+export type ImportFormat =
+  | "trocarta"
+  | "manabox"
+  | "moxfield"
+  | "deckbox"
+  | "tcgplayer"
+  | "dragonshield"
+  | "sorted"
+  | "collectr"
+  | "archidekt"
+  | "delverlens"
+  | "dreamborn"
+  | "decklist"
+  | "spreadsheet";
+export type ImportFolder = {
+  sourceName: string;
+  /** Differs from `sourceName` when that is too long. */
+  name: string;
+  quantity: number;
+  /** `unfiled` is a folder over the free limit. */
+  destination: "existing" | "created" | "unfiled";
+};
+export type Import = {
+  id: string;
+  state: "preview" | "committed" | "undone";
+  /** Empty for pasted text. */
+  fileName: string;
+  format: ImportFormat;
+  totalQuantity: number;
+  matchedQuantity: number;
+  /** The part of `matchedQuantity` that matched by name alone. */
+  unconfirmedQuantity: number;
+  unresolvedQuantity: number;
+  skippedQuantity: number;
+  /** Matched copies that take `ImportDefaults.condition`. */
+  defaultedConditionQuantity: number;
+  /** Matched copies that take `ImportDefaults.language`. */
+  defaultedLanguageQuantity: number;
+  /** Matched copies that become normal, or foil if the printing is foil only. */
+  defaultedFinishQuantity: number;
+  folders: ImportFolder[];
+  /** When the same content was committed and not undone. */
+  previouslyImportedAt: string | null;
+  /** The copies that an undo left because their rows had changed. */
+  keptQuantity: number;
+  createdAt: string;
+};
+export type ImportPage = {
+  items: Import[];
+  nextCursor: string | null;
+};
+export type ImportRowStatus =
+  "matched" | "unconfirmed" | "unresolved" | "skipped" | "kept";
+export type ImportRowCause =
+  | "card_not_found"
+  | "ambiguous_card"
+  | "missing_name"
+  | "invalid_quantity"
+  | "invalid_condition"
+  | "invalid_language"
+  | "invalid_finish"
+  | "invalid_price"
+  | "unreadable_line"
+  | "unsupported_game"
+  | "proxy"
+  | "wish_list"
+  | "user_skipped";
+export type ImportRow = {
+  index: number;
+  line: number;
+  /** As the file has it. */
+  name: string;
+  /** The set and number, as the file has them. */
+  printing: string;
+  gameId: GameId | null;
+  quantity: number;
+  status: ImportRowStatus;
+  cause: ImportRowCause | null;
+  /** The cell that an `invalid_` cause refers to. */
+  invalidValue: string;
+  card: CatalogCard | null;
+};
+export type ImportRowPage = {
+  items: ImportRow[];
+  nextCursor: string | null;
+};
+export type ImportRowCorrection = {
+  index: number;
+  catalogCardId?: CatalogCardId;
+};
+export type ImportDefaults = {
+  condition?: Condition;
+  language?: CardLanguage;
 };
 export type ListingTerms = {
   mode: ListingMode;
@@ -1654,6 +1870,7 @@ export const {
   useSignOutMutation,
   useGetMeQuery,
   useUpdateMeMutation,
+  useExportAccountDataQuery,
   useCompleteOnboardingMutation,
   useSaveRegionMutation,
   useDeleteRegionMutation,
@@ -1670,6 +1887,13 @@ export const {
   useGetCollectionQuery,
   useGetCollectionPricesQuery,
   useApplyCollectionEditsMutation,
+  useCreateImportMutation,
+  useListImportsQuery,
+  useGetImportQuery,
+  useListImportRowsQuery,
+  useCorrectImportRowMutation,
+  useCommitImportMutation,
+  useUndoImportMutation,
   useListMyListingsQuery,
   useCreateListingMutation,
   useGetListingQuery,

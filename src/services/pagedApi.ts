@@ -2,8 +2,10 @@ import {
   generatedApi,
   type CatalogCardPage,
   type ExploreListingsApiArg,
+  type ImportRowPage,
   type ListBlockedUsersApiArg,
   type ListCardPrintingsApiArg,
+  type ListImportRowsApiArg,
   type ListMissingCardsApiArg,
   type ListMyListingsApiArg,
   type ListNotificationsApiArg,
@@ -192,6 +194,20 @@ export const pagedApi = generatedApi.injectEndpoints({
         buildPageRequest('/stats/missing-cards', queryArg, pageParam),
       providesTags: ['Stats'],
     }),
+    importRowPages: build.infiniteQuery<
+      ImportRowPage,
+      Filters<ListImportRowsApiArg>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {id, ...filters}, pageParam}) =>
+        buildPageRequest(
+          `/imports/${encodeURIComponent(id)}/rows`,
+          filters,
+          pageParam,
+        ),
+      providesTags: ['Imports'],
+    }),
   }),
 });
 
@@ -209,4 +225,5 @@ export const {
   useWatchItemPagesInfiniteQuery,
   useWatchItemListingPagesInfiniteQuery,
   useMissingCardPagesInfiniteQuery,
+  useImportRowPagesInfiniteQuery,
 } = pagedApi;

@@ -7,6 +7,7 @@ import collection from './collection.json';
 import common from './common.json';
 import errors from './errors.json';
 import folders from './folders.json';
+import importing from './importing.json';
 import listings from './listings.json';
 import map from './map.json';
 import market from './market.json';
@@ -32,6 +33,7 @@ export default {
   common,
   errors,
   folders,
+  importing,
   listings,
   map,
   market,

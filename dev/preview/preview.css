@@ -38,6 +38,11 @@ body,
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` on a switch that is on, and paints it teal. */
+.phone div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 .phone > div[style*='safe-area-inset-top'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;

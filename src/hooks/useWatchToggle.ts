@@ -1,8 +1,10 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {
+  generatedApi,
   useGetWatchStatusQuery,
   type CatalogCard,
 } from '../services/generatedApi';
+import {useAppDispatch} from './useAppDispatch';
 import {useCurrentUser} from './useCurrentUser';
 import {usePendingAction} from './usePendingAction';
 import {useProAction} from './useProAction';
@@ -14,14 +16,28 @@ export function useWatchToggle(
   card: CatalogCard,
   toastPosition?: ToastOptions['position'],
 ) {
+  const dispatch = useAppDispatch();
   const {isPro} = useCurrentUser();
   const {watchCard, removeItem} = useWatchActions(toastPosition);
-  const {runWithPro} = useProAction(watchCard);
+  const {runWithPro} = useProAction(watchUnlessWatched);
   const {currentData, isFetching} = useGetWatchStatusQuery(
     isPro ? {id: card.id} : skipToken,
   );
   // The item can belong to another printing of `card`.
   const item = (isPro ? currentData?.item : null) ?? null;
+
+  /** A returning subscriber can already watch the card, with options that saving would reset. */
+  async function watchUnlessWatched(watchedCard: CatalogCard) {
+    const {data} = await dispatch(
+      generatedApi.endpoints.getWatchStatus.initiate(
+        {id: watchedCard.id},
+        {subscribe: false},
+      ),
+    );
+    if (!data?.item) {
+      await watchCard(watchedCard);
+    }
+  }
 
   const {isPending, runAction} = usePendingAction(() =>
     item === null ? runWithPro(card) : removeItem(item),

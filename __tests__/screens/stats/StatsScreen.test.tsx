@@ -199,7 +199,7 @@ test('a failed load offers a retry', async () => {
 test('a free user is led to Go Pro without a statistics request', async () => {
   const {navigationRequests} = await renderScreen(StatsScreen, {api});
 
-  await pressButton('Ver Trocarta Pro');
+  await pressButton('Conocer Trocarta Pro');
 
   expect(navigationRequests).toEqual([{name: 'GoPro', params: {}}]);
   expect(api.getRequests('GET /stats')).toEqual([]);

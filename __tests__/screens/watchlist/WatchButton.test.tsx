@@ -1,4 +1,6 @@
+import {act, waitFor} from '@testing-library/react-native';
 import WatchButton from '../../../src/components/watchlist/WatchButton';
+import {goProClosed} from '../../../src/store/pro/proRequired';
 import {buildCatalogCard, buildUser} from '../../support/factories';
 import {setUpFakeApi} from '../../support/fakeApi';
 import {renderWithProviders} from '../../support/render';
@@ -46,4 +48,17 @@ test('unwatching deletes the item of the printing that was watched', async () =>
   await pressButton('Dejar de seguir Charizard');
 
   expect(await waitForBodies(api, 'DELETE /watchlist/base4-4')).toHaveLength(1);
+});
+
+test('resuming after a purchase keeps the options of an existing item', async () => {
+  api.respond('GET /watchlist/:id', {item: buildWatchItem({alertsOn: false})});
+  const {store} = await renderButton(false);
+  await pressButton('Seguir Charizard');
+
+  await act(async () => store.dispatch(goProClosed({hasUpgraded: true})));
+
+  await waitFor(() =>
+    expect(api.getRequests('GET /watchlist/:id')).toHaveLength(1),
+  );
+  expect(api.getRequests('PUT /watchlist/:id')).toEqual([]);
 });

@@ -12,6 +12,7 @@ import (
 type AccountHandlers struct {
 	Accounts    *account.Service
 	AccountData *accountdata.Service
+	Exporter    *accountdata.Exporter
 	Clock       database.Clock
 }
 
@@ -76,4 +77,9 @@ func (h AccountHandlers) getSignedInUser(ctx context.Context) (api.User, error) 
 		return api.User{}, err
 	}
 	return encodeUser(overview, h.Clock()), nil
+}
+
+func (h AccountHandlers) ExportAccountData(ctx context.Context, _ api.ExportAccountDataRequestObject) (api.ExportAccountDataResponseObject, error) {
+	document, err := h.Exporter.ExportAccountData(ctx, getUserID(ctx))
+	return api.ExportAccountData200JSONResponse(document), err
 }

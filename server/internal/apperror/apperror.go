@@ -34,6 +34,8 @@ type Error struct {
 	RetryAfter time.Duration
 	// OwnedCardID is the card of an offer that caused the refusal.
 	OwnedCardID *uuid.UUID
+	// Line is the 1-based line of an imported file that caused the refusal, or 0.
+	Line int
 }
 
 func (e *Error) Error() string { return e.Code + ": " + e.Message }

@@ -44,8 +44,8 @@ func NormalizeKey(text string) string {
 	return strings.Join(NormalizeWords(text), "")
 }
 
-// stripNameSuffixes removes the trailing "(…)" and "[…]" groups with which providers label variants.
-func stripNameSuffixes(name string) string {
+// StripNameSuffixes removes the trailing "(…)" and "[…]" groups with which providers label variants.
+func StripNameSuffixes(name string) string {
 	if !strings.ContainsAny(name, ")]") {
 		return name
 	}
@@ -57,7 +57,7 @@ func stripNameSuffixes(name string) string {
 func buildNameKey(gameID, name string) string {
 	baseName := name
 	if gameID != GameMagic {
-		baseName = stripNameSuffixes(name)
+		baseName = StripNameSuffixes(name)
 	}
 	return cmp.Or(NormalizeKey(baseName), name)
 }

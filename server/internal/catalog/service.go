@@ -91,7 +91,7 @@ func (service *Service) getCards(db *gorm.DB, ids []string) (map[string]*Card, e
 	cardsByID := make(map[string]*Card, len(ids))
 	var missingIDs []string
 	for _, id := range ids {
-		if card := service.findIndexedCard(id); card != nil {
+		if card := service.FindIndexedCard(id); card != nil {
 			cardsByID[id] = card
 		} else {
 			missingIDs = append(missingIDs, id)
@@ -132,7 +132,8 @@ func (service *Service) ListSets(gameID string) []Set {
 	return service.getIndex(gameID).sets
 }
 
-func (service *Service) findIndexedCard(id string) *Card {
+// FindIndexedCard returns the card with id, or nil when this replica has not indexed one.
+func (service *Service) FindIndexedCard(id string) *Card {
 	for _, gameID := range gameIDs {
 		if card := service.getIndex(gameID).cardsByID[id]; card != nil {
 			return card

@@ -1,13 +1,12 @@
 package safezone
 
 import (
-	"bytes"
 	"cmp"
 	"fmt"
-	"io"
 	"slices"
+	"strings"
 
-	"github.com/kpym/utf8reader"
+	"trocarta/server/internal/texttable"
 	"github.com/samber/lo"
 )
 
@@ -38,12 +37,12 @@ func ParseFile(content []byte, options FileOptions) (*File, error) {
 	if options.Category != "" && !slices.Contains(Categories, options.Category) {
 		return nil, fmt.Errorf("category %q is not one of %v", options.Category, Categories)
 	}
-	text, err := io.ReadAll(utf8reader.New(bytes.NewReader(content), utf8reader.WithPeekSize(len(content)+1)))
+	text, err := texttable.DecodeText(content)
 	if err != nil {
 		return nil, err
 	}
-	if trimmedText := bytes.TrimSpace(text); bytes.HasPrefix(trimmedText, []byte("{")) || bytes.HasPrefix(trimmedText, []byte("[")) {
-		return parseGeoJSON(text, options)
+	if trimmedText := strings.TrimSpace(text); strings.HasPrefix(trimmedText, "{") || strings.HasPrefix(trimmedText, "[") {
+		return parseGeoJSON([]byte(text), options)
 	}
 	return parseCSV(text, options)
 }

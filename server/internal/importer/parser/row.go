@@ -1,5 +1,5 @@
 // Package parser turns the bytes of a collection export, a spreadsheet or a decklist into rows.
-// It knows nothing of the catalog.
+// It does not look cards up.
 package parser
 
 import "github.com/shopspring/decimal"

@@ -1,0 +1,126 @@
+// Package texttable reads delimited text as people and spreadsheets save it.
+package texttable
+
+import (
+	"bytes"
+	"cmp"
+	"encoding/csv"
+	"errors"
+	"io"
+	"iter"
+	"slices"
+	"strings"
+
+	"github.com/kpym/utf8reader"
+)
+
+const (
+	// delimiters starts with the tab so that a one-column table keeps the commas of its cells.
+	delimiters = "\t;,|"
+	// maxTitleRowCount bounds the search for the header.
+	maxTitleRowCount = 100
+	// maxHeaderLength is in bytes. It keeps a huge line from being split once per delimiter.
+	maxHeaderLength = 256 << 10
+)
+
+// newlineReplacer covers the bare CR of Excel's Macintosh CSV, which encoding/csv reads as text.
+var newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
+// Table is a header and the text below it.
+type Table struct {
+	Header    []string
+	delimiter rune
+	body      string
+	bodyLine  int
+}
+
+// Record is a row of a table.
+type Record struct {
+	// Line is the 1-based line on which the record starts.
+	Line   int
+	Fields []string
+	// QuoteError is set for a line with an unbalanced quote, whose Fields are approximate.
+	QuoteError error
+	endOffset  int
+}
+
+// DecodeText returns content as UTF-8 with LF line endings.
+func DecodeText(content []byte) (string, error) {
+	text, err := io.ReadAll(utf8reader.New(bytes.NewReader(content), utf8reader.WithPeekSize(len(content)+1)))
+	return newlineReplacer.Replace(strings.ToValidUTF8(string(text), "\uFFFD")), err
+}
+
+// FindTable returns the table whose delimiter and header row get the highest score, then have the
+// most fields. It returns nil when no row scores above 0.
+func FindTable(text string, scoreHeader func(fields []string) int) *Table {
+	var best *Table
+	bestScore := 0
+	for _, delimiter := range delimiters {
+		rowCount := 0
+		for record := range readRecords(text[:min(len(text), maxHeaderLength)], delimiter, 1) {
+			score := scoreHeader(record.Fields)
+			if score > bestScore || (best != nil && score == bestScore && delimiter != best.delimiter && len(record.Fields) > len(best.Header)) {
+				bodyLine := 1 + strings.Count(text[:record.endOffset], "\n")
+				best, bestScore = &Table{Header: record.Fields, delimiter: delimiter, body: text[record.endOffset:], bodyLine: bodyLine}, score
+			}
+			if rowCount++; rowCount > maxTitleRowCount {
+				break
+			}
+		}
+	}
+	return best
+}
+
+// ReadRecords yields the non-empty rows below the header.
+func (t *Table) ReadRecords() iter.Seq[Record] { return readRecords(t.body, t.delimiter, t.bodyLine) }
+
+// HasExtraFields reports whether record has text past the last column, as after an unquoted delimiter.
+func (t *Table) HasExtraFields(record Record) bool {
+	return len(record.Fields) > len(t.Header) && slices.ContainsFunc(record.Fields[len(t.Header):], hasText)
+}
+
+// readRecords resumes on the next line after a malformed one, so a stray quote swallows no other row.
+func readRecords(text string, delimiter rune, firstLine int) iter.Seq[Record] {
+	return func(yield func(Record) bool) {
+		offset, line := 0, firstLine
+		reader, readerOffset := newReader(text, delimiter), 0
+		for {
+			fields, err := reader.Read()
+			if errors.Is(err, io.EOF) {
+				return
+			}
+			remainder := strings.TrimLeft(text[offset:], "\n")
+			start := len(text) - len(remainder)
+			record := Record{Line: line + start - offset, Fields: fields, endOffset: readerOffset + int(reader.InputOffset())}
+			if err != nil {
+				lineText, nextLines, _ := strings.Cut(remainder, "\n")
+				record.Fields, record.QuoteError = parseMalformedLine(lineText, delimiter, err)
+				record.endOffset = len(text) - len(nextLines)
+				reader, readerOffset = newReader(nextLines, delimiter), record.endOffset
+			}
+			offset, line = record.endOffset, record.Line+strings.Count(text[start:record.endOffset], "\n")
+			if (record.QuoteError != nil || slices.ContainsFunc(record.Fields, hasText)) && !yield(record) {
+				return
+			}
+		}
+	}
+}
+
+// parseMalformedLine accepts a quote inside an unquoted field, which is unambiguous.
+func parseMalformedLine(lineText string, delimiter rune, cause error) ([]string, error) {
+	reader := newReader(lineText, delimiter)
+	reader.LazyQuotes = true
+	fields, err := reader.Read()
+	if errors.Is(cause, csv.ErrBareQuote) && strings.Count(lineText, `"`)%2 == 0 {
+		return fields, err
+	}
+	return fields, cmp.Or(errors.Unwrap(cause), cause)
+}
+
+func newReader(text string, delimiter rune) *csv.Reader {
+	reader := csv.NewReader(strings.NewReader(text))
+	reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
+	return reader
+}
+
+func hasText(field string) bool { return strings.TrimSpace(field) != "" }

@@ -6,8 +6,8 @@ import (
 	"slices"
 	"strings"
 
-	"trocarta/server/internal/texttable"
 	"github.com/samber/lo"
+	"trocarta/server/internal/texttable"
 )
 
 // FileOptions says how to read a file of places. An empty column name stands for the usual ones.

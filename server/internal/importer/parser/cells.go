@@ -18,7 +18,7 @@ const maxCellLength = 300
 var (
 	quantityPattern = regexp.MustCompile(`^[xX×]?\s*(\d{1,4})(?:[.,]00?)?\s*[xX×]?$`)
 	// pricePattern captures the number between optional currency marks.
-	pricePattern = regexp.MustCompile(`^[\pL\p{Sc} ]*([\d., ']*\d)[\pL\p{Sc} ]*$`)
+	pricePattern = regexp.MustCompile(`(?i)^(?:[a-z]{3}|us)?[\p{Sc} ]*([\d., ']*\d)[\p{Sc} ]*(?:[a-z]{3}|euros?|pesos)?$`)
 	// amountPatterns capture the integer part and the fraction, for a decimal point and a decimal comma.
 	amountPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(\d{0,12}|[1-9]\d{0,2}(?:[, ']\d{3}){1,3})(?:\.(\d+))?$`),

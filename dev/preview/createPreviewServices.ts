@@ -5,6 +5,7 @@ import {createStandInServices} from '../standIns/createStandInServices';
 import {fetchServerTime} from '../standIns/fetchServerTime';
 import {createFakePushService} from '../standIns/push';
 import {API_BASE_URL} from './apiBaseUrl';
+import {browserDocumentPicker} from './browserDocumentPicker';
 import {deviceState, getPushToken, updateDeviceState} from './deviceState';
 import PreviewImage from './PreviewImage';
 
@@ -31,6 +32,7 @@ export function createPreviewServices(): PlatformServices {
   return {
     ...standIns,
     CachedImage: PreviewImage,
+    documentPicker: browserDocumentPicker,
     push,
     billing,
     tokenStorage: {

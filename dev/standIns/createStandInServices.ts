@@ -1,6 +1,7 @@
 import type {PlatformServices} from '../../src/types/platformServices';
 import {createFakeBillingService} from './billing';
 import {createStandInConnectivity} from './connectivity';
+import {createStandInDocumentPicker} from './documentPicker';
 import {createStandInLocationService} from './location';
 import StandInMapView from './map/StandInMapView';
 import {
@@ -29,6 +30,7 @@ export function createStandInServices(apiBaseUrl: string) {
     locale: {getLocale: () => ({languageCode: 'es', countryCode: 'ES'})},
     location: createStandInLocationService(),
     photoPicker: createStandInPhotoPicker(),
+    documentPicker: createStandInDocumentPicker(),
     haptics: createRecordingHaptics(),
     share: createRecordingShareService(),
     push: createFakePushService(),

@@ -4,6 +4,7 @@ import type {PlatformServices} from '../types/platformServices';
 import AndroidDateTimePicker from './AndroidDateTimePicker';
 import CachedImage from './CachedImage';
 import {createConnectivityService} from './connectivity';
+import {documentPickerService} from './documentPicker';
 import GoogleMapView from './GoogleMapView';
 import IosDateTimePicker from './IosDateTimePicker';
 import {hapticsService} from './haptics';
@@ -29,6 +30,7 @@ export function createNativeServices({
     locale: localeService,
     location: createLocationService(),
     photoPicker: photoPickerService,
+    documentPicker: documentPickerService,
     haptics: hapticsService,
     share: shareService,
     push: unavailablePushService,

@@ -3,6 +3,9 @@ import CatalogSearchScreen from '../screens/catalog/CatalogSearchScreen';
 import CardDetailScreen from '../screens/collection/CardDetailScreen';
 import EditCardScreen from '../screens/collection/EditCardScreen';
 import FolderScreen from '../screens/collection/FolderScreen';
+import ImportPreviewScreen from '../screens/importing/ImportPreviewScreen';
+import ImportRowsScreen from '../screens/importing/ImportRowsScreen';
+import ImportScreen from '../screens/importing/ImportScreen';
 import MissingCardsScreen from '../screens/stats/MissingCardsScreen';
 import StatsScreen from '../screens/stats/StatsScreen';
 import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
@@ -25,6 +28,9 @@ export function renderCollectionScreens() {
       />
       <RootStack.Screen name="Stats" component={StatsScreen} />
       <RootStack.Screen name="MissingCards" component={MissingCardsScreen} />
+      <RootStack.Screen name="Import" component={ImportScreen} />
+      <RootStack.Screen name="ImportPreview" component={ImportPreviewScreen} />
+      <RootStack.Screen name="ImportRows" component={ImportRowsScreen} />
     </RootStack.Group>
   );
 }

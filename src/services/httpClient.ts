@@ -17,10 +17,15 @@ export interface HttpRequest {
   body?: unknown;
 }
 
-export interface UploadRequest extends Pick<HttpRequest, 'url' | 'params'> {
-  file: PickedFile;
+export interface FormRequest extends Pick<HttpRequest, 'url' | 'params'> {
+  /** An undefined field is omitted. */
+  fields: Record<string, string | PickedFile['uploadPart'] | undefined>;
   /** Receives the sent fraction, from 0 to 1, and is not called after the result. */
   onProgress?: (progress: number) => void;
+}
+
+export interface UploadRequest extends Omit<FormRequest, 'fields'> {
+  file: PickedFile;
 }
 
 export type HttpResult = {data: unknown} | {error: RequestError};
@@ -28,7 +33,9 @@ export type HttpResult = {data: unknown} | {error: RequestError};
 export interface HttpClient {
   /** Resolves with `error` when the request fails. */
   sendRequest(request: HttpRequest, signal?: AbortSignal): Promise<HttpResult>;
-  /** Posts `file` as the multipart field `file`, with a longer timeout. */
+  /** Posts `fields` as a multipart body, with a longer timeout. */
+  sendForm(request: FormRequest, signal?: AbortSignal): Promise<HttpResult>;
+  /** Calls `sendForm` with the single field `file`. */
   uploadFile(request: UploadRequest, signal?: AbortSignal): Promise<HttpResult>;
 }
 
@@ -93,30 +100,41 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     }
   }
 
+  async function sendForm(
+    {url, params, fields, onProgress}: FormRequest,
+    signal?: AbortSignal,
+  ): Promise<HttpResult> {
+    const data = new FormData();
+    for (const [name, value] of Object.entries(fields)) {
+      if (value !== undefined) {
+        // React Native's FormData also takes a file descriptor where the standard takes a Blob.
+        data.append(name, value as string | Blob);
+      }
+    }
+    let isSettled = false;
+    const result = await executeRequest({
+      url,
+      method: 'POST',
+      params,
+      data,
+      signal,
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress({progress = 0}) {
+        // axios throttles these events, so one can follow a failure.
+        if (!isSettled) {
+          onProgress?.(progress);
+        }
+      },
+    });
+    isSettled = true;
+    return result;
+  }
+
   return {
     sendRequest: ({url, method, params, body}, signal) =>
       executeRequest({url, method, params, data: body, signal}),
-    async uploadFile({url, params, file, onProgress}, signal) {
-      const data = new FormData();
-      // React Native's FormData also takes a file descriptor where the standard takes a Blob.
-      data.append('file', file.uploadPart as Blob);
-      let isSettled = false;
-      const result = await executeRequest({
-        url,
-        method: 'POST',
-        params,
-        data,
-        signal,
-        timeout: UPLOAD_TIMEOUT_MS,
-        onUploadProgress({progress = 0}) {
-          // axios throttles these events, so one can follow a failure.
-          if (!isSettled) {
-            onProgress?.(progress);
-          }
-        },
-      });
-      isSettled = true;
-      return result;
-    },
+    sendForm,
+    uploadFile: ({file, ...request}, signal) =>
+      sendForm({...request, fields: {file: file.uploadPart}}, signal),
   };
 }

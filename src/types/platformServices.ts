@@ -124,6 +124,20 @@ export interface PhotoPickerService {
   openSettings(): Promise<void>;
 }
 
+export interface PickedDocument extends Pick<PickedFile, 'uploadPart'> {
+  name: string;
+  /** Null when the document's provider does not report it. */
+  byteCount: number | null;
+}
+
+export type DocumentPickerResult =
+  | {status: 'picked'; document: PickedDocument}
+  | {status: 'cancelled' | 'unavailable'};
+
+export interface DocumentPickerService {
+  pickDocument(): Promise<DocumentPickerResult>;
+}
+
 export interface HapticsService {
   triggerFeedback(type: 'selection' | 'success' | 'warning' | 'error'): void;
 }
@@ -185,6 +199,7 @@ export interface PlatformServices {
   locale: LocaleService;
   location: LocationService;
   photoPicker: PhotoPickerService;
+  documentPicker: DocumentPickerService;
   haptics: HapticsService;
   share: ShareService;
   push: PushService;

@@ -77,9 +77,15 @@ function CollectionScreen() {
           <EmptyState
             icon="cards-outline"
             title={t('empty.title')}
-            message={t('empty.message')}
-            action={addAction}
-          />
+            message={t('empty.message')}>
+            <Button {...addAction} />
+            <Button
+              label={t('empty.import')}
+              icon="tray-arrow-down"
+              variant="text"
+              onPress={() => navigation.navigate('Import')}
+            />
+          </EmptyState>
         )}
         <View style={styles.section}>
           <View style={styles.sectionLabel}>

@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useImportText} from '../../hooks/useImportText';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {ImportFolder} from '../../services/generatedApi';
+import type {Theme} from '../../theme/theme';
+import {joinDetails} from '../../utils/text';
+import Badge from '../shared/Badge';
+import Banner from '../shared/Banner';
+import Button from '../shared/Button';
+import ListRow from '../shared/ListRow';
+import Panel from '../shared/Panel';
+import SectionLabel from '../shared/SectionLabel';
+
+const COLLAPSED_FOLDER_COUNT = 8;
+const DESTINATION_TONES = {
+  existing: 'neutral',
+  created: 'accent',
+  unfiled: 'warning',
+} as const;
+
+interface FoldersSectionProps {
+  folders: ImportFolder[];
+}
+
+function FoldersSection({folders}: FoldersSectionProps) {
+  const {t} = useTranslation('importing');
+  const styles = useThemedStyles(createStyles);
+  const {formatCardCount} = useImportText();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleFolders = isExpanded
+    ? folders
+    : folders.slice(0, COLLAPSED_FOLDER_COUNT);
+  const unfiledCount = folders.filter(
+    ({destination}) => destination === 'unfiled',
+  ).length;
+
+  if (folders.length === 0) {
+    return null;
+  }
+  return (
+    <View>
+      <SectionLabel label={t('folders.title')} />
+      <View style={styles.content}>
+        {unfiledCount > 0 && (
+          <Banner message={t('folders.overLimit', {count: unfiledCount})} />
+        )}
+        <Panel padding="none">
+          {visibleFolders.map(
+            ({sourceName, name, quantity, destination}, index) => (
+              <ListRow
+                key={sourceName}
+                icon="folder-outline"
+                title={name}
+                subtitle={joinDetails([
+                  formatCardCount(quantity),
+                  name !== sourceName &&
+                    t('folders.shortened', {name: sourceName}),
+                ])}
+                trailing={
+                  <View>
+                    <Badge
+                      label={t(`folders.${destination}`)}
+                      tone={DESTINATION_TONES[destination]}
+                    />
+                  </View>
+                }
+                hasDivider={index < visibleFolders.length - 1}
+              />
+            ),
+          )}
+        </Panel>
+        {visibleFolders.length < folders.length && (
+          <Button
+            label={t('folders.showAll', {count: folders.length})}
+            variant="text"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({content: {gap: spacing.sm}});
+
+export default FoldersSection;

@@ -142,9 +142,18 @@ export interface HapticsService {
   triggerFeedback(type: 'selection' | 'success' | 'warning' | 'error'): void;
 }
 
+export interface SharedFile {
+  /** With its extension. */
+  name: string;
+  mimeType: string;
+  /** Written as UTF-8. */
+  text: string;
+}
+
+/** Both methods resolve when the share sheet closes, also if the user cancels. */
 export interface ShareService {
-  /** Resolves when the share sheet closes, also if the user cancels. */
   shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }
 
 export interface PushMessage {

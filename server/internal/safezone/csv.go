@@ -32,7 +32,7 @@ func parseCSV(text string, options FileOptions) (*File, error) {
 		if table.HasExtraFields(record) {
 			err = fmt.Errorf("row has %d fields, the header has %d", len(record.Fields), len(header))
 		}
-		file.addRow(record.Line, row, cmp.Or(record.QuoteError, err), options.Category)
+		file.addRow(record.Line, row, cmp.Or(record.SyntaxError, err), options.Category)
 	}
 	return &file, nil
 }

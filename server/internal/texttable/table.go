@@ -19,9 +19,11 @@ const (
 	delimiters = "\t;,|"
 	// maxTitleRowCount bounds the search for the header.
 	maxTitleRowCount = 100
-	// maxHeaderLength is in bytes. It keeps a huge line from being split once per delimiter.
-	maxHeaderLength = 256 << 10
+	// maxRecordLength is in bytes. It bounds the memory that the fields of one record take.
+	maxRecordLength = 256 << 10
 )
+
+var errRecordTooLong = errors.New("row is longer than 256 KB")
 
 // newlineReplacer covers the bare CR of Excel's Macintosh CSV, which encoding/csv reads as text.
 var newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -39,9 +41,9 @@ type Record struct {
 	// Line is the 1-based line on which the record starts.
 	Line   int
 	Fields []string
-	// QuoteError is set for a line with an unbalanced quote, whose Fields are approximate.
-	QuoteError error
-	endOffset  int
+	// SyntaxError is set for a line that is too long or has an unbalanced quote. Fields is then approximate.
+	SyntaxError error
+	endOffset   int
 }
 
 // DecodeText returns content as UTF-8 with LF line endings.
@@ -57,7 +59,7 @@ func FindTable(text string, scoreHeader func(fields []string) int) *Table {
 	bestScore := 0
 	for _, delimiter := range delimiters {
 		rowCount := 0
-		for record := range readRecords(text[:min(len(text), maxHeaderLength)], delimiter, 1) {
+		for record := range readRecords(truncateText(text), delimiter, 1) {
 			score := scoreHeader(record.Fields)
 			if score > bestScore || (best != nil && score == bestScore && delimiter != best.delimiter && len(record.Fields) > len(best.Header)) {
 				bodyLine := 1 + strings.Count(text[:record.endOffset], "\n")
@@ -83,23 +85,28 @@ func (t *Table) HasExtraFields(record Record) bool {
 func readRecords(text string, delimiter rune, firstLine int) iter.Seq[Record] {
 	return func(yield func(Record) bool) {
 		offset, line := 0, firstLine
-		reader, readerOffset := newReader(text, delimiter), 0
+		source := &io.LimitedReader{R: strings.NewReader(text)}
+		reader, readerOffset := newReader(source, delimiter), 0
 		for {
-			fields, err := reader.Read()
-			if errors.Is(err, io.EOF) {
-				return
-			}
 			remainder := strings.TrimLeft(text[offset:], "\n")
 			start := len(text) - len(remainder)
+			source.N = int64(start - offset + maxRecordLength)
+			fields, err := reader.Read()
+			if source.N == 0 {
+				err = errRecordTooLong
+			} else if errors.Is(err, io.EOF) {
+				return
+			}
 			record := Record{Line: line + start - offset, Fields: fields, endOffset: readerOffset + int(reader.InputOffset())}
 			if err != nil {
 				lineText, nextLines, _ := strings.Cut(remainder, "\n")
-				record.Fields, record.QuoteError = parseMalformedLine(lineText, delimiter, err)
+				record.Fields, record.SyntaxError = parseMalformedLine(lineText, delimiter, err)
 				record.endOffset = len(text) - len(nextLines)
-				reader, readerOffset = newReader(nextLines, delimiter), record.endOffset
+				source.R = strings.NewReader(nextLines)
+				reader, readerOffset = newReader(source, delimiter), record.endOffset
 			}
 			offset, line = record.endOffset, record.Line+strings.Count(text[start:record.endOffset], "\n")
-			if (record.QuoteError != nil || slices.ContainsFunc(record.Fields, hasText)) && !yield(record) {
+			if (record.SyntaxError != nil || slices.ContainsFunc(record.Fields, hasText)) && !yield(record) {
 				return
 			}
 		}
@@ -108,7 +115,7 @@ func readRecords(text string, delimiter rune, firstLine int) iter.Seq[Record] {
 
 // parseMalformedLine accepts a quote inside an unquoted field, which is unambiguous.
 func parseMalformedLine(lineText string, delimiter rune, cause error) ([]string, error) {
-	reader := newReader(lineText, delimiter)
+	reader := newReader(strings.NewReader(truncateText(lineText)), delimiter)
 	reader.LazyQuotes = true
 	fields, err := reader.Read()
 	if errors.Is(cause, csv.ErrBareQuote) && strings.Count(lineText, `"`)%2 == 0 {
@@ -117,10 +124,15 @@ func parseMalformedLine(lineText string, delimiter rune, cause error) ([]string,
 	return fields, cmp.Or(errors.Unwrap(cause), cause)
 }
 
-func newReader(text string, delimiter rune) *csv.Reader {
-	reader := csv.NewReader(strings.NewReader(text))
+func newReader(source io.Reader, delimiter rune) *csv.Reader {
+	reader := csv.NewReader(source)
 	reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
 	return reader
+}
+
+// truncateText cuts text to maxRecordLength, without a partial code point at the end.
+func truncateText(text string) string {
+	return strings.ToValidUTF8(text[:min(len(text), maxRecordLength)], "")
 }
 
 func hasText(field string) bool { return strings.TrimSpace(field) != "" }

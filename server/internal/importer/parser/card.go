@@ -18,20 +18,20 @@ func (p *tableParser) parseCard(record texttable.Record) Row {
 		Name:        p.getCell(record, columnName),
 		SetCode:     p.getCell(record, columnSetCode),
 		SetName:     p.getCell(record, columnSetName),
-		Number:      p.getCell(record, columnNumber),
+		Number:      trimZeroFraction(p.getCell(record, columnNumber)),
 		Rarity:      p.getCell(record, columnRarity),
 		TrocartaID:  p.getCell(record, columnTrocartaID),
 		ScryfallID:  strings.ToLower(p.getCell(record, columnScryfallID)),
-		TCGplayerID: strings.TrimLeft(p.getCell(record, columnTCGplayerID), "0"),
+		TCGplayerID: strings.TrimLeft(trimZeroFraction(p.getCell(record, columnTCGplayerID)), "0"),
 		Folder:      p.getCell(record, columnFolder),
 	}
-	if record.QuoteError != nil || p.table.HasExtraFields(record) {
+	if record.SyntaxError != nil || p.table.HasExtraFields(record) {
 		row.GameID, row.Cause = p.gameID, CauseUnreadableLine
 		return row
 	}
 	p.readSkipCause(record, &row)
 	p.readGame(record, &row)
-	if cmp.Or(row.Name, row.TrocartaID, row.ScryfallID, row.TCGplayerID, row.Number) == "" {
+	if row.Name == "" && !row.hasPrintingKey() {
 		row.setCause(CauseMissingName, "")
 	}
 	row.Condition = row.readValue(p.getCell(record, columnCondition), p.conditions.lookUp, CauseInvalidCondition)
@@ -39,6 +39,10 @@ func (p *tableParser) parseCard(record texttable.Record) Row {
 	row.Finish = row.readValue(cmp.Or(p.getCell(record, columnFinish), p.getEmptyFinish()), lookUpFinish, CauseInvalidFinish)
 	p.readPrice(record, &row)
 	return row
+}
+
+func (r *Row) hasPrintingKey() bool {
+	return cmp.Or(r.TrocartaID, r.ScryfallID, r.TCGplayerID, r.Number) != ""
 }
 
 // setCause keeps the first cause of a row.

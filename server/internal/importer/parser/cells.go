@@ -17,6 +17,7 @@ const maxCellLength = 300
 
 var (
 	quantityPattern = regexp.MustCompile(`^[xX×]?\s*(\d{1,4})(?:[.,]00?)?\s*[xX×]?$`)
+	zeroFraction    = regexp.MustCompile(`^(\d+)[.,]0+$`)
 	// pricePattern captures the number between optional currency marks.
 	pricePattern = regexp.MustCompile(`(?i)^(?:[a-z]{3}|us)?[\p{Sc} ]*([\d., ']*\d)[\p{Sc} ]*(?:[a-z]{3}|euros?|pesos)?$`)
 	// amountPatterns capture the integer part and the fraction, for a decimal point and a decimal comma.
@@ -46,6 +47,9 @@ func truncateCell(cell string) string {
 	}
 	return lo.Substring(cell, 0, maxCellLength)
 }
+
+// trimZeroFraction restores an identifier that a spreadsheet formatted as a decimal, such as "146.0".
+func trimZeroFraction(cell string) string { return zeroFraction.ReplaceAllString(cell, "$1") }
 
 func parseQuantity(cell string) (int, bool) {
 	match := quantityPattern.FindStringSubmatch(cell)

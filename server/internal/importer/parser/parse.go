@@ -15,6 +15,8 @@ import (
 const (
 	MaxByteCount = 25 << 20
 	MaxRowCount  = 50_000
+	// maxLineCount bounds the work on lines that yield no row. A sheet can have 1,048,576 empty ones.
+	maxLineCount = 1_100_000
 )
 
 // unsupportedContent matches the start of a workbook, a PDF, JSON, markup, a .ydk deck or a
@@ -53,6 +55,9 @@ func parseText(text string) (*File, error) {
 	}
 	if strings.Contains(text, "\x00") || unsupportedContent.MatchString(text) {
 		return nil, newFileError("unsupported_file", 0, "file is not a CSV export or a decklist with card names")
+	}
+	if strings.Count(text, "\n") > maxLineCount {
+		return nil, newFileError("too_many_rows", 0, "file has more than %d lines", maxLineCount)
 	}
 	table := texttable.FindTable(text, scoreHeader)
 	// A one-column header such as "Cards" can be the heading of a decklist.

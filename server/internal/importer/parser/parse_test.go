@@ -34,6 +34,7 @@ func TestVariantsOfASheetGiveTheSameRows(t *testing.T) {
 		"empty rows":                    strings.ReplaceAll(cleanSheet, "\n", "\n\n,,,,\n"),
 		"letter case":                   strings.NewReplacer("Cantidad", "CANTIDAD", "Nombre", "nombre", "Español", "ESPAÑOL").Replace(cleanSheet),
 		"spaces after delimiters":       strings.ReplaceAll(cleanSheet, ",", ", "),
+		"Markdown fence":                "```csv\n" + cleanSheet + "```",
 		"totals row":                    cleanSheet + "3,Total,,,15.00\n",
 		"repeated header":               cleanSheet + "Cantidad,Nombre,Edición,Idioma,Precio\n",
 		"column order":                  "Precio,Idioma,Nombre,Edición,Cantidad\n1.50,Español,Relámpago,Básica,2\n12.00,Inglés,Dragón del cañón,Visiones,1\n",
@@ -72,6 +73,8 @@ func TestUnusableFileNamesItsCause(t *testing.T) {
 		"no name column":       {"\nFecha;Importe\nayer;3\n", "unknown_columns", 2},
 		"no header":            {"2\tRayo\t1,50\n", "unknown_columns", 1},
 		"only malformed rows":  {"Cantidad,Nombre\n1,\"Rayo\n", "malformed_file", 2},
+		"oversized row":        {"Cantidad,Nombre\n1,Rayo" + strings.Repeat(",", 1<<20), "malformed_file", 2},
+		"many ignored lines":   {"Qty,Name\n" + strings.Repeat("0,Opt\n", 2_000_000), "too_many_rows", 0},
 		"long table":           {"Name\n" + strings.Repeat("Opt\n", parser.MaxRowCount+1), "too_many_rows", parser.MaxRowCount + 2},
 		"long decklist":        {strings.Repeat("1 Opt\n", parser.MaxRowCount+1), "too_many_rows", parser.MaxRowCount + 1},
 	}

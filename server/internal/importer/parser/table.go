@@ -88,17 +88,17 @@ func (p *tableParser) isEmptyFolder(record texttable.Record) bool {
 		lo.CountBy(record.Fields, func(field string) bool { return cleanCell(field) != "" }) == 1
 }
 
-// isAnnotation reports whether record is a repeated header or a totals row.
-func (p *tableParser) isAnnotation(record texttable.Record, name string) bool {
+// isAnnotation reports whether record is a repeated header, a totals row or the Markdown fence of pasted text.
+func (p *tableParser) isAnnotation(record texttable.Record, row Row) bool {
 	isTotalLabel := func(cell string) bool { return slices.Contains(totalLabels, buildKey(cell)) }
-	return slices.Equal(record.Fields, p.table.Header) || isTotalLabel(name) ||
-		(name == "" && slices.ContainsFunc(record.Fields, isTotalLabel))
+	isTotal := !row.hasPrintingKey() && (isTotalLabel(row.Name) || (row.Name == "" && slices.ContainsFunc(record.Fields, isTotalLabel)))
+	return isTotal || slices.Equal(record.Fields, p.table.Header) || slices.Equal(record.Fields, []string{"```"})
 }
 
 // parseRecord returns one row for each quantity column that is not 0.
 func (p *tableParser) parseRecord(record texttable.Record) []Row {
 	row := p.parseCard(record)
-	if p.isAnnotation(record, row.Name) {
+	if p.isAnnotation(record, row) {
 		return nil
 	}
 	if !p.indexes.has(columnQuantity) && !p.indexes.has(columnFoilQuantity) {

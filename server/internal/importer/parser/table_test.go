@@ -93,3 +93,11 @@ func TestLineNumbersCountTheLinesOfAMultilineCell(t *testing.T) {
 
 	assert.Equal(t, 4, actual.Rows[1].Line)
 }
+
+func TestNumberFormattedAsADecimalIsRestored(t *testing.T) {
+	assert.Equal(t, "146", parseSingleRow(t, "Name,Number", "Opt,146.0").Number)
+}
+
+func TestCardInAFolderNamedTotalIsNotATotalsRow(t *testing.T) {
+	assert.Equal(t, "Total", parseSingleRow(t, "Scryfall ID,Folder", "ab-12,Total").Folder)
+}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import DataSettings from '../../components/settings/DataSettings';
 import DeviceSettings from '../../components/settings/DeviceSettings';
 import MarketSettings from '../../components/settings/MarketSettings';
 import SignOutButton from '../../components/settings/SignOutButton';
@@ -59,6 +60,8 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('ReportHistory')}
           />
         </Panel>
+        <SectionLabel label={t('sections.data')} />
+        <DataSettings onImport={() => navigation.navigate('Import')} />
         <SectionLabel label={t('sections.app')} />
         <DeviceSettings />
         <Panel padding="none">

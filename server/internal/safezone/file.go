@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"github.com/samber/lo"
+
 	"trocarta/server/internal/texttable"
 )
 

@@ -20,6 +20,7 @@ import (
 	"trocarta/server/internal/encryption"
 	"trocarta/server/internal/events"
 	"trocarta/server/internal/httpapi"
+	"trocarta/server/internal/importer"
 	"trocarta/server/internal/jobrun"
 	"trocarta/server/internal/listing"
 	"trocarta/server/internal/match"
@@ -51,6 +52,7 @@ type App struct {
 	Matches        *match.Service
 	Photos         *photo.Service
 	CollectionSync *collectionsync.Service
+	Imports        *importer.Service
 	AccountData    *accountdata.Service
 	Catalog        *catalog.Service
 	CatalogSync    *catalogsync.Service
@@ -122,6 +124,7 @@ func (a *App) wireServices() error {
 	a.Listings.AddPublicationHook(a.WatchAlerts.QueueAlerts)
 	a.Matches = match.NewService(a.DB, a.Listings, a.Clock)
 	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
+	a.Imports = importer.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
 	return nil
 }
@@ -133,6 +136,7 @@ func (a *App) wireRouter() error {
 		StatsHandlers:        httpapi.StatsHandlers{Stats: a.Stats},
 		AuthHandlers:         httpapi.AuthHandlers{Auth: a.Auth},
 		CollectionHandlers:   httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
+		ImportHandlers:       httpapi.ImportHandlers{Imports: a.Imports},
 		ListingHandlers:      httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
 		AccountHandlers:      httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
 		WatchlistHandlers:    httpapi.WatchlistHandlers{Watchlist: a.Watchlist, Matches: a.Matches, Clock: a.Clock},

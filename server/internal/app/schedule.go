@@ -33,6 +33,7 @@ func (a *App) listJobs() []scheduledJob {
 		{name: "delete old notifications", schedule: "@hourly", run: a.Notifications.DeleteOldNotifications},
 		{name: "recheck purchases", schedule: "* * * * *", run: a.Billing.RecheckDuePurchases},
 		{name: "delete orphan photos", schedule: "@hourly", run: a.Photos.DeleteOrphans},
+		{name: "delete expired import previews", schedule: "@hourly", run: a.Imports.DeleteExpiredPreviews},
 		{name: "refresh boosts", schedule: "* * * * *", run: a.Listings.RefreshBoosts},
 		{name: "refresh catalog columns of listings", schedule: "@hourly", run: a.Listings.RefreshCatalogColumns},
 		{name: "refresh the catalog index", schedule: "@every 1m", run: a.Catalog.Refresh},

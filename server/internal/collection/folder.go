@@ -10,6 +10,9 @@ import (
 	"trocarta/server/internal/database"
 )
 
+// MaxFolderNameLength counts code points.
+const MaxFolderNameLength = 40
+
 // Folder groups a user's cards. A deleted folder keeps its row, so that other devices learn of it.
 type Folder struct {
 	ID                uuid.UUID
@@ -27,6 +30,13 @@ func GetFolders(db *gorm.DB, folderIDs []uuid.UUID) (map[uuid.UUID]*Folder, erro
 	var folders []*Folder
 	err := db.Where("id IN ?", folderIDs).Find(&folders).Error
 	return lo.KeyBy(folders, func(folder *Folder) uuid.UUID { return folder.ID }), err
+}
+
+// ListFolders returns the user's folders without the deleted ones, in display order.
+func ListFolders(db *gorm.DB, userID uuid.UUID) ([]*Folder, error) {
+	var folders []*Folder
+	err := db.Where("user_id = ? AND NOT is_deleted", userID).Order("sort_order, id").Find(&folders).Error
+	return folders, err
 }
 
 // CountFolders returns the number of folders that count toward the free limit.

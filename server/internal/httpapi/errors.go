@@ -52,6 +52,7 @@ func EncodeError(err error) api.APIError {
 		Field:       lo.EmptyableToPtr(appErr.Field),
 		Limit:       lo.EmptyableToPtr(api.LimitName(appErr.Limit)),
 		OwnedCardID: appErr.OwnedCardID,
+		Line:        lo.EmptyableToPtr(appErr.Line),
 	}
 }
 

@@ -30,6 +30,7 @@ type Handlers struct {
 	AccountHandlers
 	BillingHandlers
 	CollectionHandlers
+	ImportHandlers
 	ListingHandlers
 	WatchlistHandlers
 	PhotoHandlers

@@ -11,6 +11,7 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 
 	"trocarta/server/internal/apperror"
+	"trocarta/server/internal/importer"
 	"trocarta/server/internal/photo"
 )
 
@@ -21,9 +22,10 @@ const (
 )
 
 // maxFileBytesByRoute lists the multipart routes. Their bodies skip the validator, which would copy
-// them several times, and their handlers call readFilePart.
+// them several times, and their handlers read the parts with readPartContent.
 var maxFileBytesByRoute = map[routeKey]int64{
-	{method: http.MethodPost, echoPath: "/photos"}: photo.MaxUploadBytes,
+	{method: http.MethodPost, echoPath: "/photos"}:  photo.MaxUploadBytes,
+	{method: http.MethodPost, echoPath: "/imports"}: importer.MaxFileBytes,
 }
 
 func getMaxFileBytes(c *echo.Context) (maxFileBytes int64, isMultipart bool) {
@@ -59,6 +61,10 @@ func readFilePart(body *multipart.Reader, maxFileBytes int64) ([]byte, error) {
 	if err != nil {
 		return nil, describeMultipartError(err)
 	}
+	return readPartContent(part, maxFileBytes)
+}
+
+func readPartContent(part *multipart.Part, maxFileBytes int64) ([]byte, error) {
 	content, err := io.ReadAll(io.LimitReader(part, maxFileBytes+1))
 	if err != nil {
 		return nil, describeMultipartError(err)

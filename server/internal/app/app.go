@@ -54,6 +54,7 @@ type App struct {
 	CollectionSync *collectionsync.Service
 	Imports        *importer.Service
 	AccountData    *accountdata.Service
+	Exporter       *accountdata.Exporter
 	Catalog        *catalog.Service
 	CatalogSync    *catalogsync.Service
 	Stats          *stats.Service
@@ -126,6 +127,7 @@ func (a *App) wireServices() error {
 	a.CollectionSync = collectionsync.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.Imports = importer.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
+	a.Exporter = accountdata.NewExporter(a.DB, cipher, a.Clock)
 	return nil
 }
 
@@ -138,7 +140,7 @@ func (a *App) wireRouter() error {
 		CollectionHandlers:   httpapi.CollectionHandlers{CollectionSync: a.CollectionSync},
 		ImportHandlers:       httpapi.ImportHandlers{Imports: a.Imports},
 		ListingHandlers:      httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
-		AccountHandlers:      httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Clock: a.Clock},
+		AccountHandlers:      httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Exporter: a.Exporter, Clock: a.Clock},
 		WatchlistHandlers:    httpapi.WatchlistHandlers{Watchlist: a.Watchlist, Matches: a.Matches, Clock: a.Clock},
 		SafeZoneHandlers:     httpapi.SafeZoneHandlers{SafeZones: a.SafeZones},
 		TradeHandlers:        httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},

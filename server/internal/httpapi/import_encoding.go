@@ -4,6 +4,7 @@ import (
 	"errors"
 	"io"
 	"mime/multipart"
+	"net/url"
 
 	"github.com/samber/lo"
 
@@ -35,12 +36,21 @@ func readImportUpload(body *multipart.Reader) (importer.Upload, error) {
 		}
 		switch part.FormName() {
 		case filePartName, textPartName:
-			upload.FileName, upload.Content = part.FileName(), content
+			upload.FileName, upload.Content = decodeFileName(part.FileName()), content
 			contentPartCount++
 		case gamePartName:
 			upload.GameID = string(content)
 		}
 	}
+}
+
+// decodeFileName reverses the percent-encoding of React Native's FormData. Other clients send plain names.
+func decodeFileName(fileName string) string {
+	decodedName, err := url.PathUnescape(fileName)
+	if err != nil {
+		return fileName
+	}
+	return decodedName
 }
 
 func validateImportUpload(upload importer.Upload, contentPartCount int) error {

@@ -32,6 +32,14 @@ var listQueries = map[string]string{
 		SELECT owned_cards.id, folder_id, ` + printingColumns + `, condition, finish, language, quantity, reserved_qty,
 			est_price_amount::text, est_price_currency, created_at
 		FROM owned_cards` + printingJoin + `WHERE user_id = @user ORDER BY created_at, owned_cards.id`,
+	"imports": `
+		SELECT id, state, file_name, format, total_quantity, matched_quantity, unconfirmed_quantity, unresolved_quantity,
+			skipped_quantity, kept_quantity, created_at, committed_at
+		FROM imports WHERE user_id = @user ORDER BY created_at`,
+	"import_rows": `
+		SELECT import_id, line, name, printing, game_id, quantity, status, cause, invalid_value, catalog_card_id, condition,
+			finish, language, folder_name, price_amount::text, price_currency
+		FROM imports JOIN import_rows ON import_id = imports.id WHERE user_id = @user ORDER BY created_at, import_id, row_index`,
 	"listings": `
 		SELECT listings.id, owned_card_id, ` + printingColumns + `, condition, finish, language, mode, state, quantity,
 			reserved_qty, ask_price_amount::text, ask_price_currency, note, boosted, lat, lng, created_at, removed_at,

@@ -6,9 +6,9 @@ import (
 
 const (
 	maxSampleRowCount = 500
-	// A confirmed printing outweighs a name, which several games can share.
-	confirmedScore   = 3
-	unconfirmedScore = 1
+	// A card found in the row's own set outweighs a name, which several games can share.
+	setMatchScore  = 3
+	nameMatchScore = 1
 	// minScoreRatio is the factor by which the best game must exceed the second best.
 	minScoreRatio = 2
 )
@@ -49,10 +49,10 @@ func (r *resolution) scoreGame(rows []*parser.Row, gameID string) int {
 		result := r.resolveRow(rows[index], gameID)
 		switch {
 		case result.GameID != gameID || result.Cause == CauseCardNotFound:
-		case result.IsConfirmed:
-			score += confirmedScore
+		case result.IsConfirmed || result.evidence != evidenceName:
+			score += setMatchScore
 		default:
-			score += unconfirmedScore
+			score += nameMatchScore
 		}
 	}
 	return score

@@ -31,10 +31,11 @@ type gameMatcher struct {
 	catalog *catalog.Service
 	gameID  string
 	// The functions are memoized, because rows and candidates repeat the same texts.
-	getKey       func(string) string
-	getNumber    func(string) cardNumber
-	getSetGroups func(setReference) [][]string
-	getResult    func(query) Result
+	getKey         func(string) string
+	getNumber      func(string) cardNumber
+	getSetGroups   func(setReference) [][]string
+	getCardsByName func(string) []*catalog.Card
+	getResult      func(query) Result
 }
 
 func newGameMatcher(catalogService *catalog.Service, gameID string) *gameMatcher {
@@ -46,6 +47,7 @@ func newGameMatcher(catalogService *catalog.Service, gameID string) *gameMatcher
 		getNumber:    memoize(parseNumber),
 		getSetGroups: memoize(func(set setReference) [][]string { return getSetTable().listCodeGroups(set.code, set.name) }),
 	}
+	matcher.getCardsByName = memoize(matcher.listCardsByName)
 	matcher.getResult = memoize(matcher.matchQuery)
 	return matcher
 }
@@ -53,12 +55,19 @@ func newGameMatcher(catalogService *catalog.Service, gameID string) *gameMatcher
 func (matcher *gameMatcher) matchRow(row *parser.Row) Result {
 	q := query{name: cleanName(row.Name), setCode: row.SetCode, setName: row.SetName, number: row.Number}
 	switch matcher.gameID {
+	case catalog.GameMagic:
+		q = convertPromoPack(q)
 	case catalog.GameYugioh:
 		q.number, q.rarity = convertRegionToEnglish(row.Number), row.Rarity
 	case catalog.GamePokemon:
 		q.hasAsianLanguage = slices.Contains(asianLanguages, row.Language)
 	}
-	result := matcher.getResult(q)
+	// Rows with a number seldom repeat and have few candidates left to rank, so they are not memoized.
+	match := matcher.getResult
+	if q.number != "" {
+		match = matcher.matchQuery
+	}
+	result := match(q)
 	result.GameID = matcher.gameID
 	return result
 }
@@ -76,7 +85,7 @@ func (matcher *gameMatcher) matchQuery(q query) Result {
 	if slices.ContainsFunc(cards, func(card *catalog.Card) bool { return !isSameCard(card, cards[0]) }) {
 		return Result{Cause: CauseAmbiguousCard}
 	}
-	return Result{Card: matcher.chooseDefaultPrinting(cards), IsConfirmed: isIdentified && isVariantIdentified}
+	return Result{Card: matcher.chooseDefaultPrinting(cards), IsConfirmed: isIdentified && isVariantIdentified, evidence: found}
 }
 
 func (matcher *gameMatcher) listCandidates(q query, setGroups [][]string) []*catalog.Card {
@@ -87,7 +96,7 @@ func (matcher *gameMatcher) listCandidates(q query, setGroups [][]string) []*cat
 		numerator, _, _ := strings.Cut(q.number, "/")
 		return matcher.catalog.ListCardsByNumber(matcher.gameID, numerator)
 	}
-	cards := matcher.listCardsByName(q.name)
+	cards := matcher.getCardsByName(q.name)
 	if matcher.gameID == catalog.GameMagic {
 		return matcher.filterByMagicKind(cards, q, setGroups)
 	}

@@ -18,7 +18,9 @@ var (
 
 // cleanName rewrites the notations that the catalog's names do not use. It keeps variant suffixes.
 func cleanName(name string) string {
-	name = energySymbols.Replace(name)
+	if strings.ContainsAny(name, "{♀♂") {
+		name = energySymbols.Replace(name)
+	}
 	if strings.Contains(name, " - ") {
 		name = numberInName.ReplaceAllString(name, "$2")
 	}

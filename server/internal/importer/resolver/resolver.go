@@ -32,6 +32,8 @@ type Result struct {
 	// GameID is the game of Card, or else the game that was searched, if any.
 	GameID string
 	Cause  parser.Cause
+
+	evidence evidence
 }
 
 // resolution holds the lookup tables of one call of Resolve, so an idle replica keeps none.

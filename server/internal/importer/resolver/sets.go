@@ -10,7 +10,10 @@ import (
 
 // setCodeAliases maps, by game, the key of another application's set code or name to the catalog's code.
 var setCodeAliases = map[string]map[string]string{
-	catalog.GameMagic:   {"list": "plst", "plist": "plst", "thelistreprints": "plst", "dar": "dom"},
+	catalog.GameMagic: {
+		"list": "plst", "plist": "plst", "thelistreprints": "plst", "dar": "dom",
+		"mb1": "plst", "fmb1": "plst", "mysterybooster": "plst",
+	},
 	catalog.GameLorcana: {"c1": "cp"},
 	catalog.GamePokemon: {
 		"baseset1steditionshadowless": "BSS", "baseset1stedition": "BSS", "setbase": "BS", "151": "MEW", "sv151": "MEW",
@@ -65,10 +68,24 @@ func (table *setTable) listCodeGroups(setCode, setName string) [][]string {
 
 func (table *setTable) findExactCodes(text string) []string {
 	key := catalog.NormalizeKey(text)
-	if alias, hasAlias := setCodeAliases[table.gameID][key]; hasAlias {
-		key = catalog.NormalizeKey(alias)
+	if codes, isKnown := table.exactCodes[key]; isKnown {
+		return codes
 	}
-	return table.exactCodes[key]
+	return table.exactCodes[catalog.NormalizeKey(setCodeAliases[table.gameID][key])]
+}
+
+// convertPromoPack rewrites TCGplayer's "Promo Pack: Bloomburrow" (PPBLB) 6 as Scryfall's
+// "Bloomburrow Promos" (PBLB) 6p.
+func convertPromoPack(q query) query {
+	parentName, isPromoPack := strings.CutPrefix(q.setName, "Promo Pack: ")
+	if !isPromoPack {
+		return q
+	}
+	q.setName, q.setCode = parentName+" Promos", strings.TrimPrefix(q.setCode, "P")
+	if q.number != "" {
+		q.number = strings.TrimSuffix(q.number, "p") + "p"
+	}
+	return q
 }
 
 // buildLooseKey ignores word order and filler words, so "Commander: Bloomburrow" is "Bloomburrow Commander".

@@ -8,6 +8,9 @@ test.use({allowedConsoleMessages: [/status of 4\d\d/]});
 
 test('an import from its source to its result', async ({openApp}) => {
   const page = await openApp(await createUser());
+  await expect(page.getByText('Añade tu primera carta')).toBeVisible();
+  await captureScene(page, 'import-entry', {includeSmall: true});
+
   await pressButton(page, 'Importar mi colección');
   await captureScene(page, 'import', {includeSmall: true});
 
@@ -37,6 +40,8 @@ test('an import from its source to its result', async ({openApp}) => {
   await captureScene(page, 'import-search');
 
   await result.click();
+  await expect(page.getByText('Línea 2 corregida')).toBeVisible();
+  await expect(page.getByText('Línea 2 corregida')).toBeHidden();
   await pressButton(page, 'Volver');
   await pressButton(page, 'Importar 3 cartas');
   await expect(page.getByText('3 cartas importadas')).toBeVisible();

@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useImportText} from '../../hooks/useImportText';
 import type {Import, ImportDefaults} from '../../services/generatedApi';
 import {CARD_LANGUAGES, CONDITIONS} from '../../utils/cardAttributes';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
 import PickerSheet from '../shared/PickerSheet';
-import SectionLabel from '../shared/SectionLabel';
+import ImportSection from './ImportSection';
 
 interface DefaultsSectionProps {
   summary: Import;
@@ -29,8 +28,7 @@ function DefaultsSection({summary, defaults, onChange}: DefaultsSectionProps) {
     return null;
   }
   return (
-    <View>
-      <SectionLabel label={t('defaults.title')} />
+    <ImportSection label={t('defaults.title')}>
       <Panel padding="none">
         {conditionQuantity > 0 && (
           <ListRow
@@ -83,7 +81,7 @@ function DefaultsSection({summary, defaults, onChange}: DefaultsSectionProps) {
         onSelect={language => onChange({...defaults, language})}
         onClose={() => setOpenField(null)}
       />
-    </View>
+    </ImportSection>
   );
 }
 

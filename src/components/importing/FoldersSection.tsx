@@ -1,17 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useImportText} from '../../hooks/useImportText';
-import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {ImportFolder} from '../../services/generatedApi';
-import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
 import Badge from '../shared/Badge';
 import Banner from '../shared/Banner';
 import Button from '../shared/Button';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
-import SectionLabel from '../shared/SectionLabel';
+import ImportSection from './ImportSection';
 
 const COLLAPSED_FOLDER_COUNT = 8;
 const DESTINATION_TONES = {
@@ -26,7 +24,6 @@ interface FoldersSectionProps {
 
 function FoldersSection({folders}: FoldersSectionProps) {
   const {t} = useTranslation('importing');
-  const styles = useThemedStyles(createStyles);
   const {formatCardCount} = useImportText();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleFolders = isExpanded
@@ -40,50 +37,44 @@ function FoldersSection({folders}: FoldersSectionProps) {
     return null;
   }
   return (
-    <View>
-      <SectionLabel label={t('folders.title')} />
-      <View style={styles.content}>
-        {unfiledCount > 0 && (
-          <Banner message={t('folders.overLimit', {count: unfiledCount})} />
+    <ImportSection label={t('folders.title')}>
+      {unfiledCount > 0 && (
+        <Banner message={t('folders.overLimit', {count: unfiledCount})} />
+      )}
+      <Panel padding="none">
+        {visibleFolders.map(
+          ({sourceName, name, quantity, destination}, index) => (
+            <ListRow
+              key={sourceName}
+              icon="folder-outline"
+              title={name}
+              subtitle={joinDetails([
+                formatCardCount(quantity),
+                name !== sourceName &&
+                  t('folders.shortened', {name: sourceName}),
+              ])}
+              trailing={
+                <View>
+                  <Badge
+                    label={t(`folders.${destination}`)}
+                    tone={DESTINATION_TONES[destination]}
+                  />
+                </View>
+              }
+              hasDivider={index < visibleFolders.length - 1}
+            />
+          ),
         )}
-        <Panel padding="none">
-          {visibleFolders.map(
-            ({sourceName, name, quantity, destination}, index) => (
-              <ListRow
-                key={sourceName}
-                icon="folder-outline"
-                title={name}
-                subtitle={joinDetails([
-                  formatCardCount(quantity),
-                  name !== sourceName &&
-                    t('folders.shortened', {name: sourceName}),
-                ])}
-                trailing={
-                  <View>
-                    <Badge
-                      label={t(`folders.${destination}`)}
-                      tone={DESTINATION_TONES[destination]}
-                    />
-                  </View>
-                }
-                hasDivider={index < visibleFolders.length - 1}
-              />
-            ),
-          )}
-        </Panel>
-        {visibleFolders.length < folders.length && (
-          <Button
-            label={t('folders.showAll', {count: folders.length})}
-            variant="text"
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </View>
-    </View>
+      </Panel>
+      {visibleFolders.length < folders.length && (
+        <Button
+          label={t('folders.showAll', {count: folders.length})}
+          variant="text"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </ImportSection>
   );
 }
-
-const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({content: {gap: spacing.sm}});
 
 export default FoldersSection;

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {ImportFormat} from '../../services/generatedApi';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
-import SectionLabel from '../shared/SectionLabel';
+import ImportSection from './ImportSection';
 
 const FORMATS = [
   'manabox',
@@ -25,8 +24,7 @@ function FormatGuide() {
   const {t} = useTranslation('importing');
 
   return (
-    <View>
-      <SectionLabel label={t('guide')} />
+    <ImportSection label={t('guide')}>
       <Panel padding="none">
         {FORMATS.map((format, index) => (
           <ListRow
@@ -37,7 +35,7 @@ function FormatGuide() {
           />
         ))}
       </Panel>
-    </View>
+    </ImportSection>
   );
 }
 

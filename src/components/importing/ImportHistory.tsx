@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useImportText} from '../../hooks/useImportText';
 import {useListImportsQuery} from '../../services/generatedApi';
@@ -8,7 +7,7 @@ import {joinDetails} from '../../utils/text';
 import Banner from '../shared/Banner';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
-import SectionLabel from '../shared/SectionLabel';
+import ImportSection from './ImportSection';
 
 /** Each row opens the import's result, which offers the undo. */
 function ImportHistory() {
@@ -31,8 +30,7 @@ function ImportHistory() {
     return null;
   }
   return (
-    <View>
-      <SectionLabel label={t('history.title')} />
+    <ImportSection label={t('history.title')}>
       <Panel padding="none">
         {data.items.map((summary, index) => (
           <ListRow
@@ -51,7 +49,7 @@ function ImportHistory() {
           />
         ))}
       </Panel>
-    </View>
+    </ImportSection>
   );
 }
 

@@ -92,7 +92,7 @@ function ImportRowPanel({
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     panel: {gap: spacing.sm},
-    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl},
   });
 
 export default ImportRowPanel;

@@ -42,7 +42,14 @@ function StatusTotals({summary, statuses}: StatusTotalsProps) {
       {visibleStatuses.map((status, index) => (
         <ListRow
           key={status}
-          leading={<IconTile {...STATUS_TILES[status]} />}
+          leading={
+            <IconTile
+              {...STATUS_TILES[status]}
+              {...(getStatusQuantity(summary, status) === 0 && {
+                tone: 'neutral',
+              })}
+            />
+          }
           title={t(`statuses.${status}`)}
           subtitle={t(`statusHints.${status}`)}
           value={formatNumber(getStatusQuantity(summary, status))}

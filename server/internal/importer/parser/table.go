@@ -44,6 +44,7 @@ func newTableParser(table *texttable.Table) *tableParser {
 	parser := &tableParser{formatDefinition: detectFormat(headerKeys), table: table}
 	parser.indexes = findColumns(headerKeys, parser.aliases)
 	if parser.format == FormatSpreadsheet {
+		parser.indexes = findColumnsByKeyword(table.Header, parser.indexes)
 		if parser.hasEuropeanGrade() {
 			parser.conditions = europeanConditions
 		}
@@ -107,10 +108,12 @@ func (p *tableParser) parseRecord(record texttable.Record) []Row {
 	if !p.indexes.has(columnFoilQuantity) {
 		return appendCopies(nil, row, p.getCell(record, columnQuantity))
 	}
-	row.Finish = finishNormal
+	// The finish cell describes the plain quantity only when the row has no foil quantity.
+	foilQuantityCell := cmp.Or(p.getCell(record, columnFoilQuantity), "0")
+	row.Finish = cmp.Or(lo.Ternary(foilQuantityCell == "0", row.Finish, ""), finishNormal)
 	rows := appendCopies(nil, row, cmp.Or(p.getCell(record, columnQuantity), "0"))
 	row.Finish = finishFoil
-	return appendCopies(rows, row, cmp.Or(p.getCell(record, columnFoilQuantity), "0"))
+	return appendCopies(rows, row, foilQuantityCell)
 }
 
 func appendCopies(rows []Row, row Row, quantityCell string) []Row {

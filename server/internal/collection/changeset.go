@@ -12,8 +12,8 @@ import (
 	"trocarta/server/internal/events"
 )
 
-// insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 2000
+// insertBatchSize is small so that a large insert repeats one prepared statement, whose plan PostgreSQL reuses.
+const insertBatchSize = 100
 
 // Changeset gathers the rows that one transaction changes, and writes them with a few statements.
 // The owner of every row must be locked before the row is read.

@@ -24,8 +24,8 @@ const (
 	// maxPreviewCount bounds the storage that one user's uncommitted files take.
 	maxPreviewCount   = 5
 	maxFileNameLength = 255
-	// insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
-	insertBatchSize = 1000
+	// insertBatchSize is small so that a large insert repeats one prepared statement, whose plan PostgreSQL reuses.
+	insertBatchSize = 100
 )
 
 // Upload is a file, or pasted text when FileName is empty.

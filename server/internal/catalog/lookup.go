@@ -17,20 +17,20 @@ type ProviderKey struct {
 const selectByProviderIDsSQL = `
 SELECT game_id, provider_id, id
 FROM catalog_cards
-WHERE game_id IN ? AND provider_id IN (SELECT jsonb_array_elements_text(?::jsonb))`
+WHERE game_id IN ? AND provider_id IN (SELECT json_array_elements_text(?::json))`
 
 // ListGameIDs returns the supported games.
 func ListGameIDs() []string {
 	return slices.Clone(gameIDs)
 }
 
-// FindCardsByProviderIDs returns the indexed cards of any game that have one of providerIDs. It
+// FindCardsByProviderIDs returns the indexed cards of searchedGameIDs that have one of providerIDs. It
 // makes one query, since keeping provider ids in the index would enlarge every replica.
-func (service *Service) FindCardsByProviderIDs(ctx context.Context, providerIDs []string) (map[ProviderKey]*Card, error) {
+func (service *Service) FindCardsByProviderIDs(ctx context.Context, searchedGameIDs, providerIDs []string) (map[ProviderKey]*Card, error) {
 	validIDs := slices.DeleteFunc(slices.Clone(providerIDs), func(id string) bool {
 		return validateRequiredText("providerId", id, maxIDLength) != nil
 	})
-	cardsByKey := map[ProviderKey]*Card{}
+	cardsByKey := make(map[ProviderKey]*Card, len(validIDs))
 	if len(validIDs) == 0 {
 		return cardsByKey, nil
 	}
@@ -40,7 +40,7 @@ func (service *Service) FindCardsByProviderIDs(ctx context.Context, providerIDs 
 	}
 
 	var rows []struct{ GameID, ProviderID, ID string }
-	if err := service.db.WithContext(ctx).Raw(selectByProviderIDsSQL, gameIDs, string(encodedIDs)).Scan(&rows).Error; err != nil {
+	if err := service.db.WithContext(ctx).Raw(selectByProviderIDsSQL, searchedGameIDs, string(encodedIDs)).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("find cards by provider id: %w", err)
 	}
 	for _, row := range rows {

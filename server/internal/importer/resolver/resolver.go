@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"maps"
 	"slices"
 	"strings"
 
@@ -47,7 +48,7 @@ type resolution struct {
 // game; when it is empty, the game is inferred, or the error is ErrGameRequired. A row with a
 // parser cause is resolved too, and the caller decides which cause to report.
 func Resolve(ctx context.Context, catalogService *catalog.Service, rows []parser.Row, defaultGameID string) ([]Result, error) {
-	cardsByProviderKey, err := catalogService.FindCardsByProviderIDs(ctx, listProviderIDs(rows))
+	cardsByProviderKey, err := findCardsByProviderIDs(ctx, catalogService, rows)
 	if err != nil {
 		return nil, err
 	}
@@ -71,16 +72,30 @@ func Resolve(ctx context.Context, catalogService *catalog.Service, rows []parser
 	return results, nil
 }
 
-func listProviderIDs(rows []parser.Row) []string {
-	var providerIDs []string
+// findCardsByProviderIDs searches each kind of id only in the games that use it.
+func findCardsByProviderIDs(
+	ctx context.Context, catalogService *catalog.Service, rows []parser.Row,
+) (map[catalog.ProviderKey]*catalog.Card, error) {
+	var scryfallIDs, tcgplayerIDs []string
 	for index := range rows {
-		for _, id := range []string{strings.ToLower(rows[index].ScryfallID), rows[index].TCGplayerID} {
-			if id != "" {
-				providerIDs = append(providerIDs, id)
-			}
+		row := &rows[index]
+		if row.ScryfallID != "" {
+			scryfallIDs = append(scryfallIDs, strings.ToLower(row.ScryfallID))
+		}
+		if row.TCGplayerID != "" && row.GameID != catalog.GameMagic {
+			tcgplayerIDs = append(tcgplayerIDs, row.TCGplayerID)
 		}
 	}
-	return providerIDs
+	cardsByKey, err := catalogService.FindCardsByProviderIDs(ctx, []string{catalog.GameMagic}, scryfallIDs)
+	if err != nil {
+		return nil, err
+	}
+	tcgplayerCards, err := catalogService.FindCardsByProviderIDs(ctx, tcgplayerGameIDs, tcgplayerIDs)
+	if err != nil {
+		return nil, err
+	}
+	maps.Copy(cardsByKey, tcgplayerCards)
+	return cardsByKey, nil
 }
 
 func (r *resolution) resolveRow(row *parser.Row, defaultGameID string) Result {

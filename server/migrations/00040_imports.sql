@@ -16,7 +16,7 @@ CREATE TABLE imports (
     defaulted_finish_quantity    bigint NOT NULL,
     kept_quantity                bigint NOT NULL,
     -- JSON arrays.
-    empty_folder_names           text,
+    empty_folders                text,
     folders                      text,
     previously_imported_at       timestamptz,
     created_at                   timestamptz NOT NULL,

@@ -183,3 +183,16 @@ func TestCommitRefusesAnUndoneImport(t *testing.T) {
 
 	user.PostImportAction(undone, "commit", nil).AssertError(http.StatusConflict, api.ErrorCodeInvalidImportState)
 }
+
+func TestImportedEmptyFolderKeepsItsPosition(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+
+	user.ImportContent(buildImportFile(charizardRow{quantity: 1, folder: "Z"}, ",,,,,,,,,,Empty,,", charizardRow{quantity: 1, folder: "A"}))
+
+	actual := map[string]int{}
+	for _, folder := range user.GetCollection().Folders {
+		actual[folder.Name] = folder.SortOrder
+	}
+	assert.Equal(t, map[string]int{"Z": 0, "Empty": 1, "A": 2}, actual)
+}

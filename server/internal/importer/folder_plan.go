@@ -3,6 +3,7 @@ package importer
 import (
 	"crypto/sha256"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +12,7 @@ import (
 
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/collection"
+	"trocarta/server/internal/importer/parser"
 )
 
 const nameHashByteCount = 3
@@ -32,17 +34,26 @@ type FolderPlan struct {
 	Destination Destination `json:"destination"`
 }
 
-// listSourceFolders returns the folders of the matched rows in the file's order, then emptyNames.
+// listSourceFolders returns the folders of the matched rows and emptyFolders, in the file's order.
 // It leaves Name and Destination to planFolders.
-func listSourceFolders(db *gorm.DB, importID uuid.UUID, emptyNames []string) ([]FolderPlan, error) {
-	var plans []FolderPlan
-	err := db.Raw(`SELECT folder_name AS source_name, sum(quantity) AS quantity FROM import_rows
-		WHERE import_id = ? AND status IN ? AND folder_name <> '' GROUP BY folder_name ORDER BY min(row_index)`,
-		importID, matchedStatuses).Scan(&plans).Error
-	for _, name := range emptyNames {
-		plans = append(plans, FolderPlan{SourceName: name})
+func listSourceFolders(db *gorm.DB, importID uuid.UUID, emptyFolders []parser.EmptyFolder) ([]FolderPlan, error) {
+	type sourceFolder struct {
+		Line     int
+		Name     string
+		Quantity int
 	}
-	return lo.UniqBy(plans, func(plan FolderPlan) string { return plan.SourceName }), err
+	var folders []sourceFolder
+	err := db.Raw(`SELECT min(line) AS line, folder_name AS name, sum(quantity) AS quantity FROM import_rows
+		WHERE import_id = ? AND status IN ? AND folder_name <> '' GROUP BY folder_name`,
+		importID, matchedStatuses).Scan(&folders).Error
+	for _, folder := range emptyFolders {
+		folders = append(folders, sourceFolder{Line: folder.Line, Name: folder.Name})
+	}
+	folders = lo.UniqBy(folders, func(folder sourceFolder) string { return folder.Name })
+	slices.SortFunc(folders, func(first, second sourceFolder) int { return first.Line - second.Line })
+	return lo.Map(folders, func(folder sourceFolder, _ int) FolderPlan {
+		return FolderPlan{SourceName: folder.Name, Quantity: folder.Quantity}
+	}), err
 }
 
 // planFolders sets the Name and Destination of each plan. Earlier plans take the free user's remaining folders.

@@ -29,8 +29,8 @@ type Import struct {
 	Format      parser.Format
 	ContentHash []byte
 	Totals
-	KeptQuantity     int
-	EmptyFolderNames []string `gorm:"serializer:json"`
+	KeptQuantity int
+	EmptyFolders []parser.EmptyFolder `gorm:"serializer:json"`
 	// Folders and PreviouslyImportedAt follow the account during the preview, and are final after the commit.
 	Folders              []FolderPlan `gorm:"serializer:json"`
 	PreviouslyImportedAt *time.Time
@@ -76,7 +76,7 @@ func (i *Import) summarizeRows(db *gorm.DB) error {
 	if err != nil {
 		return err
 	}
-	i.Folders, err = listSourceFolders(db, i.ID, i.EmptyFolderNames)
+	i.Folders, err = listSourceFolders(db, i.ID, i.EmptyFolders)
 	return err
 }
 

@@ -52,7 +52,7 @@ func (s *Service) CreatePreview(ctx context.Context, userID uuid.UUID, upload Up
 	contentHash := sha256.Sum256(upload.Content)
 	record := &Import{
 		ID: uuid.New(), UserID: userID, State: StatePreview, FileName: sanitizeFileName(upload.FileName), Format: file.Format,
-		ContentHash: contentHash[:], EmptyFolderNames: file.EmptyFolders, CreatedAt: s.clock(),
+		ContentHash: contentHash[:], EmptyFolders: file.EmptyFolders, CreatedAt: s.clock(),
 	}
 	return record, database.Transact(ctx, s.db, func(tx *database.Tx) error {
 		user, err := account.LockUser(tx, userID)

@@ -125,5 +125,5 @@ func TestCardsThatAreNotOwnedAreSkippedWithTheirQuantity(t *testing.T) {
 func TestOwnExportListsEmptyFolders(t *testing.T) {
 	actual := parseLines(t, trocartaHeader, ",,,,,,,,,,'-Vacía,,")
 
-	assert.Equal(t, &parser.File{Format: parser.FormatTrocarta, EmptyFolders: []string{"-Vacía"}}, actual)
+	assert.Equal(t, &parser.File{Format: parser.FormatTrocarta, EmptyFolders: []parser.EmptyFolder{{Line: 2, Name: "-Vacía"}}}, actual)
 }

@@ -49,7 +49,12 @@ type File struct {
 	Format Format
 	Rows   []Row
 	// EmptyFolders are the folders that Trocarta's own export lists on a row without a card.
-	EmptyFolders []string
+	EmptyFolders []EmptyFolder
+}
+
+type EmptyFolder struct {
+	Line int
+	Name string
 }
 
 // Row is a number of identical copies. A text field is "" where the file has no value or an invalid one.

@@ -25,7 +25,7 @@ func parseTable(table *texttable.Table) (*File, error) {
 	rows, err := collectRows(func(yield func(Row) bool) {
 		for record := range table.ReadRecords() {
 			if parser.isEmptyFolder(record) && len(file.EmptyFolders) < MaxRowCount {
-				file.EmptyFolders = append(file.EmptyFolders, parser.getCell(record, columnFolder))
+				file.EmptyFolders = append(file.EmptyFolders, EmptyFolder{Line: record.Line, Name: parser.getCell(record, columnFolder)})
 				continue
 			}
 			for _, row := range parser.parseRecord(record) {

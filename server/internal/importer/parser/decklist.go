@@ -22,7 +22,7 @@ var (
 		`(creature|land|instant|artifact|enchantment|planeswalker|spell|token|monster|trap)s?|sorcery|sorceries|criaturas|tierras)\]?$`)
 	// lineTags matches the category and the label that Archidekt and Moxfield append.
 	lineTags      = regexp.MustCompile(`(\s+(\[[^\]]*\]|\^[^^]*\^|#!?\pL.*))+$`)
-	foilMarker    = regexp.MustCompile(`(?i)\s+\*[FE]\*`)
+	foilMarker    = regexp.MustCompile(`(?i)\s+(\*[FE]\*|\((F|foil)\)|\[foil\])`)
 	magicCard     = regexp.MustCompile(`^(.+?)\s+\(([A-Za-z0-9]{2,6})\)(?:\s+(\S+))?$`)
 	pokemonCard   = regexp.MustCompile(`^(.+?)\s+([A-Z][A-Z0-9]{1,4}(?:-[A-Z]{2,4})?)\s+([A-Z]{0,4}\d{1,3}[a-z]?)(\s+PH)?$`)
 	onePieceToken = regexp.MustCompile(`\(?\b((?:OP|ST|EB|PRB)\d\d-\d{3}|P-\d{3})\b\)?`)
@@ -76,9 +76,9 @@ func parseDecklistLine(line int, lineText string) []Row {
 		}
 		return []Row{{Line: line, Name: lineText, Cause: CauseUnreadableLine}}
 	}
-	description := lineTags.ReplaceAllString(match[2], "")
-	row := parseCardDescription(foilMarker.ReplaceAllString(description, ""))
-	if row.Line = line; foilMarker.MatchString(description) {
+	description := lineTags.ReplaceAllString(foilMarker.ReplaceAllString(match[2], ""), "")
+	row := parseCardDescription(description)
+	if row.Line = line; foilMarker.MatchString(match[2]) {
 		row.Finish = finishFoil
 	}
 	return appendCopies(nil, row, match[1])

@@ -47,3 +47,12 @@ func TestDecklistLineWithOnlyANameTakesTheGameOfTheOthers(t *testing.T) {
 
 	assert.Equal(t, "magic", actual.Rows[1].GameID)
 }
+
+func TestFoilNoteInADecklistSetsTheFinish(t *testing.T) {
+	expected := parser.Row{Line: 1, Name: "Opt", Quantity: 4, Finish: "foil"}
+	for _, line := range []string{"4 Opt (Foil)", "4 Opt [foil]", "4 Opt (F)"} {
+		t.Run(line, func(t *testing.T) {
+			assert.Equal(t, expected, parseSingleRow(t, line))
+		})
+	}
+}

@@ -62,8 +62,12 @@ async function listCatalogCards() {
 const startNewAccount = async () =>
   startHeadlessApp(await createUser({isPro: true}));
 
-function exportCsv({getState}: HeadlessApp) {
-  return buildCollectionCsv(selectItems(getState()), selectFolders(getState()));
+function exportCsv({getState}: HeadlessApp, locale = 'es-MX') {
+  return buildCollectionCsv(
+    selectItems(getState()),
+    selectFolders(getState()),
+    locale,
+  );
 }
 
 async function uploadCsv(user: TestUser, csv: string) {
@@ -110,7 +114,8 @@ test('importing an export into a new account gives the same collection', async (
   const property = fc.asyncProperty(
     folderNamesArbitrary,
     fc.array(rowArbitrary, {minLength: 1, maxLength: 40, size: 'max'}),
-    async (folderNames, rows) => {
+    fc.constantFrom('es-ES', 'es-MX'),
+    async (folderNames, rows, locale) => {
       const source = await startNewAccount();
       const folderIds = folderNames.map(name =>
         source.dispatch(createFolder(name)),
@@ -125,7 +130,7 @@ test('importing an export into a new account gives the same collection', async (
       }
       await source.sync();
 
-      const destination = await importIntoNewAccount(exportCsv(source));
+      const destination = await importIntoNewAccount(exportCsv(source, locale));
 
       expect(describeCollection(destination)).toEqual(
         describeCollection(source),

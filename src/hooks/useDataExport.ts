@@ -7,6 +7,7 @@ import type {RootState} from '../store/types';
 import type {SharedFile} from '../types/platformServices';
 import {useAppDispatch} from './useAppDispatch';
 import {useErrorMessage} from './useErrorMessage';
+import {useFormatLocale} from './useFormatLocale';
 import {usePlatform} from './usePlatform';
 import {useToast} from './useToast';
 
@@ -27,6 +28,7 @@ export function useDataExport() {
   const dispatch = useAppDispatch();
   const {share, crashReporter} = usePlatform();
   const {showToast} = useToast();
+  const locale = useFormatLocale();
   const getErrorMessage = useErrorMessage();
 
   async function shareFile(file: SharedFile) {
@@ -51,7 +53,7 @@ export function useDataExport() {
       await shareFile({
         name: t('data.collection.fileName', {date: getLocalDate()}),
         mimeType: 'text/csv',
-        text: buildCollectionCsv(items, folders),
+        text: buildCollectionCsv(items, folders, locale),
       });
     }
   }

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {formatNumber} from '../../utils/numbers';
 import type {Folder} from '../generatedApi';
 import type {CollectionItem} from './types';
 
@@ -37,7 +38,10 @@ function escapeCardNumber(cardNumber: string): string {
     : `="${cardNumber.replace(/"/g, '""')}"`;
 }
 
-function buildCardRow({card, estPrice, ...item}: CollectionItem): CsvRow {
+function buildCardRow(
+  {card, estPrice, ...item}: CollectionItem,
+  decimalSeparator: string,
+): CsvRow {
   return {
     'Trocarta ID': escapeText(card.id),
     Game: card.gameId,
@@ -49,22 +53,32 @@ function buildCardRow({card, estPrice, ...item}: CollectionItem): CsvRow {
     Condition: item.condition,
     Finish: item.finish,
     Language: item.language,
-    'My price': estPrice?.amount,
+    'My price': estPrice?.amount.replace('.', decimalSeparator),
     'My price currency': estPrice?.currency,
   };
 }
 
-/** Lists the cards by name within each of `folders`, in that order, and then the unfiled ones. */
+/**
+ * Lists the cards by name within each of `folders`, in that order, and then the unfiled ones.
+ * Where `locale` has decimal commas, spreadsheets split columns at semicolons.
+ */
 export function buildCollectionCsv(
   items: CollectionItem[],
   folders: Folder[],
+  locale: string,
 ): string {
+  const hasDecimalComma = formatNumber(0.5, locale, 1).includes(',');
+  const [delimiter, decimalSeparator] = hasDecimalComma
+    ? [';', ',']
+    : [',', '.'];
   const collator = new Intl.Collator('en');
   const sortedItems = [...items].sort((first, second) =>
     collator.compare(first.card.name, second.card.name),
   );
   const buildCardRows = (folderId: string | null) =>
-    sortedItems.filter(item => item.folderId === folderId).map(buildCardRow);
+    sortedItems
+      .filter(item => item.folderId === folderId)
+      .map(item => buildCardRow(item, decimalSeparator));
 
   const folderRows = folders.flatMap(({id, name}): CsvRow[] => {
     const cardRows = buildCardRows(id);
@@ -74,5 +88,7 @@ export function buildCollectionCsv(
       : cardRows.map(row => ({...row, ...folderCell}));
   });
   const data = [...folderRows, ...buildCardRows(null)];
-  return BYTE_ORDER_MARK + Papa.unparse({fields: [...COLUMNS], data});
+  return (
+    BYTE_ORDER_MARK + Papa.unparse({fields: [...COLUMNS], data}, {delimiter})
+  );
 }

@@ -21,6 +21,18 @@ paths:
         '200': {description: The database answers and the search index is built.}
         default: {$ref: '#/components/responses/Error'}
 
+  /about:
+    get:
+      operationId: getAbout
+      description: |
+        The server also has the HTML pages `/terms`, `/privacy` and `/delete-account`, in the language of `?lang=`.
+      security: []
+      responses:
+        '200':
+          description: The operator's public details.
+          content: {application/json: {schema: {$ref: '#/components/schemas/About'}}}
+        default: {$ref: '#/components/responses/Error'}
+
   /auth/email/code:
     post:
       operationId: requestSignInCode
@@ -38,6 +50,41 @@ paths:
       requestBody:
         required: true
         content: {application/json: {schema: {$ref: '#/components/schemas/SignInCodeVerification'}}}
+      responses:
+        '200':
+          description: A new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SessionToken'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/apple/nonce:
+    post:
+      operationId: createAppleNonce
+      security: []
+      responses:
+        '200':
+          description: A single-use nonce, valid for 10 minutes.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Nonce'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/AppleCredential'}}}
+      security: []
+      responses:
+        '200':
+          description: A new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SessionToken'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      description: |
+        Answers `email_code_required` when Google does not prove that the user owns the address.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/GoogleCredential'}}}
+      security: []
       responses:
         '200':
           description: A new session.
@@ -77,6 +124,14 @@ paths:
         '200':
           description: The updated user.
           content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteMe
+      description: |
+        Cancels open trades and removes the records and files of the user. A store subscription continues.
+      responses:
+        '204':
+          description: The account is deleted and its sessions have ended.
         default: {$ref: '#/components/responses/Error'}
   /me/export:
     get:
@@ -933,6 +988,9 @@ components:
         - inaccurate_location
         - already_rated
         - rating_window_closed
+        - invalid_credential
+        - email_code_required
+        - abusive_text
         - empty_file
         - unsupported_file
         - unknown_columns
@@ -978,6 +1036,31 @@ components:
       properties:
         email: {type: string, maxLength: 254}
         code: {type: string, pattern: '^[0-9]{6}$'}
+    Nonce:
+      type: object
+      required: [nonce]
+      properties:
+        nonce: {type: string}
+    AppleCredential:
+      type: object
+      required: [identityToken, authorizationCode, nonce]
+      properties:
+        identityToken: {type: string, minLength: 1, maxLength: 8192}
+        authorizationCode: {type: string, minLength: 1, maxLength: 1024}
+        nonce: {type: string, minLength: 1, maxLength: 200, description: The raw nonce. The token holds its SHA-256.}
+    GoogleCredential:
+      type: object
+      required: [idToken]
+      properties:
+        idToken: {type: string, minLength: 1, maxLength: 8192}
+    About:
+      type: object
+      required: [operatorName, supportEmail]
+      properties:
+        operatorName: {type: string}
+        supportEmail: {type: string}
+    NotificationTopic: {type: string, enum: [trades, messages, reminders, ratings, watchlist]}
+    NotificationTopics: {type: array, uniqueItems: true, items: {$ref: '#/components/schemas/NotificationTopic'}}
     SessionToken:
       type: object
       required: [token]
@@ -1019,6 +1102,7 @@ components:
         currency: {$ref: '#/components/schemas/Currency'}
         homeRegionId: {type: string, format: uuid, description: One of the user's regions. Their listings move to it.}
         sharesWatchlistOverlap: {type: boolean}
+        mutedTopics: {$ref: '#/components/schemas/NotificationTopics'}
     PublicUser:
       type: object
       required: [id, displayName, avatarUrl, isPro, isDeleted, ratingAvg, ratingCount, tradeCount, createdAt]
@@ -1048,6 +1132,7 @@ components:
             - hasUsedTrial
             - subscription
             - sharesWatchlistOverlap
+            - mutedTopics
             - limits
             - usage
           properties:
@@ -1064,6 +1149,9 @@ components:
             sharesWatchlistOverlap:
               type: boolean
               description: Whether another collector's matches show which of their listings this user watches.
+            mutedTopics:
+              description: These topics reach the inbox, without a push or an in-app notice.
+              allOf: [{$ref: '#/components/schemas/NotificationTopics'}]
             limits:
               description: The free tier's limits. They do not apply while `isPro`.
               allOf: [{$ref: '#/components/schemas/LimitCounts'}]

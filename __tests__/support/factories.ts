@@ -82,6 +82,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     hasUsedTrial: false,
     subscription: null,
     sharesWatchlistOverlap: true,
+    mutedTopics: [],
     limits: {folders: 3, regions: 1, listings: 10, trades: 3},
     usage: {folders: 0, regions: 1, listings: 0, trades: 0},
     ...overrides,

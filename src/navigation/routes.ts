@@ -54,6 +54,10 @@ export type RootStackParamList = {
 
   Profile: {userId: string};
   Settings: undefined;
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
 
   Watchlist: undefined;
   WatchItemListings: {card: CatalogCard};

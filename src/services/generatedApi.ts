@@ -24,6 +24,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/healthz` }),
         providesTags: [],
       }),
+      getAbout: build.query<GetAboutApiResponse, GetAboutApiArg>({
+        query: () => ({ url: `/about` }),
+        providesTags: [],
+      }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
         RequestSignInCodeApiArg
@@ -43,6 +47,35 @@ const injectedRtkApi = api
           url: `/auth/email/verify`,
           method: "POST",
           body: queryArg.signInCodeVerification,
+        }),
+        invalidatesTags: [],
+      }),
+      createAppleNonce: build.mutation<
+        CreateAppleNonceApiResponse,
+        CreateAppleNonceApiArg
+      >({
+        query: () => ({ url: `/auth/apple/nonce`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      signInWithApple: build.mutation<
+        SignInWithAppleApiResponse,
+        SignInWithAppleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/apple`,
+          method: "POST",
+          body: queryArg.appleCredential,
+        }),
+        invalidatesTags: [],
+      }),
+      signInWithGoogle: build.mutation<
+        SignInWithGoogleApiResponse,
+        SignInWithGoogleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/google`,
+          method: "POST",
+          body: queryArg.googleCredential,
         }),
         invalidatesTags: [],
       }),
@@ -67,6 +100,10 @@ const injectedRtkApi = api
           body: queryArg.userChanges,
         }),
         invalidatesTags: ["Me", "Explore", "Listings", "Stats"],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: [],
       }),
       exportAccountData: build.query<
         ExportAccountDataApiResponse,
@@ -724,6 +761,9 @@ const injectedRtkApi = api
 export { injectedRtkApi as generatedApi };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetAboutApiResponse =
+  /** status 200 The operator's public details. */ About;
+export type GetAboutApiArg = void;
 export type RequestSignInCodeApiResponse = unknown;
 export type RequestSignInCodeApiArg = {
   signInCodeRequest: SignInCodeRequest;
@@ -732,6 +772,19 @@ export type VerifySignInCodeApiResponse =
   /** status 200 A new session. */ SessionToken;
 export type VerifySignInCodeApiArg = {
   signInCodeVerification: SignInCodeVerification;
+};
+export type CreateAppleNonceApiResponse =
+  /** status 200 A single-use nonce, valid for 10 minutes. */ Nonce;
+export type CreateAppleNonceApiArg = void;
+export type SignInWithAppleApiResponse =
+  /** status 200 A new session. */ SessionToken;
+export type SignInWithAppleApiArg = {
+  appleCredential: AppleCredential;
+};
+export type SignInWithGoogleApiResponse =
+  /** status 200 A new session. */ SessionToken;
+export type SignInWithGoogleApiArg = {
+  googleCredential: GoogleCredential;
 };
 export type RenewSessionApiResponse =
   /** status 200 A token for the same session, valid for another 30 days. */ SessionToken;
@@ -744,6 +797,8 @@ export type UpdateMeApiResponse = /** status 200 The updated user. */ User;
 export type UpdateMeApiArg = {
   userChanges: UserChanges;
 };
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
 export type ExportAccountDataApiResponse =
   /** status 200 Everything that the server stores about the user, described in docs/export.md. */ {
     [key: string]: any;
@@ -1115,6 +1170,9 @@ export type ErrorCode =
   | "inaccurate_location"
   | "already_rated"
   | "rating_window_closed"
+  | "invalid_credential"
+  | "email_code_required"
+  | "abusive_text"
   | "empty_file"
   | "unsupported_file"
   | "unknown_columns"
@@ -1139,6 +1197,10 @@ export type ApiError = {
   /** The card of an offer that caused the refusal. */
   ownedCardId?: string;
 };
+export type About = {
+  operatorName: string;
+  supportEmail: string;
+};
 export type AppLanguage = "es" | "en";
 export type SignInCodeRequest = {
   email: string;
@@ -1151,6 +1213,18 @@ export type SessionToken = {
 export type SignInCodeVerification = {
   email: string;
   code: string;
+};
+export type Nonce = {
+  nonce: string;
+};
+export type AppleCredential = {
+  identityToken: string;
+  authorizationCode: string;
+  /** The raw nonce. The token holds its SHA-256. */
+  nonce: string;
+};
+export type GoogleCredential = {
+  idToken: string;
 };
 export type PublicUser = {
   id: string;
@@ -1203,6 +1277,9 @@ export type Subscription = {
   isTrial: boolean;
   willRenew: boolean;
 };
+export type NotificationTopic =
+  "trades" | "messages" | "reminders" | "ratings" | "watchlist";
+export type NotificationTopics = NotificationTopic[];
 export type LimitCounts = {
   folders: number;
   regions: number;
@@ -1223,6 +1300,8 @@ export type User = PublicUser & {
   subscription: Subscription | null;
   /** Whether another collector's matches show which of their listings this user watches. */
   sharesWatchlistOverlap: boolean;
+  /** These topics reach the inbox, without a push or an in-app notice. */
+  mutedTopics: NotificationTopics;
   /** The free tier's limits. They do not apply while `isPro`. */
   limits: LimitCounts;
   usage: LimitCounts;
@@ -1236,6 +1315,7 @@ export type UserChanges = {
   /** One of the user's regions. Their listings move to it. */
   homeRegionId?: string;
   sharesWatchlistOverlap?: boolean;
+  mutedTopics?: NotificationTopics;
 };
 export type OnboardingRequest = {
   displayName: DisplayName;
@@ -1864,12 +1944,17 @@ export type SocketEvents = {
 };
 export const {
   useGetHealthQuery,
+  useGetAboutQuery,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
+  useCreateAppleNonceMutation,
+  useSignInWithAppleMutation,
+  useSignInWithGoogleMutation,
   useRenewSessionMutation,
   useSignOutMutation,
   useGetMeQuery,
   useUpdateMeMutation,
+  useDeleteMeMutation,
   useExportAccountDataQuery,
   useCompleteOnboardingMutation,
   useSaveRegionMutation,

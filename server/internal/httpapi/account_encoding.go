@@ -51,6 +51,7 @@ func encodeUser(overview *accountdata.Overview, now time.Time) api.User {
 		HasUsedTrial:           overview.User.HasUsedTrial,
 		SharesWatchlistOverlap: overview.User.SharesWatchlistOverlap,
 		Subscription:           encodeSubscription(overview.Purchase),
+		MutedTopics:            api.NotificationTopics{},
 		Limits: api.LimitCounts{
 			Folders:  account.FolderLimit.Maximum,
 			Regions:  account.RegionLimit.Maximum,

@@ -51,6 +51,9 @@ const userSchema: v.GenericSchema<unknown, User> = v.object({
     }),
   ),
   sharesWatchlistOverlap: v.boolean(),
+  mutedTopics: v.array(
+    v.picklist(['trades', 'messages', 'reminders', 'ratings', 'watchlist']),
+  ),
   limits: limitCountsSchema,
   usage: limitCountsSchema,
 });

@@ -2,11 +2,13 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const NATIVE_LIBRARIES = [
   '@d11/react-native-fast-image',
+  '@invertase/react-native-apple-authentication',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  '@react-native-google-signin/google-signin',
   '@sentry/react-native',
   'react-native-get-random-values',
   'react-native-haptic-feedback',

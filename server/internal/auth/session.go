@@ -7,6 +7,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 
+	"trocarta/server/internal/account"
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/events"
@@ -35,6 +36,10 @@ func (s *Service) CreateSession(tx *database.Tx, email string) (string, error) {
 	if err != nil {
 		return "", err
 	}
+	return s.createUserSession(tx, user)
+}
+
+func (s *Service) createUserSession(tx *database.Tx, user *account.User) (string, error) {
 	if !user.IsActive() {
 		return "", apperror.Conflict("account_suspended", "the account is suspended")
 	}

@@ -7,4 +7,10 @@
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:statusBarColor">@color/hero</item>
+        <item name="android:navigationBarColor">@color/hero</item>
+    </style>
+
 </resources>

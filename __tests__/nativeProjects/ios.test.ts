@@ -22,7 +22,7 @@ test.each([
 });
 
 test('every source file that the project names exists', () => {
-  const paths = findCaptures(project, /= (Trocarta\/[^;]+);/g);
+  const paths = findCaptures(project, / = (Trocarta\/[^;]+);/g);
 
   const missingPaths = paths.filter(path => !fs.existsSync(`ios/${path}`));
 

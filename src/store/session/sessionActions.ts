@@ -1,6 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 
-export type SessionEndReason = 'signedOut' | 'unauthorized';
+export type SessionEndReason = 'signedOut' | 'unauthorized' | 'accountDeleted';
 
 /** An onboarded user is signed in: at startup (offline too), after sign-in or after onboarding. */
 export const sessionStarted = createAction<{userId: string}>('session/started');

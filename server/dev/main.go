@@ -92,11 +92,12 @@ func runServer(ctx context.Context, config devConfig) error {
 	clock, mailer := &standin.Clock{}, standin.NewMailer()
 	pushSender := standin.NewPushSender(slog.New(slog.NewTextHandler(os.Stdout, nil)))
 	dependencies := app.Dependencies{
-		Clock:          clock.Now,
-		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
-		Mailer:         mailer,
-		PushSender:     pushSender,
-		StoreVerifiers: standin.NewStoreVerifiers(),
+		Clock:             clock.Now,
+		Logger:            slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Mailer:            mailer,
+		PushSender:        pushSender,
+		StoreVerifiers:    standin.NewStoreVerifiers(),
+		IdentityProviders: standin.NewIdentityProviders(clock.Now),
 	}
 	if config.IsProviderSyncEnabled {
 		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)

@@ -24,6 +24,7 @@ type serverConfig struct {
 	App                   app.Config
 	Providers             app.ProviderConfig
 	Stores                storeConfig
+	SignIn                app.SignInConfig
 	SMTP                  smtp.Config
 }
 
@@ -40,12 +41,17 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	identityProviders, err := config.SignIn.BuildProviders(ctx, database.GetSystemTime)
+	if err != nil {
+		return err
+	}
 	dependencies := app.Dependencies{
-		Clock:          database.GetSystemTime,
-		Logger:         slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
-		Mailer:         mailer,
-		PushSender:     notification.UnavailablePushSender{},
-		StoreVerifiers: storeVerifiers,
+		Clock:             database.GetSystemTime,
+		Logger:            slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Mailer:            mailer,
+		PushSender:        notification.UnavailablePushSender{},
+		StoreVerifiers:    storeVerifiers,
+		IdentityProviders: identityProviders,
 	}
 	if config.IsProviderSyncEnabled {
 		dependencies.CatalogSources = config.Providers.BuildSources(dependencies.Logger)

@@ -53,11 +53,12 @@ func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options
 		EncryptionKey:  sha256.Sum256([]byte("test encryption key")),
 	}
 	dependencies := app.Dependencies{
-		Clock:          clock.Now,
-		Logger:         slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Mailer:         mailer,
-		PushSender:     pushSender,
-		StoreVerifiers: standin.NewStoreVerifiers(),
+		Clock:             clock.Now,
+		Logger:            slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Mailer:            mailer,
+		PushSender:        pushSender,
+		StoreVerifiers:    standin.NewStoreVerifiers(),
+		IdentityProviders: standin.NewIdentityProviders(clock.Now),
 	}
 	for _, applyOption := range options {
 		applyOption(&config, &dependencies)

@@ -44,6 +44,7 @@ type App struct {
 
 	Accounts       *account.Service
 	Auth           *auth.Service
+	PlatformAuth   *auth.PlatformService
 	Billing        *billing.Service
 	Inventory      *listing.Inventory
 	Listings       *listing.Service
@@ -110,6 +111,7 @@ func (a *App) wireServices() error {
 	a.Stats = stats.NewService(a.DB, a.Catalog, a.Clock)
 	a.Jobs = jobrun.NewRunner(a.DB, a.Clock)
 	a.Auth = auth.NewService(a.DB, a.Clock, cipher, a.JWTSecret[:], a.Mailer, a.Accounts, publisher)
+	a.PlatformAuth = auth.NewPlatformService(a.Auth, a.IdentityProviders, a.Logger)
 	a.Billing = billing.NewService(a.DB, cipher, a.StoreVerifiers, listing.UpdateOwnerBoosts, a.Clock, a.Logger)
 	a.Inventory = listing.NewInventory(publisher, a.Clock)
 	a.SafeZones = safezone.NewService(a.DB)
@@ -150,6 +152,7 @@ func (a *App) wireRouter() error {
 		ModerationHandlers:   httpapi.ModerationHandlers{Moderation: a.Moderation, Clock: a.Clock},
 	}
 	handlers.BillingHandlers = httpapi.BillingHandlers{Billing: a.Billing, Account: handlers.AccountHandlers}
+	handlers.PlatformSignInHandlers = httpapi.PlatformSignInHandlers{PlatformAuth: a.PlatformAuth}
 	handlers.PhotoHandlers = httpapi.PhotoHandlers{Photos: a.Photos, Account: handlers.AccountHandlers}
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
 	if err != nil {

@@ -41,11 +41,12 @@ func (c Config) IsOriginAllowed(origin string) bool {
 
 // Dependencies are the outside services. An entry point passes real ones or stand-ins.
 type Dependencies struct {
-	Clock          database.Clock
-	Logger         *slog.Logger
-	Mailer         auth.Mailer
-	PushSender     notification.PushSender
-	StoreVerifiers billing.Verifiers
+	Clock             database.Clock
+	Logger            *slog.Logger
+	Mailer            auth.Mailer
+	PushSender        notification.PushSender
+	StoreVerifiers    billing.Verifiers
+	IdentityProviders auth.IdentityProviders
 	// CatalogSources is nil for a server that calls no data provider.
 	CatalogSources *catalogsync.Sources
 }

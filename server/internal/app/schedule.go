@@ -25,6 +25,8 @@ type scheduledJob struct {
 func (a *App) listJobs() []scheduledJob {
 	jobs := []scheduledJob{
 		{name: "delete expired sign-in rows", schedule: "@hourly", run: a.Auth.DeleteExpiredRows},
+		{name: "delete expired nonces and used tokens", schedule: "@hourly", run: a.PlatformAuth.DeleteExpiredReplayRows},
+		{name: "revoke Apple tokens", schedule: "* * * * *", run: a.PlatformAuth.RevokeDueAppleTokens},
 		{name: "sweep trades", schedule: "* * * * *", run: a.Trades.Sweep},
 		{name: "send meeting reminders", schedule: "* * * * *", run: a.Trades.SendReminders},
 		{name: "send watch alerts", schedule: "* * * * *", run: a.WatchAlerts.SendPendingAlerts},

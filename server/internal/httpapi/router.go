@@ -27,6 +27,7 @@ type Handlers struct {
 	pendingHandlers
 	HealthHandlers
 	AuthHandlers
+	PlatformSignInHandlers
 	AccountHandlers
 	BillingHandlers
 	CollectionHandlers

@@ -42,6 +42,20 @@ test('a new user signs in by code and onboards from their location', async ({
   });
 });
 
+test('signing in with Apple opens the account of the same address', async ({
+  openApp,
+}) => {
+  const signInEmail = createEmail();
+  const page = await openApp(undefined, {signInEmail});
+
+  await getButton(page, 'Continuar con Apple').click();
+  await getButton(page, 'Usar mi ubicación').click();
+  await expect(page.getByText('Madrid')).toBeVisible();
+  await completeOnboarding(page);
+
+  expect(await signIn(signInEmail)).toMatchObject({displayName: 'Íñigo'});
+});
+
 test('a user who denies location picks a city', async ({openApp}) => {
   const user = await signIn(createEmail());
   const page = await openApp(user, {location: 'denied'});

@@ -1,7 +1,11 @@
 import {parseReleaseConfig} from '../../src/native/releaseConfig';
 
 test('accepts an HTTPS origin', () => {
-  const expected = {apiBaseUrl: 'https://api.example.com', sentryDsn: ''};
+  const expected = {
+    apiBaseUrl: 'https://api.example.com',
+    sentryDsn: '',
+    googleWebClientId: '',
+  };
 
   const actual = parseReleaseConfig(expected);
 
@@ -11,8 +15,8 @@ test('accepts an HTTPS origin', () => {
 test.each(['', 'http://api.example.com', 'https://api.example.com/v1'])(
   'rejects the apiBaseUrl "%s"',
   apiBaseUrl => {
-    expect(() => parseReleaseConfig({apiBaseUrl, sentryDsn: ''})).toThrow(
-      'apiBaseUrl in release.json must be an HTTPS origin',
-    );
+    expect(() =>
+      parseReleaseConfig({apiBaseUrl, sentryDsn: '', googleWebClientId: ''}),
+    ).toThrow('apiBaseUrl in release.json must be an HTTPS origin');
   },
 );

@@ -1,11 +1,12 @@
 // First, because uuid needs `crypto.getRandomValues`, which Hermes lacks.
 import 'react-native-get-random-values';
-import {AppRegistry, DevSettings, NativeModules} from 'react-native';
+import {AppRegistry, DevSettings, NativeModules, Platform} from 'react-native';
 import App from '../../App';
 import {name as appName} from '../../app.json';
 import {createNativeServices} from '../../src/native/createNativeServices';
 import {BILLING_ANSWERS, createFakeBillingService} from '../standIns/billing';
 import {fetchServerTime} from '../standIns/fetchServerTime';
+import {createStandInSignIn} from '../standIns/platformSignIn';
 import {pollPushes, type SentPush} from '../standIns/pollPushes';
 import {createFakePushService} from '../standIns/push';
 
@@ -42,6 +43,9 @@ BILLING_ANSWERS.forEach(answer =>
 const platformServices = {
   ...createNativeServices({
     apiBaseUrl,
+    platformSignIn: createStandInSignIn(
+      Platform.OS === 'ios' ? 'apple' : 'google',
+    ),
     crashReporter: {reportError: error => console.error(error)},
   }),
   push,

@@ -3,6 +3,7 @@ import type {PlatformServices} from '../../src/types/platformServices';
 import {createFakeBillingService} from '../standIns/billing';
 import {createStandInServices} from '../standIns/createStandInServices';
 import {fetchServerTime} from '../standIns/fetchServerTime';
+import {createStandInSignIn} from '../standIns/platformSignIn';
 import {createFakePushService} from '../standIns/push';
 import {API_BASE_URL} from './apiBaseUrl';
 import {browserDocumentPicker} from './browserDocumentPicker';
@@ -18,8 +19,13 @@ export function createPreviewServices(): PlatformServices {
     onReceiptsChange: receipts => updateDeviceState({receipts}),
     getTime: () => fetchServerTime(API_BASE_URL),
   });
+  const platformSignIn = createStandInSignIn(
+    deviceState.getValue().signInProvider,
+  );
 
   deviceState.subscribe(state => {
+    platformSignIn.setAnswer(state.signInAnswer);
+    platformSignIn.setEmail(state.signInEmail);
     billing.setAnswer(state.billingAnswer);
     standIns.connectivity.setConnected(state.isConnected);
     standIns.location.setLocation(state.location);
@@ -35,6 +41,7 @@ export function createPreviewServices(): PlatformServices {
     documentPicker: browserDocumentPicker,
     push,
     billing,
+    platformSignIn,
     tokenStorage: {
       getToken: async () => deviceState.getValue().token,
       setToken: async token => updateDeviceState({token}),

@@ -3,6 +3,11 @@ import type {DeviceLocale, PushMessage} from '../../src/types/platformServices';
 import type {BillingAnswer} from '../standIns/billing';
 import {createObservable} from '../standIns/createObservable';
 import {MADRID_CENTER, type SimulatedLocation} from '../standIns/location';
+import {
+  DEFAULT_SIGN_IN_EMAIL,
+  type SignInAnswer,
+  type SignInProvider,
+} from '../standIns/platformSignIn';
 
 /** The simulated phone of one browser tab. It survives a reload. */
 export interface DeviceState {
@@ -12,6 +17,10 @@ export interface DeviceState {
   isConnected: boolean;
   location: SimulatedLocation;
   locale: DeviceLocale;
+  signInProvider: SignInProvider;
+  signInAnswer: SignInAnswer;
+  /** The address of the phone's Apple or Google account. */
+  signInEmail: string;
   billingAnswer: BillingAnswer;
   /** The purchases of the phone's store account. */
   receipts: PurchaseReceipt[];
@@ -43,6 +52,9 @@ function readDeviceState(): DeviceState {
     isConnected: true,
     location: MADRID_CENTER,
     locale: {languageCode: 'es', countryCode: 'ES'},
+    signInProvider: 'apple',
+    signInAnswer: 'authorized',
+    signInEmail: DEFAULT_SIGN_IN_EMAIL,
     billingAnswer: 'grant',
     receipts: [],
     pendingPush: null,

@@ -9,6 +9,7 @@ import {
   createMemoryTokenStorage,
 } from './memoryStorage';
 import {createStandInPhotoPicker} from './photoPicker';
+import {createStandInSignIn} from './platformSignIn';
 import {createFakePushService} from './push';
 import {
   createRecordingCrashReporter,
@@ -35,6 +36,7 @@ export function createStandInServices(apiBaseUrl: string) {
     share: createRecordingShareService(),
     push: createFakePushService(),
     billing: createFakeBillingService(),
+    platformSignIn: createStandInSignIn('apple'),
     crashReporter: createRecordingCrashReporter(),
     CachedImage: StandInCachedImage,
     MapView: StandInMapView,

@@ -29,6 +29,16 @@ test('sign-in', async ({openApp}) => {
   await captureScene(page, 'account-code-error');
 });
 
+test('platform sign-in', async ({openApp}) => {
+  const page = await openApp(undefined, {
+    signInProvider: 'google',
+    signInAnswer: 'unavailable',
+  });
+  await pressButton(page, 'Continuar con Google');
+  await waitForText(page, 'Google no está disponible');
+  await captureScene(page, 'account-welcome-unavailable', SMALL);
+});
+
 test('onboarding', async ({openApp}) => {
   const page = await openApp(await signIn(createEmail()), {location: 'denied'});
   await page.getByLabel('Tu nombre').fill('Marta');

@@ -25,6 +25,7 @@ import {getAvailableQuantity} from '../utils/ownedCardRules';
 import {createFormValidator} from '../utils/validation';
 import {useAppDispatch} from './useAppDispatch';
 import {useCurrentUser} from './useCurrentUser';
+import {useErrorMessage} from './useErrorMessage';
 import {useFormatLocale} from './useFormatLocale';
 import {useListingPhotos} from './useListingPhotos';
 import {useProAction} from './useProAction';
@@ -36,6 +37,7 @@ export function useListingForm(
   onSaved: (listing: Listing) => void,
 ) {
   const {t} = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const locale = useFormatLocale();
@@ -84,7 +86,7 @@ export function useListingForm(
   const form = useFormik({
     initialValues,
     validate: createFormValidator(schema),
-    async onSubmit(values) {
+    async onSubmit(values, {setFieldError}) {
       setErrorCode(null);
       const {data, error} = await saveTerms({
         ...v.parse(schema, values),
@@ -94,6 +96,8 @@ export function useListingForm(
         onSaved(data);
       } else if (isProError(error)) {
         resumeAfterPurchase();
+      } else if (getErrorCode(error) === 'abusive_text') {
+        setFieldError('note', getErrorMessage(error));
       } else {
         setErrorCode(getErrorCode(error));
       }

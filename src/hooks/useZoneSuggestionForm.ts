@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import * as v from 'valibot';
+import {getErrorCode} from '../services/apiError';
 import {
   type SafeZoneCategory,
   useSuggestSafeZoneMutation,
@@ -63,13 +64,18 @@ export function useZoneSuggestionForm(onSent: () => void) {
     useFormik({
       initialValues,
       validate: createFormValidator(schema),
-      async onSubmit({id, name, category, viewport: {lat, lng}}) {
+      async onSubmit(
+        {id, name, category, viewport: {lat, lng}},
+        {setFieldError},
+      ) {
         const result = await suggestSafeZone({
           safeZoneSuggestion: {id, name: name.trim(), category, lat, lng},
         });
         if (result.error === undefined) {
           resetForm();
           onSent();
+        } else if (getErrorCode(result.error) === 'abusive_text') {
+          setFieldError('name', getErrorMessage(result.error));
         }
       },
     });
@@ -77,7 +83,10 @@ export function useZoneSuggestionForm(onSent: () => void) {
   return {
     values,
     nameError: submitCount > 0 ? errors.name : undefined,
-    requestError: error === undefined ? null : getErrorMessage(error),
+    requestError:
+      error === undefined || getErrorCode(error) === 'abusive_text'
+        ? null
+        : getErrorMessage(error),
     isPositionPrecise:
       values.viewport.radiusMeters <= MAX_VIEWPORT_RADIUS_METERS,
     updateValues: (changes: Partial<SuggestionValues>) =>

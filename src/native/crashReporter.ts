@@ -1,5 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import type {CrashReporter} from '../types/platformServices';
+import {isConnectionFailure, scrubCrashEvent} from './crashEvent';
 
 /** Also reports uncaught errors and native crashes. An empty `dsn` disables all reports. */
 export function createCrashReporter(dsn: string): CrashReporter {
@@ -10,10 +11,14 @@ export function createCrashReporter(dsn: string): CrashReporter {
   Sentry.init({
     dsn,
     sendDefaultPii: false,
-    // Breadcrumbs record request URLs, which hold coordinates and search text.
+    // Breadcrumbs record URLs, console output and touched labels. Native
+    // crashes bypass `beforeSend`, so none is recorded in either layer.
     maxBreadcrumbs: 0,
+    enableAutoBreadcrumbTracking: false,
+    enableNetworkBreadcrumbs: false,
     enableAutoSessionTracking: false,
-    beforeSend: event => ({...event, user: undefined, request: undefined}),
+    beforeSend: (event, {originalException}) =>
+      isConnectionFailure(originalException) ? null : scrubCrashEvent(event),
   });
   return {reportError: error => Sentry.captureException(error)};
 }

@@ -20,8 +20,12 @@ const STORAGE_DATABASE_NAME = 'trocarta';
 
 export function createNativeServices({
   apiBaseUrl,
+  platformSignIn,
   crashReporter,
-}: Pick<PlatformServices, 'apiBaseUrl' | 'crashReporter'>): PlatformServices {
+}: Pick<
+  PlatformServices,
+  'apiBaseUrl' | 'platformSignIn' | 'crashReporter'
+>): PlatformServices {
   return {
     apiBaseUrl,
     tokenStorage,
@@ -35,6 +39,7 @@ export function createNativeServices({
     share: shareService,
     push: unavailablePushService,
     billing: unavailableBillingService,
+    platformSignIn,
     crashReporter,
     CachedImage,
     MapView: GoogleMapView,

@@ -10,6 +10,8 @@ const releaseConfigSchema = v.object({
   ),
   /** Empty to send no crash reports. */
   sentryDsn: v.string(),
+  /** The audience of Google's ID tokens. Empty to offer no Google sign-in. */
+  googleWebClientId: v.string(),
 });
 
 export function parseReleaseConfig(json: unknown) {

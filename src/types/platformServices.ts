@@ -1,6 +1,8 @@
 import type {ComponentType, ReactNode} from 'react';
 import type {ImageStyle, StyleProp} from 'react-native';
 import type {
+  AppleCredential,
+  GoogleCredential,
   NotificationTarget,
   PurchaseReceipt,
 } from '../services/generatedApi';
@@ -195,6 +197,23 @@ export interface BillingService {
   getStatus(): Promise<BillingStatus>;
 }
 
+export type CredentialResult<Credential> =
+  | {status: 'authorized'; credential: Credential}
+  | {status: 'cancelled' | 'unavailable' | 'failed'};
+
+export interface AppleSignInService {
+  provider: 'apple';
+  /** `nonce` is the server's raw nonce. */
+  requestCredential(nonce: string): Promise<CredentialResult<AppleCredential>>;
+}
+
+export interface GoogleSignInService {
+  provider: 'google';
+  requestCredential(): Promise<CredentialResult<GoogleCredential>>;
+}
+
+export type PlatformSignInService = AppleSignInService | GoogleSignInService;
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
@@ -213,6 +232,8 @@ export interface PlatformServices {
   share: ShareService;
   push: PushService;
   billing: BillingService;
+  /** Null when this build has no sign-in provider. */
+  platformSignIn: PlatformSignInService | null;
   crashReporter: CrashReporter;
   CachedImage: ComponentType<CachedImageProps>;
   MapView: ComponentType<MapViewProps>;

@@ -209,3 +209,17 @@ test('discarding a changed form leaves it', async () => {
 
   expect(hasGoneBack()).toBe(true);
 });
+
+test('abusive text is refused at its field until it is edited', async () => {
+  api.handle('POST /listings', () => buildErrorResponse(400, 'abusive_text'));
+  await renderPublish();
+  await fillField('Nota', 'Texto');
+  await pressButton('Publicar anuncio');
+  await screen.findByText(/lenguaje ofensivo/);
+
+  fireEvent.changeText(screen.getByLabelText('Nota'), 'Texto nuevo');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/lenguaje ofensivo/)).toBeNull(),
+  );
+});

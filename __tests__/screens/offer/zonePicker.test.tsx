@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import ProposeScreen from '../../../src/screens/offer/ProposeScreen';
 import {
   buildListing,
@@ -6,7 +6,11 @@ import {
   buildTrade,
   buildUser,
 } from '../../support/factories';
-import {NETWORK_ERROR, setUpFakeApi} from '../../support/fakeApi';
+import {
+  buildErrorResponse,
+  NETWORK_ERROR,
+  setUpFakeApi,
+} from '../../support/fakeApi';
 import {renderScreen} from '../../support/render';
 import {findButton, pressButton} from '../trade/buttons';
 import {
@@ -121,4 +125,20 @@ test('retrying a failed suggestion repeats its request', async () => {
 
   const [expected, actual] = await waitForBodies(api, 'POST /safe-zones', 2);
   expect(actual).toEqual(expected);
+});
+
+test('abusive text is refused at its field until it is edited', async () => {
+  api.handle('POST /safe-zones', () => buildErrorResponse(400, 'abusive_text'));
+  await fillSuggestion('Texto');
+  await pressButton('Enviar sugerencia');
+  await screen.findByText(/lenguaje ofensivo/);
+
+  fireEvent.changeText(
+    screen.getByLabelText('Nombre del lugar'),
+    'Texto nuevo',
+  );
+
+  await waitFor(() =>
+    expect(screen.queryByText(/lenguaje ofensivo/)).toBeNull(),
+  );
 });

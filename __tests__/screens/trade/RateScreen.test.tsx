@@ -1,7 +1,11 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import RateScreen from '../../../src/screens/trade/RateScreen';
 import {buildRating, buildTrade} from '../../support/factories';
-import {NETWORK_ERROR, setUpFakeApi} from '../../support/fakeApi';
+import {
+  buildErrorResponse,
+  NETWORK_ERROR,
+  setUpFakeApi,
+} from '../../support/fakeApi';
 import {renderScreen} from '../../support/render';
 import {pressButton} from './buttons';
 
@@ -75,4 +79,17 @@ test('offers no form for a trade that is already rated', async () => {
     await screen.findByText('Ya valoraste este intercambio'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Enviar valoración')).toBeNull();
+});
+
+test('abusive text is refused at its field until it is edited', async () => {
+  api.handle(RATING_ROUTE, () => buildErrorResponse(400, 'abusive_text'));
+  await renderRateScreen();
+  await submitRating('Texto');
+  await screen.findByText(/lenguaje ofensivo/);
+
+  fireEvent.changeText(screen.getByLabelText(COMMENT_LABEL), 'Texto nuevo');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/lenguaje ofensivo/)).toBeNull(),
+  );
 });

@@ -7,6 +7,7 @@ import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useToast} from '../../hooks/useToast';
 import {useUserName} from '../../hooks/useUserName';
+import {getErrorCode} from '../../services/apiError';
 import {useRateTradeMutation, type Trade} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import {
@@ -63,7 +64,7 @@ function RatingForm({trade}: RatingFormProps) {
         ),
       }),
     ),
-    async onSubmit({stars, comment}) {
+    async onSubmit({stars, comment}, {setFieldError}) {
       const result = await rateTrade({
         id: trade.id,
         newRating: {stars, comment: comment.trim() || undefined},
@@ -72,6 +73,8 @@ function RatingForm({trade}: RatingFormProps) {
         showToast({message: t('rate.sent'), tone: 'success'});
         allowLeaving();
         navigation.goBack();
+      } else if (getErrorCode(result.error) === 'abusive_text') {
+        setFieldError('comment', getErrorMessage(result.error));
       }
     },
   });
@@ -127,7 +130,7 @@ function RatingForm({trade}: RatingFormProps) {
         </AppText>
       </ScreenScroll>
       <ActionBar>
-        {error !== undefined && (
+        {error !== undefined && getErrorCode(error) !== 'abusive_text' && (
           <Banner tone="error" message={getErrorMessage(error)} />
         )}
         <Button label={t('rate.submit')} onPress={form.submitForm} />

@@ -1,15 +1,18 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import * as v from 'valibot';
+import PlatformSignIn from '../../components/auth/PlatformSignIn';
 import WelcomeHero from '../../components/auth/WelcomeHero';
 import AppText from '../../components/shared/AppText';
 import Banner from '../../components/shared/Banner';
 import Button from '../../components/shared/Button';
+import LegalLinks from '../../components/shared/LegalLinks';
 import Screen from '../../components/shared/Screen';
 import TextField from '../../components/shared/TextField';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {useAppServices} from '../../hooks/useAppServices';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useSignInCodeRequest} from '../../hooks/useSignInCodeRequest';
 import {useTheme} from '../../hooks/useTheme';
@@ -28,6 +31,7 @@ function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
   const insets = useSafeAreaInsets();
   const getErrorMessage = useErrorMessage();
   const requestCode = useSignInCodeRequest();
+  const {platformSignIn} = useAppServices().platform;
   const endReason = useAppSelector(selectSessionEndReason);
   const schema = createEmailSchema(t);
 
@@ -55,10 +59,20 @@ function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
 
   return (
     <Screen tone="hero" background="heroStart">
-      <ScrollView bounces={false} contentContainerStyle={styles.heroContent}>
+      <ScrollView
+        bounces={false}
+        style={styles.hero}
+        contentContainerStyle={styles.heroContent}>
         <WelcomeHero />
       </ScrollView>
-      <View style={[styles.form, {paddingBottom: insets.bottom + spacing.lg}]}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.sheet}
+        contentContainerStyle={[
+          styles.form,
+          {paddingBottom: insets.bottom + spacing.xs},
+        ]}>
         {endReason === 'unauthorized' && (
           <Banner message={t('welcome.sessionExpired')} />
         )}
@@ -81,21 +95,30 @@ function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
           isLoading={form.isSubmitting}
           onPress={submitForm}
         />
-        <AppText variant="metadata" color="secondary" align="center">
-          {t('welcome.hint')}
-        </AppText>
-      </View>
+        {platformSignIn === null ? (
+          <AppText variant="metadata" color="secondary" align="center">
+            {t('welcome.hint')}
+          </AppText>
+        ) : (
+          <PlatformSignIn service={platformSignIn} />
+        )}
+        <LegalLinks />
+      </ScrollView>
     </Screen>
   );
 }
 
 const createStyles = ({colors, radii, spacing}: Theme) =>
   StyleSheet.create({
+    hero: {flex: 1},
     heroContent: {flexGrow: 1},
     form: {
       gap: spacing.md,
       paddingTop: spacing.xl,
       paddingHorizontal: spacing.xl,
+    },
+    sheet: {
+      flexGrow: 0,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,

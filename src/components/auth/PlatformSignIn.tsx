@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {signInWithPlatform} from '../../store/session/signInWithPlatform';
+import type {PlatformSignInService} from '../../types/platformServices';
+import AppText from '../shared/AppText';
+import Banner from '../shared/Banner';
+import Button from '../shared/Button';
+
+interface PlatformSignInProps {
+  service: PlatformSignInService;
+}
+
+function PlatformSignIn({service}: PlatformSignInProps) {
+  const {t} = useTranslation('auth');
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const provider = t(`platformSignIn.providers.${service.provider}`);
+
+  async function signIn() {
+    setErrorMessage(null);
+    try {
+      const status = await dispatch(signInWithPlatform(service));
+      if (status === 'failed' || status === 'unavailable') {
+        setErrorMessage(t(`platformSignIn.${status}`, {provider}));
+      }
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <>
+      {errorMessage === null ? (
+        <AppText variant="metadata" color="secondary" align="center">
+          {t('platformSignIn.separator')}
+        </AppText>
+      ) : (
+        <Banner tone="error" message={errorMessage} />
+      )}
+      <Button
+        variant="inverse"
+        icon={service.provider}
+        label={t('platformSignIn.submit', {provider})}
+        onPress={signIn}
+      />
+    </>
+  );
+}
+
+export default PlatformSignIn;

@@ -61,7 +61,7 @@ function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
     <Screen tone="hero" background="heroStart">
       <ScrollView
         bounces={false}
-        style={styles.hero}
+        style={[styles.hero, {minHeight: insets.top}]}
         contentContainerStyle={styles.heroContent}>
         <WelcomeHero />
       </ScrollView>
@@ -75,6 +75,9 @@ function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
         ]}>
         {endReason === 'unauthorized' && (
           <Banner message={t('welcome.sessionExpired')} />
+        )}
+        {endReason === 'accountDeleted' && (
+          <Banner tone="success" message={t('welcome.accountDeleted')} />
         )}
         <TextField
           label={t('welcome.email')}

@@ -13,6 +13,7 @@ import (
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/encryption"
+	"trocarta/server/internal/textfilter"
 )
 
 const (
@@ -66,6 +67,7 @@ type ProfileChanges struct {
 	GameIDs                []string
 	Currency               *string
 	SharesWatchlistOverlap *bool
+	MutedTopics            []string
 }
 
 // CompleteOnboarding saves the profile and the home region. It does nothing the second time.
@@ -97,6 +99,9 @@ func SaveProfile(tx *database.Tx, user *User, changes ProfileChanges) error {
 		if strings.ContainsFunc(user.DisplayName, isControlCharacter) {
 			return apperror.Invalid("displayName", "displayName contains a control character")
 		}
+		if err := textfilter.ValidateText("displayName", user.DisplayName); err != nil {
+			return err
+		}
 	}
 	if changes.GameIDs != nil {
 		user.GameIDs = changes.GameIDs
@@ -107,7 +112,10 @@ func SaveProfile(tx *database.Tx, user *User, changes ProfileChanges) error {
 	if changes.SharesWatchlistOverlap != nil {
 		user.SharesWatchlistOverlap = *changes.SharesWatchlistOverlap
 	}
-	return tx.Select("display_name", "game_ids", "currency", "shares_watchlist_overlap", "terms_accepted_at").Updates(user).Error
+	if changes.MutedTopics != nil {
+		user.MutedTopics = changes.MutedTopics
+	}
+	return tx.Select("display_name", "game_ids", "currency", "shares_watchlist_overlap", "muted_topics", "terms_accepted_at").Updates(user).Error
 }
 
 // isControlCharacter includes the bidirectional overrides, which reorder the text around a name.

@@ -33,9 +33,10 @@ type User struct {
 	// AvatarKey names a photo. It is nil without an avatar.
 	AvatarKey    *string
 	HasUsedTrial bool
-	// BillingAccountID and SharesWatchlistOverlap start with their column defaults.
+	// BillingAccountID, SharesWatchlistOverlap and MutedTopics start with their column defaults.
 	BillingAccountID       uuid.UUID `gorm:"->"`
 	SharesWatchlistOverlap bool      `gorm:"<-:update"`
+	MutedTopics            []string  `gorm:"<-:update;serializer:json"`
 }
 
 func (u *User) IsPro(now time.Time) bool { return u.ProExpiresAt != nil && now.Before(*u.ProExpiresAt) }

@@ -10,17 +10,27 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"trocarta/server/internal/events"
+	"trocarta/server/internal/httpapi"
 )
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 15 * time.Second
+	// A socket is exempt from readTimeout and writeTimeout, which net/http clears on an upgrade.
+	readTimeout     = 2 * time.Minute
+	writeTimeout    = httpapi.MaxHandlerTimeout + time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 15 * time.Second
 )
 
 // Serve answers requests and runs the scheduled jobs until ctx ends, then lets open requests finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	server := &http.Server{Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
+	server := &http.Server{
+		Handler:           a.Router,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+	}
 	group, ctx := errgroup.WithContext(ctx)
 
 	group.Go(func() error { return a.runScheduler(ctx) })

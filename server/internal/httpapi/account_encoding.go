@@ -51,7 +51,7 @@ func encodeUser(overview *accountdata.Overview, now time.Time) api.User {
 		HasUsedTrial:           overview.User.HasUsedTrial,
 		SharesWatchlistOverlap: overview.User.SharesWatchlistOverlap,
 		Subscription:           encodeSubscription(overview.Purchase),
-		MutedTopics:            api.NotificationTopics{},
+		MutedTopics:            convertStrings[api.NotificationTopic](overview.User.MutedTopics),
 		Limits: api.LimitCounts{
 			Folders:  account.FolderLimit.Maximum,
 			Regions:  account.RegionLimit.Maximum,

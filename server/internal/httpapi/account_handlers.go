@@ -30,6 +30,9 @@ func (h AccountHandlers) UpdateMe(ctx context.Context, request api.UpdateMeReque
 	if request.Body.GameIds != nil {
 		changes.GameIDs = convertStrings[string](*request.Body.GameIds)
 	}
+	if request.Body.MutedTopics != nil {
+		changes.MutedTopics = convertStrings[string](*request.Body.MutedTopics)
+	}
 	if err := h.AccountData.UpdateProfile(ctx, getUserID(ctx), changes, request.Body.HomeRegionID); err != nil {
 		return nil, err
 	}

@@ -3,6 +3,7 @@ package httpapi
 
 import (
 	"log/slog"
+	"net/netip"
 
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
@@ -51,6 +52,9 @@ type RouterConfig struct {
 	Logger *slog.Logger
 	// IsOriginAllowed accepts the browser origins that may call the API. Phones need none.
 	IsOriginAllowed func(origin string) bool
+	// TrustedProxies may report a client's address in X-Forwarded-For.
+	TrustedProxies     []netip.Prefix
+	IsRateLimitEnabled bool
 }
 
 func NewRouter(handlers Handlers, config RouterConfig) (*echo.Echo, error) {
@@ -61,6 +65,7 @@ func NewRouter(handlers Handlers, config RouterConfig) (*echo.Echo, error) {
 	router := echo.New()
 	router.Logger = config.Logger
 	router.HTTPErrorHandler = writeError
+	router.IPExtractor = newIPExtractor(config.TrustedProxies)
 
 	router.Use(middleware.RequestID(), logRequests(config.Logger), middleware.Recover(), setServerTime(config.Clock))
 	router.Use(middleware.CORSWithConfig(middleware.CORSConfig{
@@ -70,7 +75,11 @@ func NewRouter(handlers Handlers, config RouterConfig) (*echo.Echo, error) {
 		ExposeHeaders: []string{serverTimeHeader, echo.HeaderRetryAfter},
 		MaxAge:        preflightLifetimeSeconds,
 	}))
-	router.Use(limitBodySize, requireSession(config.Auth, operations), validateRequests(operations))
+	router.Use(limitHandlerTime, limitBodySize, requireSession(config.Auth, operations))
+	if config.IsRateLimitEnabled {
+		router.Use(limitRate())
+	}
+	router.Use(validateRequests(operations))
 
 	api.RegisterHandlers(router, api.NewStrictHandler(&handlers, nil))
 	return router, nil

@@ -16,7 +16,8 @@ import (
 const retentionPeriod = 90 * 24 * time.Hour
 
 // insertStatement stores a notification for each eligible recipient and queues a push for each of their
-// devices. FOR KEY SHARE skips a token that is being deleted, which would otherwise violate the foreign key.
+// devices, unless they muted the topic. FOR KEY SHARE skips a token that is being deleted, which would
+// otherwise violate the foreign key.
 const insertStatement = `
 	WITH stored AS (
 		INSERT INTO notifications (user_id, batch_id, kind, actor_id, trade_id, listing_id, catalog_card_id, created_at)
@@ -32,6 +33,7 @@ const insertStatement = `
 	INSERT INTO push_deliveries (notification_id, session_id, next_attempt_at)
 	SELECT stored.id, push_tokens.session_id, @now
 	FROM stored
+	JOIN users ON users.id = stored.user_id AND NOT jsonb_exists(users.muted_topics, @topic)
 	JOIN sessions ON sessions.user_id = stored.user_id AND sessions.expires_at > @now
 	JOIN push_tokens ON push_tokens.session_id = sessions.id
 	FOR KEY SHARE OF push_tokens`
@@ -54,7 +56,7 @@ func (s *Service) NotifyUsers(tx *database.Tx, content Content, recipientIDs ...
 	batchID, now := uuid.New(), s.clock()
 	for chunk := range slices.Chunk(recipientIDs, events.MaxRecipientCount) {
 		result := tx.Exec(insertStatement, map[string]any{
-			"recipientIDs": chunk, "batchID": batchID, "now": now, "kind": content.Kind, "actorID": content.ActorID,
+			"recipientIDs": chunk, "batchID": batchID, "now": now, "kind": content.Kind, "topic": getTopic(content.Kind), "actorID": content.ActorID,
 			"tradeID": content.TradeID, "listingID": content.ListingID, "catalogCardID": content.CatalogCardID,
 		})
 		if result.Error != nil {

@@ -1,6 +1,7 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
+import {getErrorCode} from '../services/apiError';
 import {
   useCompleteOnboardingMutation,
   type GameId,
@@ -30,7 +31,7 @@ const initialValues: FormValues = {
 export function useOnboardingForm() {
   const {t} = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
-  const [completeOnboarding, {error}] = useCompleteOnboardingMutation();
+  const [completeOnboarding, {error, reset}] = useCompleteOnboardingMutation();
   const schema = createOnboardingSchema(t);
 
   const form = useFormik({
@@ -48,6 +49,22 @@ export function useOnboardingForm() {
     },
   });
   const wasSubmitted = form.submitCount > 0;
+  const errorMessage = error && getErrorMessage(error);
+  const isNameRejected = getErrorCode(error) === 'abusive_text';
+
+  function getFieldError(field: keyof FormValues) {
+    if (field === 'displayName' && isNameRejected) {
+      return errorMessage;
+    }
+    return wasSubmitted ? form.getFieldMeta(field).error : undefined;
+  }
+
+  function getFormError() {
+    if (wasSubmitted && !form.isValid) {
+      return t('onboarding.incomplete');
+    }
+    return isNameRejected ? undefined : errorMessage;
+  }
 
   return {
     values: form.values,
@@ -55,16 +72,16 @@ export function useOnboardingForm() {
     submitForm: form.submitForm,
     validateForm: form.validateForm,
     /** Why the last submission failed. */
-    formError:
-      wasSubmitted && !form.isValid
-        ? t('onboarding.incomplete')
-        : error && getErrorMessage(error),
-    getFieldError: (field: keyof FormValues) =>
-      wasSubmitted ? form.getFieldMeta(field).error : undefined,
+    formError: getFormError(),
+    isNameRejected,
+    getFieldError,
     setField<Field extends keyof FormValues>(
       field: Field,
       value: FormValues[Field],
     ) {
+      if (field === 'displayName' && isNameRejected) {
+        reset();
+      }
       form.setFieldValue(field, value);
     },
   };

@@ -6,6 +6,10 @@ import ProfileScreen from '../screens/profile/ProfileScreen';
 import BlockedUsersScreen from '../screens/safety/BlockedUsersScreen';
 import ReportHistoryScreen from '../screens/safety/ReportHistoryScreen';
 import ReportScreen from '../screens/safety/ReportScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
+import EditProfileScreen from '../screens/settings/EditProfileScreen';
+import NotificationSettingsScreen from '../screens/settings/NotificationSettingsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import {RootStack, SLIDE_UP_OPTIONS} from './RootStack';
 
@@ -27,6 +31,13 @@ export function renderAccountScreens() {
     <RootStack.Group>
       <RootStack.Screen name="Profile" component={ProfileScreen} />
       <RootStack.Screen name="Settings" component={SettingsScreen} />
+      <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+      <RootStack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+      <RootStack.Screen name="About" component={AboutScreen} />
+      <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <RootStack.Screen name="ReportHistory" component={ReportHistoryScreen} />
       <RootStack.Screen

@@ -1,5 +1,6 @@
 import type {PlatformServices} from '../types/platformServices';
 import type {CollectionServices} from './collection/collectionServices';
+import type {ErasableStorage} from './erasableStorage';
 import type {HttpClient} from './httpClient';
 import type {ServerClock} from './serverClock';
 import type {SocketService} from './socket';
@@ -9,6 +10,7 @@ export interface AppServices {
   platform: PlatformServices;
   httpClient: HttpClient;
   serverClock: ServerClock;
+  eraseUserKeys: ErasableStorage['eraseUserKeys'];
   socket: SocketService;
   collection: CollectionServices;
 }

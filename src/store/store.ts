@@ -6,6 +6,7 @@ import {
 import type {AppServices} from '../services/appServices';
 import {baseApi} from '../services/baseApi';
 import {createCollectionServices} from '../services/collection/collectionServices';
+import {createErasableStorage} from '../services/erasableStorage';
 import {createHttpClient} from '../services/httpClient';
 import {createServerClock} from '../services/serverClock';
 import {createSocketService} from '../services/socket';
@@ -30,13 +31,18 @@ import type {AppDispatch, AppThunkDispatch, RootState} from './types';
 export type {AppDispatch, RootState};
 export type AppStore = {dispatch: AppDispatch} & Store<RootState>;
 
-export function createStore(platform: PlatformServices): AppStore {
+export function createStore(platformServices: PlatformServices): AppStore {
+  const {keyValueStorage, eraseUserKeys} = createErasableStorage(
+    platformServices.keyValueStorage,
+  );
+  const platform = {...platformServices, keyValueStorage};
   const baseUrl = platform.apiBaseUrl;
   const getToken = () => selectCredentials(store.getState())?.token ?? null;
   const serverClock = createServerClock(platform);
   const services: AppServices = {
     platform,
     serverClock,
+    eraseUserKeys,
     collection: createCollectionServices(platform.keyValueStorage),
     httpClient: createHttpClient({
       baseUrl,

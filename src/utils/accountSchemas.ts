@@ -22,7 +22,7 @@ export function createEmailSchema(t: TFunction<'auth'>) {
   });
 }
 
-export function createOnboardingSchema(t: TFunction<'auth'>) {
+export function createProfileSchema(t: TFunction<'auth'>) {
   const nameMessage = t('onboarding.invalidName', {
     min: MIN_NAME_LENGTH,
     max: MAX_NAME_LENGTH,
@@ -38,6 +38,12 @@ export function createOnboardingSchema(t: TFunction<'auth'>) {
       v.array(v.picklist(GAME_IDS)),
       v.nonEmpty(t('onboarding.missingGames')),
     ),
+  });
+}
+
+export function createOnboardingSchema(t: TFunction<'auth'>) {
+  return v.object({
+    ...createProfileSchema(t).entries,
     place: v.nonNullable(
       v.nullable(
         v.object({

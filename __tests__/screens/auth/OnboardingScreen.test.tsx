@@ -1,7 +1,11 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import OnboardingScreen from '../../../src/screens/auth/OnboardingScreen';
 import {buildUser} from '../../support/factories';
-import {NETWORK_ERROR, setUpFakeApi} from '../../support/fakeApi';
+import {
+  buildErrorResponse,
+  NETWORK_ERROR,
+  setUpFakeApi,
+} from '../../support/fakeApi';
 import {renderScreen} from '../../support/render';
 
 const api = setUpFakeApi();
@@ -112,4 +116,18 @@ test('a failed save is shown and keeps the form', async () => {
 
   expect(await screen.findByText(/No pudimos conectar/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Tu nombre')).toHaveDisplayValue('Ana');
+});
+
+test('an abusive name shows its error until the name changes', async () => {
+  api.handle(ROUTE, () => buildErrorResponse(422, 'abusive_text'));
+  await renderForm();
+  await selectCurrentLocation();
+  await submitForm();
+  await screen.findByText(/lenguaje ofensivo/);
+
+  fireEvent.changeText(screen.getByLabelText('Tu nombre'), 'Marta');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/lenguaje ofensivo/)).toBeNull(),
+  );
 });

@@ -8,6 +8,7 @@ import {
   buildPage,
   buildPublicUser,
   buildTrade,
+  buildUser,
   getTimeFromNow,
 } from '../../support/factories';
 import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
@@ -137,5 +138,19 @@ test("the open trade's notification does not replace another trade's notice", as
 
   await screen.findByText('escribiendo…');
   expect(screen.getByText('Diego aceptó tu oferta')).toBeOnTheScreen();
+  expect(screen.queryByText('Diego te escribió')).toBeNull();
+});
+
+test('a muted topic shows no notice', async () => {
+  const tradeId = randomUUID();
+  api.respond('GET /me', buildUser({mutedTopics: ['messages']}));
+  await launchFromPush();
+  await screen.findByLabelText('Mensaje');
+  await waitForPushToken();
+
+  api.socket.emit('notification:new', {...notification, tradeId});
+  api.socket.emit('typing', {channelId: trade.chatChannelId});
+
+  await screen.findByText('escribiendo…');
   expect(screen.queryByText('Diego te escribió')).toBeNull();
 });

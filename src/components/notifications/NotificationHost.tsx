@@ -2,12 +2,15 @@ import type {NavigationContainerRef} from '@react-navigation/native';
 import {addListener} from '@reduxjs/toolkit';
 import {useEffect, useState} from 'react';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {RootStackParamList} from '../../navigation/routes';
 import {generatedApi, type Notification} from '../../services/generatedApi';
 import {notificationReceived} from '../../store/connection/socketActions';
+import {selectCurrentUser} from '../../store/session/sessionSlice';
 import {durations} from '../../theme/metrics';
+import {getNotificationTopic} from '../../utils/notificationTopics';
 import NotificationNotice from './NotificationNotice';
 
 type NavigationRef = NavigationContainerRef<RootStackParamList>;
@@ -34,6 +37,7 @@ function NotificationHost({navigationRef}: NotificationHostProps) {
   const dispatch = useAppDispatch();
   const {push} = usePlatform();
   const openNotification = useOpenNotification();
+  const mutedTopics = useAppSelector(selectCurrentUser)?.mutedTopics;
   const [notice, setNotice] = useState<Notification | null>(null);
 
   useEffect(
@@ -53,13 +57,16 @@ function NotificationHost({navigationRef}: NotificationHostProps) {
         addListener({
           actionCreator: notificationReceived,
           effect: ({payload}) => {
-            if (!isShownByCurrentScreen(navigationRef, payload)) {
+            const isMuted = mutedTopics?.includes(
+              getNotificationTopic(payload.kind),
+            );
+            if (!isMuted && !isShownByCurrentScreen(navigationRef, payload)) {
               setNotice(payload);
             }
           },
         }),
       ),
-    [dispatch, navigationRef],
+    [dispatch, navigationRef, mutedTopics],
   );
 
   useEffect(() => {

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useDataExport} from '../../hooks/useDataExport';
 import ListRow from '../shared/ListRow';
 import Panel from '../shared/Panel';
-import ExportRow from './ExportRow';
+import ExportRows from './ExportRows';
 
 interface DataSettingsProps {
   onImport: () => void;
@@ -10,7 +9,6 @@ interface DataSettingsProps {
 
 function DataSettings({onImport}: DataSettingsProps) {
   const {t} = useTranslation('settings');
-  const {exportCollection, exportAccountData} = useDataExport();
 
   return (
     <Panel padding="none">
@@ -21,19 +19,7 @@ function DataSettings({onImport}: DataSettingsProps) {
         subtitle={t('data.import.subtitle')}
         onPress={onImport}
       />
-      <ExportRow
-        hasDivider
-        icon="file-table-outline"
-        title={t('data.collection.title')}
-        subtitle={t('data.collection.subtitle')}
-        onExport={exportCollection}
-      />
-      <ExportRow
-        icon="file-account-outline"
-        title={t('data.account.title')}
-        subtitle={t('data.account.subtitle')}
-        onExport={exportAccountData}
-      />
+      <ExportRows />
     </Panel>
   );
 }

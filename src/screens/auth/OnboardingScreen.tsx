@@ -1,20 +1,19 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
-import GameSelector from '../../components/auth/GameSelector';
 import TermsField from '../../components/auth/TermsField';
+import ProfileFields from '../../components/profile/ProfileFields';
 import RegionEditor from '../../components/region/RegionEditor';
 import ActionBar from '../../components/shared/ActionBar';
 import AppText from '../../components/shared/AppText';
 import Banner from '../../components/shared/Banner';
 import Button from '../../components/shared/Button';
-import FormField from '../../components/shared/FormField';
 import HeroGradient from '../../components/shared/HeroGradient';
+import LegalLinks from '../../components/shared/LegalLinks';
 import Panel from '../../components/shared/Panel';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import ScreenScroll from '../../components/shared/ScreenScroll';
-import TextField from '../../components/shared/TextField';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useOnboardingForm} from '../../hooks/useOnboardingForm';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -29,6 +28,7 @@ function OnboardingScreen() {
     values,
     formError,
     isSubmitting,
+    isNameRejected,
     getFieldError,
     setField,
     submitForm,
@@ -36,6 +36,12 @@ function OnboardingScreen() {
   } = useOnboardingForm();
   const scrollRef = useRef<ScrollView>(null);
   const regionOffsetRef = useRef(0);
+
+  useEffect(() => {
+    if (isNameRejected) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [isNameRejected]);
 
   async function submitAndScrollToError() {
     const errors = await validateForm();
@@ -63,28 +69,12 @@ function OnboardingScreen() {
       </HeroGradient>
       <ScreenScroll ref={scrollRef}>
         <Panel style={styles.panel}>
-          <TextField
-            label={t('onboarding.name')}
-            hint={t('onboarding.nameHint')}
-            placeholder={t('onboarding.namePlaceholder')}
-            icon="account-outline"
-            autoComplete="nickname"
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
-            value={values.displayName}
-            error={getFieldError('displayName')}
-            onChangeText={text => setField('displayName', text)}
+          <ProfileFields
+            values={values}
+            getFieldError={getFieldError}
+            onNameChange={text => setField('displayName', text)}
+            onGamesChange={gameIds => setField('gameIds', gameIds)}
           />
-          <FormField
-            label={t('onboarding.games')}
-            hint={t('onboarding.gamesHint')}
-            error={getFieldError('gameIds')}>
-            <GameSelector
-              value={values.gameIds}
-              onChange={gameIds => setField('gameIds', gameIds)}
-            />
-          </FormField>
         </Panel>
         <View
           onLayout={event => {
@@ -106,6 +96,7 @@ function OnboardingScreen() {
             error={getFieldError('hasAcceptedTerms')}
             onChange={isAccepted => setField('hasAcceptedTerms', isAccepted)}
           />
+          <LegalLinks />
         </Panel>
         <Button
           variant="text"

@@ -36,6 +36,19 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
             subtitle={user.email}
           />
           <ListRow
+            hasDivider
+            icon="account-edit-outline"
+            title={t('editProfile.title')}
+            subtitle={t('editProfile.subtitle')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+          <ListRow
+            hasDivider
+            icon="bell-outline"
+            title={t('notifications.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
             icon="crown-outline"
             title={t('plan.title')}
             value={t(user.isPro ? 'plan.pro' : 'plan.free')}
@@ -65,13 +78,25 @@ function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
         <SectionLabel label={t('sections.app')} />
         <DeviceSettings />
         <Panel padding="none">
+          <ListRow
+            icon="information-outline"
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Panel>
+        <Panel padding="none">
           <SignOutButton />
+        </Panel>
+        <Panel padding="none">
+          <ListRow
+            isDestructive
+            icon="delete-outline"
+            title={t('deleteAccount.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </Panel>
         <AppText variant="metadata" color="secondary" align="center">
           {t('disclaimer')}
-        </AppText>
-        <AppText variant="metadata" color="secondary" align="center">
-          {t('city.credit')}
         </AppText>
       </ScreenScroll>
     </Screen>

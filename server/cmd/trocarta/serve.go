@@ -12,6 +12,7 @@ import (
 
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/logging"
 	"trocarta/server/internal/notification"
 	"trocarta/server/internal/provider/smtp"
 )
@@ -33,6 +34,9 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	if err := config.App.ValidateSecrets(); err != nil {
+		return err
+	}
 	mailer, err := smtp.NewMailer(config.SMTP)
 	if err != nil {
 		return err
@@ -47,7 +51,7 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 	}
 	dependencies := app.Dependencies{
 		Clock:             database.GetSystemTime,
-		Logger:            slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Logger:            logging.NewLogger(os.Stderr, config.LogLevel),
 		Mailer:            mailer,
 		PushSender:        notification.UnavailablePushSender{},
 		StoreVerifiers:    storeVerifiers,

@@ -154,7 +154,10 @@ func (a *App) wireRouter() error {
 	handlers.BillingHandlers = httpapi.BillingHandlers{Billing: a.Billing, Account: handlers.AccountHandlers}
 	handlers.PlatformSignInHandlers = httpapi.PlatformSignInHandlers{PlatformAuth: a.PlatformAuth}
 	handlers.PhotoHandlers = httpapi.PhotoHandlers{Photos: a.Photos, Account: handlers.AccountHandlers}
-	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed})
+	router, err := httpapi.NewRouter(handlers, httpapi.RouterConfig{
+		Auth: a.Auth, Clock: a.Clock, Logger: a.Logger, IsOriginAllowed: a.IsOriginAllowed,
+		TrustedProxies: a.Protection.TrustedProxies, IsRateLimitEnabled: a.Protection.IsRateLimitEnabled,
+	})
 	if err != nil {
 		return err
 	}

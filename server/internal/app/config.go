@@ -25,6 +25,7 @@ type DatabaseConfig struct {
 type Config struct {
 	Database            DatabaseConfig
 	CatalogRestrictions catalog.Restrictions
+	Protection          ProtectionConfig
 	JWTSecret           Secret   `env:"JWT_SECRET,notEmpty"`
 	EncryptionKey       Secret   `env:"ENCRYPTION_KEY,notEmpty"`
 	PhotoDirectory      string   `env:"PHOTO_DIRECTORY,notEmpty"`

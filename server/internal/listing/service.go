@@ -11,6 +11,7 @@ import (
 	"trocarta/server/internal/catalog"
 	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
+	"trocarta/server/internal/textfilter"
 )
 
 // PublicationHook runs inside the transaction that creates a listing.
@@ -36,6 +37,9 @@ func (s *Service) AddPublicationHook(hook PublicationHook) {
 
 // CreateListing publishes copies of one of the user's cards. Repeating listingID returns that listing.
 func (s *Service) CreateListing(ctx context.Context, userID, listingID, ownedCardID uuid.UUID, terms Terms) (*Detail, error) {
+	if err := textfilter.ValidateText("note", terms.Note); err != nil {
+		return nil, err
+	}
 	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
 		user, err := account.LockUser(tx, userID)
 		if err != nil {
@@ -112,6 +116,9 @@ func (s *Service) requireListable(tx *database.Tx, user *account.User, card *col
 
 // UpdateListing replaces the terms of an open listing. Raising the quantity undoes a withdrawal.
 func (s *Service) UpdateListing(ctx context.Context, userID, listingID uuid.UUID, terms Terms) (*Detail, error) {
+	if err := textfilter.ValidateText("note", terms.Note); err != nil {
+		return nil, err
+	}
 	return s.editListing(ctx, userID, listingID, func(tx *database.Tx, user *account.User, listing *Listing, card *collection.OwnedCard) error {
 		if err := listing.RequireOpen(); err != nil {
 			return err

@@ -14,6 +14,7 @@ import (
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/notification"
+	"trocarta/server/internal/textfilter"
 	"trocarta/server/internal/trade"
 )
 
@@ -47,6 +48,9 @@ func NewService(db *gorm.DB, notifications *notification.Service, clock database
 
 // RateTrade stores userID's rating of the other party. A blank comment is dropped.
 func (s *Service) RateTrade(ctx context.Context, userID, tradeID uuid.UUID, stars int, comment string) (*Rating, error) {
+	if err := textfilter.ValidateText("comment", comment); err != nil {
+		return nil, err
+	}
 	rating := &Rating{
 		ID:      uuid.New(),
 		TradeID: tradeID,

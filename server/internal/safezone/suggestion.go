@@ -15,6 +15,7 @@ import (
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/geo"
+	"trocarta/server/internal/textfilter"
 )
 
 const (
@@ -38,6 +39,9 @@ func (s *Service) SuggestZone(ctx context.Context, userID uuid.UUID, suggestion 
 	name, err := normalizeName(suggestion.Name)
 	if err != nil {
 		return apperror.Invalid("name", "%s", err)
+	}
+	if err := textfilter.ValidateText("name", name); err != nil {
+		return err
 	}
 	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
 		user, err := account.LockUser(tx, userID)

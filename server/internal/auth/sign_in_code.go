@@ -41,6 +41,10 @@ func (c signInCode) isValid(now time.Time) bool {
 // SendSignInCode mails a new code, which replaces the address's earlier ones.
 // It never reads the users table, so its result cannot reveal whether an account exists.
 func (s *Service) SendSignInCode(ctx context.Context, emailInput, language string) error {
+	return s.sendCode(ctx, emailInput, language, formatCodeMail)
+}
+
+func (s *Service) sendCode(ctx context.Context, emailInput, language string, formatMail func(language, code string) (subject, body string)) error {
 	email, err := NormalizeEmail(emailInput)
 	if err != nil {
 		return err
@@ -66,7 +70,7 @@ func (s *Service) SendSignInCode(ctx context.Context, emailInput, language strin
 		return err
 	}
 
-	subject, body := formatCodeMail(language, code)
+	subject, body := formatMail(language, code)
 	if err := s.mailer.SendMail(ctx, email, subject, body); err != nil {
 		// An undelivered code must neither void the previous one nor use up the hourly allowance.
 		deleteErr := s.db.WithContext(context.WithoutCancel(ctx)).Where("wrong_attempt_count = 0").Delete(&row).Error
@@ -76,12 +80,21 @@ func (s *Service) SendSignInCode(ctx context.Context, emailInput, language strin
 }
 
 // VerifySignInCode consumes the code and returns the token of a new session.
-func (s *Service) VerifySignInCode(ctx context.Context, emailInput, code string) (string, error) {
+func (s *Service) VerifySignInCode(ctx context.Context, emailInput, code string) (token string, err error) {
+	err = s.consumeCode(ctx, emailInput, code, func(tx *database.Tx, email string) error {
+		token, err = s.CreateSession(tx, email)
+		return err
+	})
+	return token, err
+}
+
+// consumeCode marks a correct code as used and calls onVerified in the same transaction.
+func (s *Service) consumeCode(ctx context.Context, emailInput, code string, onVerified func(tx *database.Tx, email string) error) error {
 	email, err := NormalizeEmail(emailInput)
 	if err != nil {
-		return "", err
+		return err
 	}
-	var token string
+	isVerified := false
 	// A wrong code returns nil from the transaction, so that the counted attempt commits.
 	err = database.Transact(ctx, s.db, func(tx *database.Tx) error {
 		recentCodes, err := s.lockRecentCodes(tx, s.cipher.HashText(email))
@@ -95,16 +108,13 @@ func (s *Service) VerifySignInCode(ctx context.Context, emailInput, code string)
 		if err := tx.Model(&latestCode).Update("is_used", true).Error; err != nil {
 			return err
 		}
-		token, err = s.CreateSession(tx, email)
-		return err
+		isVerified = true
+		return onVerified(tx, email)
 	})
-	if err != nil {
-		return "", err
+	if err == nil && !isVerified {
+		return apperror.New(apperror.KindInvalid, "invalid_code", "the code is wrong, used or expired")
 	}
-	if token == "" {
-		return "", apperror.New(apperror.KindInvalid, "invalid_code", "the code is wrong, used or expired")
-	}
-	return token, nil
+	return err
 }
 
 func (s *Service) hashCode(email, code string) []byte { return s.cipher.HashText(code + " " + email) }

@@ -10,8 +10,8 @@ const printingColumns = `catalog_card_id, cards.game_id, cards.name, cards.set_c
 const printingJoin = ` JOIN catalog_cards AS cards ON cards.id = catalog_card_id `
 
 const profileQuery = `
-	SELECT id, display_name, avatar_key, game_ids, currency, shares_watchlist_overlap, terms_accepted_at, pro_expires_at,
-		has_used_trial, billing_account_id, rating_sum, rating_count, trade_count, created_at
+	SELECT id, display_name, avatar_key, game_ids, currency, shares_watchlist_overlap, muted_topics, terms_accepted_at,
+		pro_expires_at, has_used_trial, billing_account_id, rating_sum, rating_count, trade_count, created_at
 	FROM users WHERE id = @user`
 
 const messagesQuery = `

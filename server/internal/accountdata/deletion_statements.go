@@ -46,7 +46,8 @@ var deletionStatements = []string{
 // clearUserStatement leaves only the id, which the counterparties' trades refer to.
 const clearUserStatement = `
 	UPDATE users SET email_hash = NULL, email_ciphertext = NULL, display_name = DEFAULT, avatar_key = NULL,
-		game_ids = DEFAULT, currency = 'USD', shares_watchlist_overlap = DEFAULT, terms_accepted_at = NULL,
+		game_ids = DEFAULT, currency = 'USD', shares_watchlist_overlap = DEFAULT, muted_topics = DEFAULT,
+		terms_accepted_at = NULL,
 		pro_expires_at = NULL, has_used_trial = DEFAULT, billing_account_id = DEFAULT,
 		rating_sum = DEFAULT, rating_count = DEFAULT, trade_count = DEFAULT,
 		suspended_at = NULL, created_at = @now, deleted_at = @now

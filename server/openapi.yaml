@@ -1741,7 +1741,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         channelId: {type: string, format: uuid}
-        sequence: {type: integer, description: Starts at 1 in each channel and has no gaps.}
+        sequence: {type: integer, description: Starts at 1 in each channel. Only the deletion of a member leaves gaps.}
         senderId: {type: string, format: uuid, nullable: true, description: Null when the server acted.}
         kind: {$ref: '#/components/schemas/MessageKind'}
         text: {type: string}

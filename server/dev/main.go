@@ -106,6 +106,7 @@ func runServer(ctx context.Context, config devConfig) error {
 		Database:            app.DatabaseConfig{URL: config.DatabaseURL, MaxConnectionCount: maxConnectionCount},
 		JWTSecret:           sha256.Sum256([]byte("development JWT secret")),
 		EncryptionKey:       sha256.Sum256([]byte("development encryption key")),
+		Operator:            app.OperatorConfig{Name: "Trocarta", SupportEmail: "soporte@trocarta.example"},
 		PhotoDirectory:      config.PhotoDirectory,
 		AllowedOrigins:      config.AllowedOrigins,
 		CatalogRestrictions: config.CatalogRestrictions,

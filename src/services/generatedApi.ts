@@ -1703,7 +1703,7 @@ export type MessageKind =
 export type Message = {
   id: string;
   channelId: string;
-  /** Starts at 1 in each channel and has no gaps. */
+  /** Starts at 1 in each channel. Only the deletion of a member leaves gaps. */
   sequence: number;
   /** Null when the server acted. */
   senderId: string | null;

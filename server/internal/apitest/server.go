@@ -49,6 +49,7 @@ func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options
 	config := app.Config{
 		Database:       app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
 		JWTSecret:      sha256.Sum256([]byte("test JWT secret")),
+		Operator:       app.OperatorConfig{Name: "Test Operator", SupportEmail: "support@example.org"},
 		PhotoDirectory: t.TempDir(),
 		EncryptionKey:  sha256.Sum256([]byte("test encryption key")),
 	}

@@ -56,6 +56,7 @@ type App struct {
 	Imports        *importer.Service
 	AccountData    *accountdata.Service
 	Exporter       *accountdata.Exporter
+	Deleter        *accountdata.Deleter
 	Catalog        *catalog.Service
 	CatalogSync    *catalogsync.Service
 	Stats          *stats.Service
@@ -130,6 +131,7 @@ func (a *App) wireServices() error {
 	a.Imports = importer.NewService(a.DB, a.Catalog, a.Inventory, a.Clock, a.Trades.SweepUserTrades)
 	a.AccountData = accountdata.NewService(a.DB, a.Clock, a.Accounts)
 	a.Exporter = accountdata.NewExporter(a.DB, cipher, a.Clock)
+	a.Deleter = accountdata.NewDeleter(a.DB, a.Accounts, a.Auth, a.Trades, a.Photos, publisher, a.Clock)
 	return nil
 }
 
@@ -143,6 +145,8 @@ func (a *App) wireRouter() error {
 		ImportHandlers:       httpapi.ImportHandlers{Imports: a.Imports},
 		ListingHandlers:      httpapi.ListingHandlers{Listings: a.Listings, Clock: a.Clock},
 		AccountHandlers:      httpapi.AccountHandlers{Accounts: a.Accounts, AccountData: a.AccountData, Exporter: a.Exporter, Clock: a.Clock},
+		DeletionHandlers:     httpapi.DeletionHandlers{Deleter: a.Deleter},
+		AboutHandlers:        httpapi.AboutHandlers{OperatorName: a.Operator.Name, SupportEmail: a.Operator.SupportEmail},
 		WatchlistHandlers:    httpapi.WatchlistHandlers{Watchlist: a.Watchlist, Matches: a.Matches, Clock: a.Clock},
 		SafeZoneHandlers:     httpapi.SafeZoneHandlers{SafeZones: a.SafeZones},
 		TradeHandlers:        httpapi.TradeHandlers{Trades: a.Trades, Ratings: a.Ratings, Catalog: a.Catalog, Clock: a.Clock},

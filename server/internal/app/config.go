@@ -24,6 +24,7 @@ type DatabaseConfig struct {
 // Config is documented in docs/configuration.md.
 type Config struct {
 	Database            DatabaseConfig
+	Operator            OperatorConfig
 	CatalogRestrictions catalog.Restrictions
 	Protection          ProtectionConfig
 	JWTSecret           Secret   `env:"JWT_SECRET,notEmpty"`

@@ -48,8 +48,13 @@ func (s *Service) saveReport(tx *database.Tx, report storeReport) (Status, error
 		}
 	}
 	userIDs := lo.UniqMap(lo.Compact([]*Purchase{purchase, previous, replaced}), func(affected *Purchase, _ int) uuid.UUID { return affected.UserID })
-	if _, err := account.LockUsers(tx, userIDs...); err != nil {
+	users, err := account.LockUsers(tx, userIDs...)
+	if err != nil {
 		return "", err
+	}
+	// The account can be deleted while the store is answering.
+	if users[ownerID].DeletedAt != nil {
+		return StatusEnded, nil
 	}
 	if err := s.writePurchase(tx, purchase, replaced); err != nil {
 		return "", err

@@ -30,6 +30,8 @@ type Handlers struct {
 	AuthHandlers
 	PlatformSignInHandlers
 	AccountHandlers
+	DeletionHandlers
+	AboutHandlers
 	BillingHandlers
 	CollectionHandlers
 	ImportHandlers

@@ -62,7 +62,7 @@ func (d *Deleter) deleteUser(tx *database.Tx, userID uuid.UUID) error {
 	if err := d.auth.DeleteUserCredentials(tx, user); err != nil {
 		return err
 	}
-	d.publisher.PublishAfterCommit(tx, events.Event{Kind: events.KindUserDisabled, RecipientIDs: []uuid.UUID{userID}, SubjectID: userID})
+	d.publisher.PublishAfterCommit(tx, events.Event{Kind: events.KindUserDisabled, RecipientIDs: []uuid.UUID{userID}})
 	// Last, because changing a unique column blocks the foreign key checks of other transactions.
 	return tx.Exec(clearUserStatement, sql.Named("user", userID), sql.Named("now", d.clock())).Error
 }

@@ -27,6 +27,7 @@ import (
 	"trocarta/server/internal/moderation"
 	"trocarta/server/internal/notification"
 	"trocarta/server/internal/photo"
+	"trocarta/server/internal/publicpage"
 	"trocarta/server/internal/rating"
 	"trocarta/server/internal/realtime"
 	"trocarta/server/internal/safezone"
@@ -173,6 +174,7 @@ func (a *App) wireRouter() error {
 		return err
 	}
 	router.GET("/socket.io/*", echo.WrapHandler(a.Realtime))
+	publicpage.Pages{OperatorName: a.Operator.Name, SupportEmail: a.Operator.SupportEmail, Auth: a.Auth, Deleter: a.Deleter}.RegisterRoutes(router)
 	a.Router = router
 	return nil
 }

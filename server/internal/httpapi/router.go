@@ -21,11 +21,8 @@ const (
 	serverTimeLayout = "2006-01-02T15:04:05.000Z07:00"
 )
 
-type pendingHandlers struct{ api.StrictServerInterface }
-
 // Handlers implements every operation, through one struct for each area.
 type Handlers struct {
-	pendingHandlers
 	HealthHandlers
 	AuthHandlers
 	PlatformSignInHandlers

@@ -80,6 +80,16 @@ func TestUnprovenEmailRequiresEmailCode(t *testing.T) {
 	})
 }
 
+func TestNonASCIIEmailRequiresEmailCode(t *testing.T) {
+	t.Parallel()
+	runForEachProvider(t, func(_ *testing.T, _ *fixture, signIn signInFunc) {
+		// U+0130 lowercases to the ASCII letter i.
+		actual := signIn(jwt.MapClaims{"email": "ana@gma\u0130l.com"})
+
+		actual.AssertError(http.StatusConflict, api.ErrorCodeEmailCodeRequired)
+	})
+}
+
 func TestEmailVerifiedClaimMayBeString(t *testing.T) {
 	t.Parallel()
 	runForEachProvider(t, func(_ *testing.T, _ *fixture, signIn signInFunc) {

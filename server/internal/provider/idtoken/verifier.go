@@ -9,6 +9,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode"
 
 	"github.com/coreos/go-oidc/v3/oidc"
 
@@ -75,8 +76,14 @@ func (v *Verifier) VerifyIDToken(ctx context.Context, rawToken string) (auth.IDT
 		return auth.IDToken{}, apperror.Unauthorized("the ID token has missing or malformed claims")
 	}
 	idToken := auth.IDToken{Subject: token.Subject, Nonce: token.Nonce, ExpiresAt: token.Expiry, Payload: string(payload)}
-	if v.config.IsEmailProven(claims) {
+	if v.config.IsEmailProven(claims) && isASCII(claims.Email) {
 		idToken.ProvenEmail = claims.Email
 	}
 	return idToken, nil
+}
+
+// isASCII guards account linking: U+0130 and U+212A lowercase to ASCII letters, so normalization
+// could turn a proven address into that of another mailbox.
+func isASCII(email string) bool {
+	return !strings.ContainsFunc(email, func(character rune) bool { return character > unicode.MaxASCII })
 }

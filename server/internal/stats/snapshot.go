@@ -12,6 +12,7 @@ import (
 
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/catalog"
+	"trocarta/server/internal/database"
 	"trocarta/server/internal/jobrun"
 )
 
@@ -84,12 +85,22 @@ func (s *Service) saveSnapshotBatch(ctx context.Context, users []account.User, d
 		total := computeValuation(holdings, prices).TotalValue
 		snapshots[index] = ValueSnapshot{UserID: user.ID, Date: date, ValueUSD: prices.convertToUSD(total.Amount)}
 	}
-	db := s.db.WithContext(ctx)
 	userIDs := lo.Map(users, func(user account.User, _ int) uuid.UUID { return user.ID })
-	if err := db.Exec("DELETE FROM value_snapshots WHERE user_id IN ? AND date <= ?", userIDs, date.AddDate(0, 0, -historyDayCount)).Error; err != nil {
-		return err
-	}
-	return db.Clauses(clause.OnConflict{DoNothing: true}).Create(&snapshots).Error
+	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
+		// An account may have been deleted since the batch was listed.
+		lockedUsers, err := account.LockUsers(tx, userIDs...)
+		if err != nil {
+			return err
+		}
+		snapshots = lo.Filter(snapshots, func(snapshot ValueSnapshot, _ int) bool { return lockedUsers[snapshot.UserID].DeletedAt == nil })
+		if len(snapshots) == 0 {
+			return nil
+		}
+		if err := tx.Exec("DELETE FROM value_snapshots WHERE user_id IN ? AND date <= ?", userIDs, date.AddDate(0, 0, -historyDayCount)).Error; err != nil {
+			return err
+		}
+		return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&snapshots).Error
+	})
 }
 
 // listHistory returns the snapshots at today's exchange rate, oldest first, and then today's total.

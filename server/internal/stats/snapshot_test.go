@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"trocarta/server/internal/account"
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apitest"
 	"trocarta/server/internal/database"
@@ -50,6 +51,21 @@ func TestSnapshotHasDateOfEndedDay(t *testing.T) {
 
 	history := getStats(user).History
 	assert.Equal(t, expected, history[len(history)-2].Date.String())
+}
+
+func TestUserDeletedDuringBatchGetsNoSnapshot(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	user := server.CreateUser()
+	batch := []account.User{{ID: user.ID, Currency: "USD"}}
+	rates := lo.Must(server.App.Catalog.ListExchangeRates(t.Context()))
+	require.NoError(t, server.App.Deleter.DeleteAccount(t.Context(), user.ID))
+
+	require.NoError(t, stats.SaveSnapshotBatch(server.App.Stats, t.Context(), batch, server.Clock.Now(), rates))
+
+	var actual []stats.ValueSnapshot
+	require.NoError(t, server.App.DB.Find(&actual).Error)
+	assert.Empty(t, actual)
 }
 
 func TestNewSubscriberHasHistory(t *testing.T) {

@@ -1,0 +1,4 @@
+package stats
+
+// SaveSnapshotBatch lets a test change an account after its batch was listed.
+var SaveSnapshotBatch = (*Service).saveSnapshotBatch

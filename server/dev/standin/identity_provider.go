@@ -30,7 +30,7 @@ func (p identityProvider) VerifyIDToken(_ context.Context, rawToken string) (aut
 		Nonce   string `json:"nonce"`
 	}
 	if err := json.Unmarshal([]byte(rawToken), &claims); err != nil || claims.Subject == "" {
-		return auth.IDToken{}, apperror.Unauthorized("the ID token is not a JSON object with a subject")
+		return auth.IDToken{}, apperror.InvalidCredential("the ID token is not a JSON object with a subject")
 	}
 	return auth.IDToken{
 		Subject: claims.Subject, ProvenEmail: claims.Email, Nonce: auth.HashAppleNonce(claims.Nonce),

@@ -60,6 +60,11 @@ func Unauthorized(reason string) *Error {
 	return New(KindUnauthorized, "unauthorized", "%s", reason)
 }
 
+// InvalidCredential refuses a sign-in. It is not Unauthorized, which tells the app that a session ended.
+func InvalidCredential(reason string) *Error {
+	return New(KindInvalid, "invalid_credential", "%s", reason)
+}
+
 // NotFound also answers for another user's resource, so that its existence stays private.
 func NotFound(resource string) *Error {
 	return New(KindNotFound, "not_found", "%s not found", resource)

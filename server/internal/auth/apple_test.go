@@ -19,7 +19,7 @@ func TestAppleNonceIsSingleUse(t *testing.T) {
 	credential := f.buildAppleCredential(nil)
 	f.postAppleCredential(credential).RequireStatus(http.StatusOK)
 
-	f.postAppleCredential(credential).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postAppleCredential(credential).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestAppleNonceExpiresAfterTenMinutes(t *testing.T) {
@@ -28,7 +28,7 @@ func TestAppleNonceExpiresAfterTenMinutes(t *testing.T) {
 	credential := f.buildAppleCredential(nil)
 	f.Clock.Advance(10 * time.Minute)
 
-	f.postAppleCredential(credential).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postAppleCredential(credential).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestAppleNonceMustMatchTokenClaim(t *testing.T) {
@@ -37,7 +37,7 @@ func TestAppleNonceMustMatchTokenClaim(t *testing.T) {
 	credential := f.buildAppleCredential(nil)
 	credential.Nonce = f.createNonce()
 
-	f.postAppleCredential(credential).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postAppleCredential(credential).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestAppleNonceMustBeIssuedByServer(t *testing.T) {
@@ -46,7 +46,7 @@ func TestAppleNonceMustBeIssuedByServer(t *testing.T) {
 	credential := f.buildAppleCredential(jwt.MapClaims{"nonce": auth.HashAppleNonce("unissued")})
 	credential.Nonce = "unissued"
 
-	f.postAppleCredential(credential).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postAppleCredential(credential).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestInvalidAuthorizationCodeIsRejected(t *testing.T) {
@@ -55,7 +55,7 @@ func TestInvalidAuthorizationCodeIsRejected(t *testing.T) {
 	credential := f.buildAppleCredential(nil)
 	credential.AuthorizationCode = "expired"
 
-	f.postAppleCredential(credential).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postAppleCredential(credential).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestAuthorizationCodeOfAnotherSubjectIsRejected(t *testing.T) {
@@ -64,7 +64,7 @@ func TestAuthorizationCodeOfAnotherSubjectIsRejected(t *testing.T) {
 	credential := f.buildAppleCredential(nil)
 	credential.AuthorizationCode = codePrefix + "subject-002"
 
-	f.postAppleCredential(credential).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postAppleCredential(credential).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestTokenServerOutageAnswersUnavailable(t *testing.T) {

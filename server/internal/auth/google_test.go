@@ -33,7 +33,7 @@ func TestSignatureOfAnotherTokenIsRejected(t *testing.T) {
 	parts := strings.Split(f.signGoogleToken(nil), ".")
 	parts[2] = strings.Split(f.signGoogleToken(nil), ".")[2]
 
-	f.postGoogleToken(strings.Join(parts, ".")).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postGoogleToken(strings.Join(parts, ".")).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestGoogleTokenIsSingleUse(t *testing.T) {
@@ -42,7 +42,7 @@ func TestGoogleTokenIsSingleUse(t *testing.T) {
 	token := f.signGoogleToken(nil)
 	f.postGoogleToken(token).RequireStatus(http.StatusOK)
 
-	f.postGoogleToken(token).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postGoogleToken(token).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestUsedGoogleTokenIsRejectedInAnotherEncoding(t *testing.T) {
@@ -51,7 +51,7 @@ func TestUsedGoogleTokenIsRejectedInAnotherEncoding(t *testing.T) {
 	token := f.signGoogleToken(nil)
 	f.postGoogleToken(token + "\n").RequireStatus(http.StatusOK)
 
-	f.postGoogleToken(token).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postGoogleToken(token).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestCleanupKeepsUsedGoogleTokenUntilExpiry(t *testing.T) {
@@ -63,7 +63,7 @@ func TestCleanupKeepsUsedGoogleTokenUntilExpiry(t *testing.T) {
 
 	require.NoError(t, f.App.PlatformAuth.DeleteExpiredReplayRows(t.Context()))
 
-	f.postGoogleToken(token).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	f.postGoogleToken(token).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 }
 
 func TestCleanupDeletesExpiredReplayRows(t *testing.T) {

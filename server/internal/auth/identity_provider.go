@@ -19,7 +19,7 @@ type IDToken struct {
 	Payload string
 }
 
-// IDTokenVerifier returns apperror.Unauthorized for an invalid token, and apperror.Unavailable
+// IDTokenVerifier returns apperror.InvalidCredential for an invalid token, and apperror.Unavailable
 // when the provider's keys cannot be fetched.
 type IDTokenVerifier interface {
 	VerifyIDToken(ctx context.Context, rawToken string) (IDToken, error)

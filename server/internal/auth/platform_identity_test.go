@@ -100,28 +100,28 @@ func TestEmailVerifiedClaimMayBeString(t *testing.T) {
 func TestWrongIssuerIsRejected(t *testing.T) {
 	t.Parallel()
 	runForEachProvider(t, func(_ *testing.T, _ *fixture, signIn signInFunc) {
-		signIn(jwt.MapClaims{"iss": "https://issuer.example.com"}).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+		signIn(jwt.MapClaims{"iss": "https://issuer.example.com"}).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 	})
 }
 
 func TestWrongAudienceIsRejected(t *testing.T) {
 	t.Parallel()
 	runForEachProvider(t, func(_ *testing.T, _ *fixture, signIn signInFunc) {
-		signIn(jwt.MapClaims{"aud": "com.example.other"}).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+		signIn(jwt.MapClaims{"aud": "com.example.other"}).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 	})
 }
 
 func TestExpiredTokenIsRejected(t *testing.T) {
 	t.Parallel()
 	runForEachProvider(t, func(_ *testing.T, _ *fixture, signIn signInFunc) {
-		signIn(jwt.MapClaims{"exp": time.Now().Add(-time.Minute).Unix()}).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+		signIn(jwt.MapClaims{"exp": time.Now().Add(-time.Minute).Unix()}).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 	})
 }
 
 func TestTokenWithoutSubjectIsRejected(t *testing.T) {
 	t.Parallel()
 	runForEachProvider(t, func(_ *testing.T, _ *fixture, signIn signInFunc) {
-		signIn(jwt.MapClaims{"sub": ""}).AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+		signIn(jwt.MapClaims{"sub": ""}).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCredential)
 	})
 }
 

@@ -93,11 +93,11 @@ func (s *PlatformService) DeleteExpiredReplayRows(ctx context.Context) error {
 
 func (s *PlatformService) consumeAppleNonce(ctx context.Context, idToken IDToken, rawNonce string) error {
 	if idToken.Nonce != HashAppleNonce(rawNonce) {
-		return apperror.Unauthorized("the nonce claim of identityToken is not the SHA-256 of nonce")
+		return apperror.InvalidCredential("the nonce claim of identityToken is not the SHA-256 of nonce")
 	}
 	result := s.db.WithContext(ctx).Exec("DELETE FROM apple_nonces WHERE nonce_hash = ? AND expires_at > ?", s.cipher.HashText(rawNonce), s.clock())
 	if result.Error == nil && result.RowsAffected == 0 {
-		return apperror.Unauthorized("nonce is unknown, used or expired")
+		return apperror.InvalidCredential("nonce is unknown, used or expired")
 	}
 	return result.Error
 }
@@ -106,7 +106,7 @@ func (s *PlatformService) consumeGoogleToken(ctx context.Context, idToken IDToke
 	row := usedGoogleToken{PayloadHash: s.cipher.HashText(idToken.Payload), ExpiresAt: idToken.ExpiresAt}
 	result := s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
 	if result.Error == nil && result.RowsAffected == 0 {
-		return apperror.Unauthorized("idToken has already been used")
+		return apperror.InvalidCredential("idToken has already been used")
 	}
 	return result.Error
 }

@@ -59,7 +59,7 @@ func NewClient(ctx context.Context, config Config, clock database.Clock) (*Clien
 func (c *Client) ExchangeCode(ctx context.Context, authorizationCode, subject string) (string, error) {
 	response, err := c.postForm(ctx, "/auth/token", url.Values{"grant_type": {"authorization_code"}, "code": {authorizationCode}})
 	if response.ErrorCode == "invalid_grant" {
-		return "", apperror.Unauthorized("authorizationCode is invalid, used or expired")
+		return "", apperror.InvalidCredential("authorizationCode is invalid, used or expired")
 	}
 	if err != nil || response.RefreshToken == "" {
 		return "", errors.Join(apperror.Unavailable("the exchange of authorizationCode returned no refresh token"), err)
@@ -69,7 +69,7 @@ func (c *Client) ExchangeCode(ctx context.Context, authorizationCode, subject st
 		return "", err
 	}
 	if idToken.Subject != subject {
-		return "", apperror.Unauthorized("authorizationCode and identityToken have different subjects")
+		return "", apperror.InvalidCredential("authorizationCode and identityToken have different subjects")
 	}
 	return response.RefreshToken, nil
 }

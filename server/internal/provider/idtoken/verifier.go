@@ -65,15 +65,15 @@ func (v *Verifier) VerifyIDToken(ctx context.Context, rawToken string) (auth.IDT
 		return auth.IDToken{}, errors.Join(apperror.Unavailable("the keys of %s could not be fetched", v.config.Issuer), err)
 	}
 	if err != nil {
-		return auth.IDToken{}, apperror.Unauthorized("the ID token has an invalid signature, issuer or expiry")
+		return auth.IDToken{}, apperror.InvalidCredential("the ID token has an invalid signature, issuer or expiry")
 	}
 	if !slices.ContainsFunc(token.Audience, func(audience string) bool { return slices.Contains(v.config.Audiences, audience) }) {
-		return auth.IDToken{}, apperror.Unauthorized("the audience of the ID token is not a configured client id")
+		return auth.IDToken{}, apperror.InvalidCredential("the audience of the ID token is not a configured client id")
 	}
 	var payload json.RawMessage
 	var claims EmailClaims
 	if token.Subject == "" || token.Claims(&payload) != nil || token.Claims(&claims) != nil {
-		return auth.IDToken{}, apperror.Unauthorized("the ID token has missing or malformed claims")
+		return auth.IDToken{}, apperror.InvalidCredential("the ID token has missing or malformed claims")
 	}
 	idToken := auth.IDToken{Subject: token.Subject, Nonce: token.Nonce, ExpiresAt: token.Expiry, Payload: string(payload)}
 	if v.config.IsEmailProven(claims) && isASCII(claims.Email) {

@@ -949,6 +949,7 @@ components:
         code: {$ref: '#/components/schemas/ErrorCode'}
         message: {type: string, description: Technical English. The app translates `code`.}
         field: {type: string}
+        isAccountDeleted: {type: boolean, description: 'With `unauthorized`, tells the app to erase its copy of the user''s data.'}
         line: {type: integer, description: The line of an import file that caused the error.}
         limit: {$ref: '#/components/schemas/LimitName'}
         ownedCardId: {type: string, format: uuid, description: The card of an offer that caused the refusal.}

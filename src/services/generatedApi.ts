@@ -1191,6 +1191,8 @@ export type ApiError = {
   /** Technical English. The app translates `code`. */
   message: string;
   field?: string;
+  /** With `unauthorized`, tells the app to erase its copy of the user's data. */
+  isAccountDeleted?: boolean;
   /** The line of an import file that caused the error. */
   line?: number;
   limit?: LimitName;

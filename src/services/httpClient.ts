@@ -44,12 +44,20 @@ interface HttpClientOptions {
   serverClock: ServerClock;
   getToken: () => string | null;
   /** Called when the server answers 401 to the token that is still current. */
-  onUnauthorized: () => void;
+  onUnauthorized: (isAccountDeleted: boolean) => void;
 }
 
 function convertTransportError(error: AxiosError): RequestError {
   const code = error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network';
   return {code, message: error.message};
+}
+
+function isAccountDeletedError(body: unknown): boolean {
+  return (
+    isRequestError(body) &&
+    body.code === 'unauthorized' &&
+    body.isAccountDeleted === true
+  );
 }
 
 function convertResponse({status, data}: AxiosResponse<unknown>): HttpResult {
@@ -89,7 +97,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
         receivedAt: Date.now(),
       });
       if (response.status === 401 && token !== null && token === getToken()) {
-        onUnauthorized();
+        onUnauthorized(isAccountDeletedError(response.data));
       }
       return convertResponse(response);
     } catch (error) {

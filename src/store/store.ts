@@ -22,8 +22,8 @@ import {registerProListeners} from './pro/proRequired';
 import {registerPurchaseListeners} from './pro/purchaseListeners';
 import {rootReducer} from './rootReducer';
 import {registerSessionListeners} from './session/sessionListeners';
+import {endRefusedSession} from './session/deleteAccount';
 import {selectCredentials} from './session/sessionSlice';
-import {endSession} from './session/sessionThunks';
 import {registerSettingsListeners} from './settings/settingsStorage';
 import {registerTradeListeners} from './trade/tradeListeners';
 import type {AppDispatch, AppThunkDispatch, RootState} from './types';
@@ -48,7 +48,8 @@ export function createStore(platformServices: PlatformServices): AppStore {
       baseUrl,
       serverClock,
       getToken,
-      onUnauthorized: () => store.dispatch(endSession('unauthorized')),
+      onUnauthorized: isAccountDeleted =>
+        store.dispatch(endRefusedSession(isAccountDeleted)),
     }),
     socket: createSocketService({
       baseUrl,

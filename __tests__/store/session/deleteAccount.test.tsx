@@ -4,7 +4,7 @@ import {deleteAccount} from '../../../src/store/session/deleteAccount';
 import {selectSessionEndReason} from '../../../src/store/session/sessionSlice';
 import {endSession} from '../../../src/store/session/sessionThunks';
 import {COUNTERPARTY_ID, USER_ID} from '../../support/factories';
-import {setUpFakeApi} from '../../support/fakeApi';
+import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
 import {renderWithProviders} from '../../support/render';
 
 const api = setUpFakeApi();
@@ -53,3 +53,21 @@ test('a 401 that precedes the response does not hide the deletion', async () => 
 
   expect(selectSessionEndReason(store.getState())).toBe('accountDeleted');
 });
+
+test.each([
+  {isAccountDeleted: true, expected: null},
+  {isAccountDeleted: undefined, expected: '{}'},
+])(
+  'a 401 with isAccountDeleted $isAccountDeleted leaves $expected in storage',
+  async ({isAccountDeleted, expected}) => {
+    const {store, storage} = await setUpStore();
+    await storage.setItem(`example:${USER_ID}`, '{}');
+    api.handle('DELETE /me', () =>
+      buildErrorResponse(401, 'unauthorized', {isAccountDeleted}),
+    );
+
+    await act(() => store.dispatch(deleteAccount(USER_ID)));
+
+    expect(await storage.getItem(`example:${USER_ID}`)).toBe(expected);
+  },
+);

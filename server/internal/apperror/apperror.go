@@ -32,6 +32,8 @@ type Error struct {
 	Field      string
 	Limit      string
 	RetryAfter time.Duration
+	// IsAccountDeleted marks the refusal of a deleted user's token.
+	IsAccountDeleted bool
 	// OwnedCardID is the card of an offer that caused the refusal.
 	OwnedCardID *uuid.UUID
 	// Line is the 1-based line of an imported file that caused the refusal, or 0.

@@ -73,15 +73,17 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	if err != nil {
 		return Session{}, err
 	}
-	var isLive bool
-	err = s.db.WithContext(ctx).Raw(`SELECT EXISTS (
-		SELECT FROM sessions JOIN users ON users.id = sessions.user_id
-		WHERE sessions.id = ? AND users.suspended_at IS NULL AND users.deleted_at IS NULL)`, session.ID).Scan(&isLive).Error
+	var status struct{ IsLive, IsAccountDeleted bool }
+	err = s.db.WithContext(ctx).Raw(`SELECT deleted_at IS NOT NULL AS is_account_deleted,
+			suspended_at IS NULL AND deleted_at IS NULL AND EXISTS (SELECT FROM sessions WHERE id = ?) AS is_live
+		FROM users WHERE id = ?`, session.ID, session.UserID).Scan(&status).Error
 	if err != nil {
 		return Session{}, err
 	}
-	if !isLive {
-		return Session{}, apperror.Unauthorized("the session has ended")
+	if !status.IsLive {
+		refusal := apperror.Unauthorized("the session has ended")
+		refusal.IsAccountDeleted = status.IsAccountDeleted
+		return Session{}, refusal
 	}
 	return session, nil
 }

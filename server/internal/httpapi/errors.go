@@ -47,12 +47,13 @@ func EncodeError(err error) api.APIError {
 		return api.APIError{Code: api.ErrorCodeInternalError, Message: "internal error"}
 	}
 	return api.APIError{
-		Code:        api.ErrorCode(appErr.Code),
-		Message:     appErr.Message,
-		Field:       lo.EmptyableToPtr(appErr.Field),
-		Limit:       lo.EmptyableToPtr(api.LimitName(appErr.Limit)),
-		OwnedCardID: appErr.OwnedCardID,
-		Line:        lo.EmptyableToPtr(appErr.Line),
+		Code:             api.ErrorCode(appErr.Code),
+		IsAccountDeleted: lo.EmptyableToPtr(appErr.IsAccountDeleted),
+		Message:          appErr.Message,
+		Field:            lo.EmptyableToPtr(appErr.Field),
+		Limit:            lo.EmptyableToPtr(api.LimitName(appErr.Limit)),
+		OwnedCardID:      appErr.OwnedCardID,
+		Line:             lo.EmptyableToPtr(appErr.Line),
 	}
 }
 

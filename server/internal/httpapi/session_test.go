@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"trocarta/server/internal/api"
@@ -70,4 +71,24 @@ func TestDatabaseFailureDoesNotSignUserOut(t *testing.T) {
 	require.NoError(t, server.App.DB.Exec("ALTER TABLE sessions RENAME TO unavailable_sessions").Error)
 
 	user.Get("/me").AssertError(http.StatusInternalServerError, api.ErrorCodeInternalError)
+}
+
+func TestRefusalOfDeletedUsersTokenNamesTheDeletion(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	user.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	actual := user.Get("/me").AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+
+	assert.Equal(t, new(true), actual.IsAccountDeleted)
+}
+
+func TestRefusalOfRevokedTokenNamesNoDeletion(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	user.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	actual := user.Get("/me").AssertError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+
+	assert.Nil(t, actual.IsAccountDeleted)
 }

@@ -3,6 +3,7 @@ package apitest
 
 import (
 	"context"
+	"crypto/rand"
 	"crypto/sha256"
 	"log/slog"
 	"net"
@@ -15,6 +16,11 @@ import (
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/database/databasetest"
 )
+
+// The secrets are random because the production binary refuses published ones.
+var jwtSecret, encryptionKey = generateSecret(), generateSecret()
+
+func generateSecret() app.Secret { return sha256.Sum256([]byte(rand.Text())) }
 
 type Server struct {
 	App        *app.App
@@ -48,10 +54,10 @@ func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options
 	mailer, pushSender := standin.NewMailer(), standin.NewPushSender(slog.New(slog.DiscardHandler))
 	config := app.Config{
 		Database:       app.DatabaseConfig{URL: databaseURL, MaxConnectionCount: databasetest.MaxConnectionCount},
-		JWTSecret:      sha256.Sum256([]byte("test JWT secret")),
+		JWTSecret:      jwtSecret,
 		Operator:       app.OperatorConfig{Name: "Test Operator", SupportEmail: "support@example.org"},
 		PhotoDirectory: t.TempDir(),
-		EncryptionKey:  sha256.Sum256([]byte("test encryption key")),
+		EncryptionKey:  encryptionKey,
 	}
 	dependencies := app.Dependencies{
 		Clock:             clock.Now,

@@ -14,7 +14,7 @@ import (
 // minDistinctByteCount is far below the 30 distinct values that 32 random bytes average.
 const minDistinctByteCount = 16
 
-// publishedSecrets are in the source code of the dev server and of the tests.
+// publishedSecrets can be read in this repository or its history.
 var publishedSecrets = []Secret{
 	sha256.Sum256([]byte("development JWT secret")),
 	sha256.Sum256([]byte("development encryption key")),

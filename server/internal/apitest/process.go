@@ -3,6 +3,7 @@ package apitest
 import (
 	"encoding/base64"
 	"fmt"
+	"io"
 	"net"
 	"net/http"
 	"os"
@@ -23,12 +24,19 @@ type Process struct {
 	*Server
 	executablePath string
 	environment    []string
+	logOutput      io.Writer
 	command        *exec.Cmd
 }
 
 // StartProcess starts a replica on the server's database, without rate limits or providers.
 // Each setting has the form NAME=value and overrides a default.
 func (s *Server) StartProcess(settings ...string) *Process {
+	s.t.Helper()
+	return s.StartProcessWithLogOutput(os.Stderr, settings...)
+}
+
+// StartProcessWithLogOutput is StartProcess with the log sent to logOutput, or to the null device if it is nil.
+func (s *Server) StartProcessWithLogOutput(logOutput io.Writer, settings ...string) *Process {
 	s.t.Helper()
 	executablePath := filepath.Join(s.t.TempDir(), "trocarta")
 	output, err := exec.CommandContext(s.t.Context(), "go", "build", "-buildvcs=false", "-o", executablePath, "trocarta/server/cmd/trocarta").CombinedOutput()
@@ -37,7 +45,7 @@ func (s *Server) StartProcess(settings ...string) *Process {
 	port := s.FindFreePort()
 	server := *s
 	server.URL = fmt.Sprintf("http://127.0.0.1:%d", port)
-	replica := &Process{Server: &server, executablePath: executablePath, environment: append(s.buildEnvironment(port), settings...)}
+	replica := &Process{Server: &server, executablePath: executablePath, environment: append(s.buildEnvironment(port), settings...), logOutput: logOutput}
 	replica.Start()
 	s.t.Cleanup(replica.Kill)
 	return replica
@@ -71,7 +79,7 @@ func (p *Process) Start() {
 	p.t.Helper()
 	p.command = exec.CommandContext(p.t.Context(), p.executablePath, "serve")
 	p.command.Env = p.environment
-	p.command.Stderr = os.Stderr
+	p.command.Stderr = p.logOutput
 	require.NoError(p.t, p.command.Start())
 	require.Eventually(p.t, p.isHealthy, processStartTimeout, pollInterval, "GET /healthz did not answer 200")
 }
@@ -89,10 +97,13 @@ func (p *Process) Kill() {
 	_ = p.command.Wait()
 }
 
+// GetProcessID returns the operating system's id of the process.
+func (p *Process) GetProcessID() int { return p.command.Process.Pid }
+
 // GetResidentBytes returns the process's resident set size.
 func (p *Process) GetResidentBytes() uint64 {
 	p.t.Helper()
-	memory, err := (&process.Process{Pid: int32(p.command.Process.Pid)}).MemoryInfo()
+	memory, err := (&process.Process{Pid: int32(p.GetProcessID())}).MemoryInfo()
 	require.NoError(p.t, err)
 	return memory.RSS
 }

@@ -108,6 +108,14 @@ func (p *Process) GetResidentBytes() uint64 {
 	return memory.RSS
 }
 
+// GetCPUTime returns the user and system time that the process has consumed.
+func (p *Process) GetCPUTime() time.Duration {
+	p.t.Helper()
+	times, err := (&process.Process{Pid: int32(p.command.Process.Pid)}).Times()
+	require.NoError(p.t, err)
+	return time.Duration((times.User + times.System) * float64(time.Second))
+}
+
 // SwitchReplica returns the same user as a client of another replica.
 func (u *User) SwitchReplica(replica *Server) *User {
 	return &User{Client: replica.NewClient(u.Token), ID: u.ID, Email: u.Email}

@@ -8,6 +8,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -32,7 +33,13 @@ const (
 	EventDisconnect   = "disconnect"
 	// EventTransportClose makes a Socket.IO client reconnect.
 	EventTransportClose = "transport close"
-	eventAck            = "ack"
+	EventAck            = "ack"
+)
+
+// Engine.IO's heartbeat packets.
+const (
+	pingPacket = "2"
+	pongPacket = "3"
 )
 
 // packetPattern captures the type and the JSON data of a Socket.IO packet, and skips its ack id.
@@ -42,6 +49,8 @@ var packetPattern = regexp.MustCompile(`^4(\d)\d*(.*)$`)
 // The library's Go client is not used because it loses packets under load.
 type Socket struct {
 	connection *websocket.Conn
+	// writeMutex lets HandleEvents answer pings while another goroutine emits.
+	writeMutex sync.Mutex
 	// pendingEvents arrived while EmitWithAck was waiting.
 	pendingEvents []SocketEvent
 	t             testing.TB
@@ -88,11 +97,16 @@ func (c *Client) ConnectSocket() *Socket {
 // Emit asks for no ack. It fails when the server has closed the connection.
 func (s *Socket) Emit(name string, payload any) error { return s.writeEvent("42", name, payload) }
 
-// EmitWithAck waits for the ack, so every call can use the ack id 0.
+// EmitRequestingAck does not wait for the ack, which arrives as an EventAck. Every call uses the ack id 0.
+func (s *Socket) EmitRequestingAck(name string, payload any) error {
+	return s.writeEvent("420", name, payload)
+}
+
+// EmitWithAck waits for the ack.
 func (s *Socket) EmitWithAck(name string, payload any) api.SocketAck {
 	s.t.Helper()
-	require.NoError(s.t, s.writeEvent("420", name, payload))
-	events := s.ReadEventsUntil(eventAck)
+	require.NoError(s.t, s.EmitRequestingAck(name, payload))
+	events := s.ReadEventsUntil(EventAck)
 	s.pendingEvents = events[:len(events)-1]
 	return decodeJSON[api.SocketAck](s.t, lo.LastOrEmpty(events).Payload)
 }
@@ -132,10 +146,28 @@ func WaitForPayload[Payload any](s *Socket, name string) Payload {
 	return decodeJSON[Payload](s.t, s.WaitForEvent(name))
 }
 
+// HandleEvents passes each further event to handle, on a goroutine that ends with the connection.
+// The caller must not read from the socket afterwards.
+func (s *Socket) HandleEvents(handle func(SocketEvent)) {
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Time{}))
+	go func() {
+		for event := s.readEvent(); event.Name != EventTransportClose; event = s.readEvent() {
+			handle(event)
+		}
+	}()
+}
+
 func (s *Socket) writeEvent(header, name string, payload any) error {
 	data, err := json.Marshal([]any{name, payload})
 	require.NoError(s.t, err)
-	return s.connection.WriteMessage(websocket.TextMessage, append([]byte(header), data...))
+	return s.WritePacket(header + string(data))
+}
+
+// WritePacket sends one Engine.IO packet. It fails when the server has closed the connection.
+func (s *Socket) WritePacket(packet string) error {
+	s.writeMutex.Lock()
+	defer s.writeMutex.Unlock()
+	return s.connection.WriteMessage(websocket.TextMessage, []byte(packet))
 }
 
 func (s *Socket) readEvent() SocketEvent {
@@ -144,6 +176,9 @@ func (s *Socket) readEvent() SocketEvent {
 		_, packet, err := s.connection.ReadMessage()
 		require.False(s.t, os.IsTimeout(err), "no expected event within %s", eventTimeout)
 		if err != nil {
+			return SocketEvent{Name: EventTransportClose}
+		}
+		if string(packet) == pingPacket && s.WritePacket(pongPacket) != nil {
 			return SocketEvent{Name: EventTransportClose}
 		}
 		match := packetPattern.FindSubmatch(packet)
@@ -157,7 +192,7 @@ func (s *Socket) readEvent() SocketEvent {
 			args := decodeJSON[[]json.RawMessage](s.t, data)
 			return SocketEvent{Name: decodeJSON[string](s.t, args[0]), Payload: lo.NthOrEmpty(args, 1)}
 		case "3":
-			return SocketEvent{Name: eventAck, Payload: decodeJSON[[]json.RawMessage](s.t, data)[0]}
+			return SocketEvent{Name: EventAck, Payload: decodeJSON[[]json.RawMessage](s.t, data)[0]}
 		case "4":
 			return SocketEvent{Name: EventConnectError, Payload: data}
 		}

@@ -39,17 +39,18 @@ type Option func(*app.Config, *app.Dependencies)
 // StartServer starts a server that stops when the test ends. By default it calls no provider.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	return startServer(t, databasetest.CreateDatabase(t), &standin.Clock{}, options)
+	return StartServerOnDatabase(t, databasetest.CreateDatabase(t), &standin.Clock{}, options...)
 }
 
 // StartReplica starts another server on the same database, photo directory and clock.
 func (s *Server) StartReplica(options ...Option) *Server {
 	s.t.Helper()
 	sharePhotos := func(config *app.Config, _ *app.Dependencies) { config.PhotoDirectory = s.App.PhotoDirectory }
-	return startServer(s.t, s.App.Database.URL, s.Clock, append([]Option{sharePhotos}, options...))
+	return StartServerOnDatabase(s.t, s.App.Database.URL, s.Clock, append([]Option{sharePhotos}, options...)...)
 }
 
-func startServer(t testing.TB, databaseURL string, clock *standin.Clock, options []Option) *Server {
+// StartServerOnDatabase starts a server on an existing database, which it migrates.
+func StartServerOnDatabase(t testing.TB, databaseURL string, clock *standin.Clock, options ...Option) *Server {
 	t.Helper()
 	mailer, pushSender := standin.NewMailer(), standin.NewPushSender(slog.New(slog.DiscardHandler))
 	config := app.Config{

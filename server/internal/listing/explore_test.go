@@ -64,7 +64,7 @@ func (f exploreFixture) insertListings(t testing.TB, random *rand.Rand, position
 		isBoosted := random.IntN(5) == 0
 		return &Listing{
 			ID: uuid.New(), UserID: ownerID, OwnedCardID: card.ID, Mode: ModeEither, Quantity: 1,
-			BoostRequested: isBoosted, Boosted: isBoosted, Position: position, Cell: getCell(position),
+			BoostRequested: isBoosted, Boosted: isBoosted, Position: position, Cell: GetCell(position),
 			CreatedAt: time.Unix(random.Int64N(int64(len(positions)/10)), 0),
 		}
 	})

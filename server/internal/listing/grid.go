@@ -12,8 +12,8 @@ const (
 	gridColumnCount = 360*cellsPerDegree + 1
 )
 
-// getCell returns the number of the 0.5° grid cell that holds position.
-func getCell(position geo.Point) int {
+// GetCell returns the number of the 0.5° grid cell that holds position.
+func GetCell(position geo.Point) int {
 	return getGridRow(position.Lat)*gridColumnCount + getGridColumn(position.Lng)
 }
 

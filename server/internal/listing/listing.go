@@ -105,7 +105,7 @@ func CountOpenListings(db *gorm.DB, userID uuid.UUID) (int, error) {
 func MoveListings(tx *database.Tx, userID uuid.UUID, center geo.Point) error {
 	position := center.Round()
 	return tx.Exec("UPDATE listings SET lat = ?, lng = ?, cell = ? WHERE user_id = ?",
-		position.Lat, position.Lng, getCell(position), userID).Error
+		position.Lat, position.Lng, GetCell(position), userID).Error
 }
 
 // selectOpenListings spells the state as a literal, which lets a prepared statement use the partial indexes.

@@ -79,7 +79,7 @@ func (s *Service) insertListing(tx *database.Tx, user *account.User, listingID, 
 	if err != nil {
 		return err
 	}
-	listing := &Listing{ID: listingID, UserID: user.ID, OwnedCardID: card.ID, Position: homeRegion.Center, Cell: getCell(homeRegion.Center)}
+	listing := &Listing{ID: listingID, UserID: user.ID, OwnedCardID: card.ID, Position: homeRegion.Center, Cell: GetCell(homeRegion.Center)}
 	listing.setTerms(terms)
 	if err := deriveColumns(tx.DB, []*Listing{listing}, map[uuid.UUID]*collection.OwnedCard{card.ID: card}); err != nil {
 		return err

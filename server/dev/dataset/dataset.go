@@ -29,7 +29,7 @@ var (
 	Large = Size{Name: "large", UserCount: 50_000, CollectorRowCount: 10_000, LargestCollectorRowCount: 50_000}
 
 	// Now is the time at which the data is current. A server's clock must start there.
-	Now = time.Date(2026, time.November, 2, 12, 0, 0, 0, time.UTC)
+	Now = time.Date(2027, time.January, 11, 12, 0, 0, 0, time.UTC)
 
 	// EncryptionKey encrypts the addresses and messages. It is published, so production refuses it.
 	EncryptionKey = sha256.Sum256([]byte("test encryption key"))

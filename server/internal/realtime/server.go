@@ -2,6 +2,7 @@
 package realtime
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -11,6 +12,7 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/labstack/echo/v5/middleware"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -24,10 +26,9 @@ import (
 
 const (
 	// A pingTimeout below pingInterval, as in the library's defaults, closes healthy connections.
-	pingInterval = 20 * time.Second
-	pingTimeout  = 25 * time.Second
-	// handshakeTimeout bounds how long a connection can stay open without sending its token.
-	handshakeTimeout = 15 * time.Second
+	pingInterval            = 20 * time.Second
+	pingTimeout             = 25 * time.Second
+	defaultHandshakeTimeout = 15 * time.Second
 	// operationTimeout bounds the database work of one event.
 	operationTimeout = 10 * time.Second
 	// maxPacketBytes holds the longest message with every character escaped as a surrogate pair.
@@ -54,6 +55,8 @@ type Config struct {
 	Logger        *slog.Logger
 	// IsOriginAllowed accepts the browser origins that may connect.
 	IsOriginAllowed func(origin string) bool
+	// HandshakeTimeout bounds how long a connection can stay open without a valid token. It is optional.
+	HandshakeTimeout time.Duration
 }
 
 // Server is an http.Handler and an events.Subscriber. It accepts sockets only while it is listening.
@@ -62,8 +65,9 @@ type Server struct {
 	io      *socket.Server
 	handler http.Handler
 	// payloadSchemas is keyed by event name.
-	payloadSchemas openapi3.Schemas
-	isListening    atomic.Bool
+	payloadSchemas   openapi3.Schemas
+	userEventLimiter *middleware.RateLimiterMemoryStore
+	isListening      atomic.Bool
 }
 
 func NewServer(config Config) (*Server, error) {
@@ -71,13 +75,13 @@ func NewServer(config Config) (*Server, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}
-	server := &Server{config: config, payloadSchemas: spec.Components.Schemas["SocketEvents"].Value.Properties}
+	server := &Server{config: config, payloadSchemas: spec.Components.Schemas["SocketEvents"].Value.Properties, userEventLimiter: newUserEventLimiter()}
 
 	options := socket.DefaultServerOptions()
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetPingInterval(pingInterval)
 	options.SetPingTimeout(pingTimeout)
-	options.SetConnectTimeout(handshakeTimeout)
+	options.SetConnectTimeout(cmp.Or(config.HandshakeTimeout, defaultHandshakeTimeout))
 	options.SetMaxHttpBufferSize(maxPacketBytes)
 	// A list of CORS origins would refuse phones, so checkOrigin decides instead.
 	options.SetCors(&types.Cors{Origin: "*"})

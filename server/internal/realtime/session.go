@@ -44,6 +44,10 @@ func (s *Server) startSession(args ...any) {
 	client := args[0].(*socket.Socket)
 	session := client.Data().(auth.Session)
 	client.Join(getUserRoom(session.UserID), getSessionRoom(session.ID))
+	s.limitSession(client, session.UserID)
+	if s.countUserSockets(session.UserID) > maxUserSocketCount {
+		dropConnection(client.Conn())
+	}
 
 	// The client then reconnects with its current token, which it may have renewed.
 	expiryTimer := time.AfterFunc(session.ExpiresAt.Sub(s.config.Clock()), func() { dropConnection(client.Conn()) })

@@ -29,10 +29,10 @@ func (s *Server) SetListening(isListening bool) {
 // HandleEvent reads the database only when a recipient has a socket on this replica. When delivery fails,
 // it drops the recipients' sockets, which makes them refetch.
 func (s *Server) HandleEvent(ctx context.Context, event events.Event) {
-	userRooms := lo.Map(event.RecipientIDs, func(userID uuid.UUID, _ int) socket.Room { return getUserRoom(userID) })
-	if !slices.ContainsFunc(userRooms, s.hasRoom) {
+	if !slices.ContainsFunc(event.RecipientIDs, s.hasSocket) {
 		return
 	}
+	userRooms := lo.Map(event.RecipientIDs, func(userID uuid.UUID, _ int) socket.Room { return getUserRoom(userID) })
 	operationCtx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
 	if err := s.deliverEvent(operationCtx, event, s.io.To(userRooms...)); err != nil && ctx.Err() == nil {
@@ -77,7 +77,7 @@ func (s *Server) deliverEvent(ctx context.Context, event events.Event, recipient
 
 // deliverNotifications emits to each recipient separately, since each has a row of their own.
 func (s *Server) deliverNotifications(ctx context.Context, event events.Event) error {
-	connectedIDs := lo.Filter(event.RecipientIDs, func(userID uuid.UUID, _ int) bool { return s.hasRoom(getUserRoom(userID)) })
+	connectedIDs := lo.Filter(event.RecipientIDs, func(userID uuid.UUID, _ int) bool { return s.hasSocket(userID) })
 	notifications, err := s.config.Notifications.ListBatch(ctx, event.SubjectID, connectedIDs)
 	if err != nil {
 		return err
@@ -90,7 +90,4 @@ func (s *Server) deliverNotifications(ctx context.Context, event events.Event) e
 	return nil
 }
 
-func (s *Server) hasRoom(room socket.Room) bool {
-	_, isOccupied := s.io.Sockets().Adapter().Rooms().Load(room)
-	return isOccupied
-}
+func (s *Server) hasSocket(userID uuid.UUID) bool { return s.countUserSockets(userID) > 0 }

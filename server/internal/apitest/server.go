@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -31,6 +32,7 @@ type Server struct {
 
 	t          testing.TB
 	httpClient *http.Client
+	queryCount *atomic.Int64
 }
 
 // Option changes a server's settings before it starts.
@@ -73,6 +75,8 @@ func StartServerOnDatabase(t testing.TB, databaseURL string, clock *standin.Cloc
 	}
 	application, err := app.New(t.Context(), config, dependencies)
 	require.NoError(t, err)
+	queryCount := &atomic.Int64{}
+	require.NoError(t, registerQueryCounter(application.DB, queryCount))
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 
@@ -86,5 +90,8 @@ func StartServerOnDatabase(t testing.TB, databaseURL string, clock *standin.Cloc
 		require.NoError(t, <-serveResult)
 		require.NoError(t, application.Close())
 	})
-	return &Server{App: application, URL: "http://" + listener.Addr().String(), Clock: clock, Mailer: mailer, PushSender: pushSender, t: t, httpClient: httpClient}
+	return &Server{
+		App: application, URL: "http://" + listener.Addr().String(), Clock: clock, Mailer: mailer, PushSender: pushSender,
+		t: t, httpClient: httpClient, queryCount: queryCount,
+	}
 }

@@ -49,6 +49,19 @@ func GetBoundingBox(center Point, radiusMeters float64) Box {
 	return Box{South: center.Lat - latSpan, North: center.Lat + latSpan, West: center.Lng - lngSpan, East: center.Lng + lngSpan}
 }
 
+// GetChord returns the points at the latitude lat that are within radiusMeters of center, as a box of no height,
+// and whether there is one.
+func GetChord(center Point, radiusMeters, lat float64) (Box, bool) {
+	radiusSine := math.Sin(radiusMeters / EarthRadiusMeters / 2)
+	latSine := math.Sin(toRadians(lat-center.Lat) / 2)
+	lngHaversine := (radiusSine*radiusSine - latSine*latSine) / (math.Cos(toRadians(center.Lat)) * math.Cos(toRadians(lat)))
+	if lngHaversine < 0 {
+		return Box{}, false
+	}
+	lngSpan := toDegrees(2 * math.Asin(math.Sqrt(lngHaversine)))
+	return Box{South: lat, North: lat, West: center.Lng - lngSpan, East: center.Lng + lngSpan}, true
+}
+
 // SplitAtAntimeridian returns one or two boxes whose longitudes are all within ±180.
 func (b Box) SplitAtAntimeridian() []Box {
 	switch {

@@ -51,5 +51,6 @@ func decodeExploreFilters(params api.ExploreListingsParams) listing.ExploreQuery
 }
 
 func encodeMapPin(pin listing.MapPin) api.MapPin {
-	return api.MapPin{Lat: pin.Position.Lat, Lng: pin.Position.Lng, Count: pin.ListingCount}
+	position := pin.PositionID.GetPoint()
+	return api.MapPin{Lat: position.Lat, Lng: position.Lng, Count: pin.ListingCount}
 }

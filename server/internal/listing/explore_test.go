@@ -136,35 +136,3 @@ func TestExploreEqualsBruteForceHaversineFilter(t *testing.T) {
 		})
 	}
 }
-
-// BenchmarkExplore reads the first page and the map at 25 km, with 200,000 listings within about 55 km of one city.
-func BenchmarkExplore(b *testing.B) {
-	fixture, random := newExploreFixture(b), rand.New(rand.NewPCG(1, 2))
-	madrid := geo.Point{Lat: 40.42, Lng: -3.70}
-	fixture.insertListings(b, random, lo.Times(200_000, func(int) geo.Point { return generatePoint(random, madrid, 0.5) }))
-	require.NoError(b, fixture.db.Exec("VACUUM ANALYZE").Error)
-	viewerID := fixture.insertUser(b, account.Region{Center: madrid, RadiusKm: 25})
-	queries := map[string]ExploreQuery{
-		"unfiltered":         {},
-		"game":               {GameID: catalog.GameLorcana},
-		"set":                {SetCode: "m10"},
-		"name":               {NameQuery: "lightning bolt"},
-		"short name":         {NameQuery: "ch"},
-		"one position":       {Viewport: new(geo.NewViewport(madrid.Lat, madrid.Lat, madrid.Lng, madrid.Lng))},
-		"unlisted condition": {Condition: "DMG"},
-	}
-	for name, query := range queries {
-		b.Run(name, func(b *testing.B) {
-			for b.Loop() {
-				_, err := fixture.service.ExploreListings(b.Context(), viewerID, query)
-				require.NoError(b, err)
-			}
-		})
-		b.Run(name+" map", func(b *testing.B) {
-			for b.Loop() {
-				_, err := fixture.service.ListMapPins(b.Context(), viewerID, query)
-				require.NoError(b, err)
-			}
-		})
-	}
-}

@@ -6,28 +6,53 @@ import (
 	"trocarta/server/internal/geo"
 )
 
+// Rounded positions form rows from the south pole and columns from the longitude -180. A cell is a square of them.
 const (
-	cellsPerDegree = 2
-	// gridColumnCount has a column for the longitude 180 itself.
-	gridColumnCount = 360*cellsPerDegree + 1
+	positionsPerDegree = 100
+	cellsPerDegree     = 2
+	positionsPerCell   = positionsPerDegree / cellsPerDegree
+	// Both counts have a column for the longitude 180 itself.
+	positionColumnCount = 360*positionsPerDegree + 1
+	cellColumnCount     = 360*cellsPerDegree + 1
 )
 
-// GetCell returns the number of the 0.5° grid cell that holds position.
+// PositionID is the column listings.position_id. It rises from west to east, then from south to north.
+type PositionID int
+
+// GetPoint returns the rounded position that id numbers.
+func (id PositionID) GetPoint() geo.Point {
+	return geo.Point{Lat: getRowLat(int(id) / positionColumnCount), Lng: getColumnLng(int(id) % positionColumnCount)}
+}
+
+func getPositionID(row, column int) PositionID { return PositionID(row*positionColumnCount + column) }
+
+// GetCell returns the number of the 0.5° cell that holds a rounded position.
 func GetCell(position geo.Point) int {
-	return getGridRow(position.Lat)*gridColumnCount + getGridColumn(position.Lng)
+	return getCellAt(getNearestRow(position.Lat), getNearestColumn(position.Lng))
 }
 
-// listCells returns the cells that overlap box, whose longitudes are within ±180.
-func listCells(box geo.Box) []int {
-	var cells []int
-	for row := getGridRow(box.South); row <= getGridRow(box.North); row++ {
-		for column := getGridColumn(box.West); column <= getGridColumn(box.East); column++ {
-			cells = append(cells, row*gridColumnCount+column)
-		}
+func getCellAt(row, column int) int {
+	return row/positionsPerCell*cellColumnCount + column/positionsPerCell
+}
+
+func getNearestRow(lat float64) int { return int(math.Round((lat + 90) * positionsPerDegree)) }
+
+func getNearestColumn(lng float64) int { return int(math.Round((lng + 180) * positionsPerDegree)) }
+
+func getRowLat(row int) float64 { return float64(row-90*positionsPerDegree) / positionsPerDegree }
+
+func getColumnLng(column int) float64 {
+	return float64(column-180*positionsPerDegree) / positionsPerDegree
+}
+
+// getColumnRange returns the columns from west to east. lastColumn is below firstColumn when there is none.
+func getColumnRange(west, east float64) (firstColumn, lastColumn int) {
+	firstColumn, lastColumn = getNearestColumn(west), getNearestColumn(east)
+	if getColumnLng(firstColumn) < west {
+		firstColumn++
 	}
-	return cells
+	if getColumnLng(lastColumn) > east {
+		lastColumn--
+	}
+	return firstColumn, lastColumn
 }
-
-func getGridRow(lat float64) int { return int(math.Floor((lat + 90) * cellsPerDegree)) }
-
-func getGridColumn(lng float64) int { return int(math.Floor((lng + 180) * cellsPerDegree)) }

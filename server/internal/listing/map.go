@@ -4,20 +4,18 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-
-	"trocarta/server/internal/geo"
 )
 
 const (
 	// maxMapListingCount bounds the work and the response in a dense city.
 	maxMapListingCount = 5000
 
-	mapPinsSQL = "SELECT lat, lng, count(*) AS listing_count FROM (?) AS matches GROUP BY lat, lng ORDER BY lat, lng"
+	mapPinsSQL = "SELECT position_id, count(*) AS listing_count FROM (?) AS matches GROUP BY position_id ORDER BY position_id"
 )
 
 // MapPin is the listings at one rounded position.
 type MapPin struct {
-	Position     geo.Point `gorm:"embedded"`
+	PositionID   PositionID
 	ListingCount int
 }
 

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 
 	"trocarta/server/internal/account"
@@ -51,18 +50,18 @@ func (s *Service) ListUserListings(ctx context.Context, viewerID, ownerID uuid.U
 		return database.Page[Detail]{}, apperror.NotFound("user")
 	}
 	query := selectActiveListings(s.db.WithContext(ctx), ownerID)
-	return s.listNewestFirst(ctx, viewer, s.filterByName(query, "", nameQuery), cursor)
+	if hasNameQuery(nameQuery) {
+		query = filterByNameKeys(query, s.catalog.FindNameKeys("", nameQuery))
+	}
+	return s.listNewestFirst(ctx, viewer, query, cursor)
 }
 
-// filterByName matches names as catalog search does, in gameID or, when it is empty, in every game.
-func (s *Service) filterByName(query *gorm.DB, gameID, nameQuery string) *gorm.DB {
-	if strings.TrimSpace(nameQuery) == "" {
-		return query
-	}
-	// GORM would bind each element of a slice as a parameter, and a short query matches thousands.
-	nameKeys := s.catalog.FindNameKeys(gameID, nameQuery)
-	dimensions := []pgtype.ArrayDimension{{Length: int32(len(nameKeys)), LowerBound: 1}}
-	return query.Where("name_key = ANY(?)", pgtype.Array[string]{Elements: nameKeys, Dims: dimensions, Valid: true})
+func hasNameQuery(nameQuery string) bool { return strings.TrimSpace(nameQuery) != "" }
+
+// filterByNameKeys tests each row against a hash table of nameKeys, which can be thousands. CASE keeps the
+// planner from estimating each of them or from making the test a join.
+func filterByNameKeys(query *gorm.DB, nameKeys []string) *gorm.DB {
+	return query.Where("CASE WHEN name_key IN (SELECT unnest(?::text[])) THEN true END", database.NewArray(nameKeys))
 }
 
 func (s *Service) listNewestFirst(ctx context.Context, viewer *viewer, query *gorm.DB, cursor *string) (database.Page[Detail], error) {

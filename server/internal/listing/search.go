@@ -2,6 +2,7 @@ package listing
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -32,10 +33,17 @@ func (s *Search) GetDistanceMeters(position geo.Point) float64 {
 	return s.viewer.getDistanceMeters(position)
 }
 
-// SelectListings builds a subquery of the first maxCount listings, in Explore's order, that satisfy predicate.
-// Its columns are boosted, created_at, id, lat, lng and user_id. In a lateral subquery, predicate can name outer tables.
-func (s *Search) SelectListings(predicate clause.Expression, maxCount int) (*gorm.DB, error) {
+// SelectListings builds a subquery of the first maxCount listings, in Explore's order, that satisfy predicate, which
+// must fix name_key. Its columns are boosted, created_at, id, position_id and user_id. In a lateral subquery,
+// predicate can name outer tables.
+func (s *Search) SelectListings(predicate clause.Expression, maxCount int) (clause.Expr, error) {
 	return s.service.selectMatches(s.viewer, ExploreQuery{predicate: predicate}, maxCount)
+}
+
+// SelectListingCount builds a subquery of the number of rows that SelectListings would return.
+func (s *Search) SelectListingCount(predicate clause.Expression, maxCount int) (clause.Expr, error) {
+	candidates, err := s.service.selectCandidates(s.viewer, ExploreQuery{predicate: predicate}, maxCount)
+	return gorm.Expr(fmt.Sprintf("SELECT count(*) FROM (? LIMIT %d) AS counted", maxCount), candidates), err
 }
 
 // ListListings returns a page of the listings that satisfy predicate, in Explore's order.

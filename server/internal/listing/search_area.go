@@ -1,6 +1,9 @@
 package listing
 
 import (
+	"fmt"
+	"strings"
+
 	"github.com/samber/lo"
 
 	"trocarta/server/internal/account"
@@ -9,33 +12,45 @@ import (
 
 var worldViewport = geo.NewViewport(-90, 90, -180, 180)
 
-// searchArea is the part of one region that lies in the viewport and in one grid cell.
+// searchArea is the rounded positions of one cell that lie in a region and in the viewport.
 type searchArea struct {
-	Cell         int     `json:"cell"`
-	South        float64 `json:"south"`
-	North        float64 `json:"north"`
-	West         float64 `json:"west"`
-	East         float64 `json:"east"`
-	CenterLat    float64 `json:"center_lat"`
-	CenterLng    float64 `json:"center_lng"`
-	RadiusMeters float64 `json:"radius_meters"`
+	Cell int `json:"cell"`
+	// PositionIDs is an int4multirange literal. PostgreSQL merges the ranges of overlapping regions.
+	PositionIDs string `json:"position_ids"`
 }
 
-// listSearchAreas never returns nil, because jsonb_to_recordset refuses a JSON null.
+// listSearchAreas returns at most one area for each cell. It never returns nil, because
+// jsonb_to_recordset refuses a JSON null.
 func listSearchAreas(regions []account.Region, viewport geo.Box) []searchArea {
-	areas := []searchArea{}
+	rangesByCell := map[int][]string{}
 	for _, region := range regions {
-		radiusMeters := float64(region.RadiusKm) * 1000
-		for _, box := range listOverlaps(geo.GetBoundingBox(region.Center, radiusMeters), viewport) {
-			for _, cell := range listCells(box) {
-				areas = append(areas, searchArea{
-					Cell: cell, South: box.South, North: box.North, West: box.West, East: box.East,
-					CenterLat: region.Center.Lat, CenterLng: region.Center.Lng, RadiusMeters: radiusMeters,
-				})
+		for _, segment := range listRowSegments(region, viewport) {
+			row := getNearestRow(segment.South)
+			firstColumn, lastColumn := getColumnRange(segment.West, segment.East)
+			for column := firstColumn; column <= lastColumn; {
+				endColumn := min(lastColumn+1, (column/positionsPerCell+1)*positionsPerCell)
+				cell := getCellAt(row, column)
+				rangesByCell[cell] = append(rangesByCell[cell], fmt.Sprintf("[%d,%d)", getPositionID(row, column), getPositionID(row, endColumn)))
+				column = endColumn
 			}
 		}
 	}
-	return areas
+	return lo.MapToSlice(rangesByCell, func(cell int, ranges []string) searchArea {
+		return searchArea{Cell: cell, PositionIDs: "{" + strings.Join(ranges, ",") + "}"}
+	})
+}
+
+// listRowSegments returns the part of each row of positions that lies in region and in viewport, as boxes of no height.
+func listRowSegments(region account.Region, viewport geo.Box) []geo.Box {
+	radiusMeters := float64(region.RadiusKm) * 1000
+	bounds := geo.GetBoundingBox(region.Center, radiusMeters)
+	var segments []geo.Box
+	for row := getNearestRow(bounds.South); row <= getNearestRow(bounds.North); row++ {
+		if chord, isCrossed := geo.GetChord(region.Center, radiusMeters, getRowLat(row)); isCrossed {
+			segments = append(segments, listOverlaps(chord, viewport)...)
+		}
+	}
+	return segments
 }
 
 // listOverlaps intersects two boxes, either of which can cross the antimeridian.

@@ -9,7 +9,7 @@ import (
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
-	"trocarta/server/internal/geo"
+	"trocarta/server/internal/database"
 	"trocarta/server/internal/listing"
 	"trocarta/server/internal/watchlist"
 )
@@ -29,7 +29,7 @@ const (
 const (
 	selectTheirListingsSQL = `
 SELECT DISTINCT ON (nearby.user_id, watch_items.catalog_card_id)
-	nearby.user_id AS collector_id, nearby.id AS listing_id, nearby.lat, nearby.lng
+	nearby.user_id AS collector_id, nearby.id AS listing_id, nearby.position_id
 FROM watch_items CROSS JOIN LATERAL (?) AS nearby
 WHERE watch_items.user_id = ?
 ORDER BY nearby.user_id, watch_items.catalog_card_id, nearby.created_at DESC, nearby.id`
@@ -44,7 +44,7 @@ JOIN (
 	SELECT id, game_id, name_key, catalog_card_id, created_at FROM listings
 	WHERE user_id = ? AND state = 'active' ORDER BY created_at DESC, id DESC LIMIT ?
 ) AS listings ON ` + watchlist.MatchesListingSQL + `
-WHERE users.id IN ? AND users.shares_watchlist_overlap AND users.pro_expires_at > ?
+WHERE users.id = ANY(?) AND users.shares_watchlist_overlap AND users.pro_expires_at > ?
 ORDER BY watch_items.user_id, watch_items.catalog_card_id, listings.created_at DESC, listings.id`
 )
 
@@ -59,7 +59,7 @@ type candidate struct {
 type listingRow struct {
 	CollectorID uuid.UUID
 	ListingID   uuid.UUID
-	Position    geo.Point `gorm:"embedded"`
+	PositionID  listing.PositionID
 }
 
 // listCandidates returns them in no order, without myListingIDs.
@@ -75,14 +75,14 @@ func listCandidates(db *gorm.DB, search *listing.Search) ([]*candidate, error) {
 	}
 	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectTheirListingsSQL, nearbyListings, viewerID))
 	return lo.MapToSlice(rowsByCollector, func(userID uuid.UUID, rows []listingRow) *candidate {
-		return &candidate{userID: userID, distanceMeters: search.GetDistanceMeters(rows[0].Position), theirListingIDs: getListingIDs(rows)}
+		return &candidate{userID: userID, distanceMeters: search.GetDistanceMeters(rows[0].PositionID.GetPoint()), theirListingIDs: getListingIDs(rows)}
 	}), err
 }
 
 // addOverlaps sets myListingIDs on each candidate.
 func addOverlaps(db *gorm.DB, viewerID uuid.UUID, candidates []*candidate, now time.Time) error {
 	collectorIDs := lo.Map(candidates, func(collector *candidate, _ int) uuid.UUID { return collector.userID })
-	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectMyListingsSQL, viewerID, maxOwnListingCount, collectorIDs, now))
+	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectMyListingsSQL, viewerID, maxOwnListingCount, database.NewArray(collectorIDs), now))
 	for _, collector := range candidates {
 		collector.myListingIDs = getListingIDs(rowsByCollector[collector.userID])
 	}

@@ -116,7 +116,7 @@ func (s *Service) buildDetails(ctx context.Context, search *listing.Search, item
 
 // countNearbyListings returns a count for each of the viewer's items in cardIDs, in one query.
 func countNearbyListings(db *gorm.DB, search *listing.Search, cardIDs []string) (map[string]int, error) {
-	nearbyListings, err := search.SelectListings(gorm.Expr(MatchesListingSQL), maxNearbyListingCount)
+	listingCount, err := search.SelectListingCount(gorm.Expr(MatchesListingSQL), maxNearbyListingCount)
 	if err != nil {
 		return nil, err
 	}
@@ -125,7 +125,7 @@ func countNearbyListings(db *gorm.DB, search *listing.Search, cardIDs []string) 
 		ListingCount  int
 	}
 	var rows []countRow
-	err = db.Raw(`SELECT catalog_card_id, (SELECT count(*) FROM (?) AS nearby) AS listing_count
-		FROM watch_items WHERE user_id = ? AND catalog_card_id IN ?`, nearbyListings, search.GetViewer().ID, cardIDs).Scan(&rows).Error
+	err = db.Raw(`SELECT catalog_card_id, (?) AS listing_count
+		FROM watch_items WHERE user_id = ? AND catalog_card_id = ANY(?)`, listingCount, search.GetViewer().ID, database.NewArray(cardIDs)).Scan(&rows).Error
 	return lo.SliceToMap(rows, func(row countRow) (string, int) { return row.CatalogCardID, row.ListingCount }), err
 }

@@ -4,19 +4,24 @@ import (
 	"encoding/base64"
 	"fmt"
 	"io"
+	"math/rand/v2"
 	"net"
 	"net/http"
 	"os"
 	"os/exec"
-	"path/filepath"
 	"time"
 
 	"github.com/shirou/gopsutil/v4/process"
 	"github.com/stretchr/testify/require"
 )
 
-// processStartTimeout covers building the search index of a full catalog on a loaded machine.
-const processStartTimeout = 2 * time.Minute
+const (
+	// processStartTimeout covers building the search index of a full catalog on a loaded machine.
+	processStartTimeout = 2 * time.Minute
+	reconnectInterval   = 200 * time.Millisecond
+	minProcessPort      = 20_000
+	processPortCount    = 10_000
+)
 
 // Process is a replica that runs the production binary. Its clients call that process, which uses
 // the system clock. App is still the parent server's, for seeding and reading the shared database.
@@ -38,10 +43,12 @@ func (s *Server) StartProcess(settings ...string) *Process {
 // StartProcessWithLogOutput is StartProcess with the log sent to logOutput, or to the null device if it is nil.
 func (s *Server) StartProcessWithLogOutput(logOutput io.Writer, settings ...string) *Process {
 	s.t.Helper()
-	executablePath := filepath.Join(s.t.TempDir(), "trocarta")
-	output, err := exec.CommandContext(s.t.Context(), "go", "build", "-buildvcs=false", "-o", executablePath, "trocarta/server/cmd/trocarta").CombinedOutput()
-	require.NoError(s.t, err, string(output))
-
+	executablePath := sharedExecutablePath
+	if executablePath == "" {
+		var err error
+		executablePath, err = buildExecutable(s.t.Context(), s.t.TempDir())
+		require.NoError(s.t, err)
+	}
 	port := s.FindFreePort()
 	server := *s
 	server.URL = fmt.Sprintf("http://127.0.0.1:%d", port)
@@ -51,12 +58,16 @@ func (s *Server) StartProcessWithLogOutput(logOutput io.Writer, settings ...stri
 	return replica
 }
 
-// FindFreePort returns a loopback TCP port on which nothing listens.
+// FindFreePort returns a loopback TCP port on which nothing listens. It is below the ephemeral range,
+// so the kernel gives it to no other test while a process starts or restarts.
 func (s *Server) FindFreePort() int {
-	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(s.t, err)
-	require.NoError(s.t, listener.Close())
-	return listener.Addr().(*net.TCPAddr).Port
+	var port int
+	require.Eventually(s.t, func() bool {
+		port = minProcessPort + rand.N(processPortCount)
+		listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", fmt.Sprint("127.0.0.1:", port))
+		return err == nil && listener.Close() == nil
+	}, eventTimeout, pollInterval, "no free port from %d", minProcessPort)
+	return port
 }
 
 func (s *Server) buildEnvironment(port int) []string {
@@ -119,4 +130,22 @@ func (p *Process) GetCPUTime() time.Duration {
 // SwitchReplica returns the same user as a client of another replica.
 func (u *User) SwitchReplica(replica *Server) *User {
 	return &User{Client: replica.NewClient(u.Token), ID: u.ID, Email: u.Email}
+}
+
+// ReconnectSocket is ConnectSocket with a client's retries, for a process that may not accept sockets yet.
+func (c *Client) ReconnectSocket() *Socket {
+	c.T.Helper()
+	timeout, ticks := time.After(eventTimeout), time.Tick(reconnectInterval)
+	for {
+		socket := c.OpenSocket()
+		require.NoError(c.T, socket.connection.SetReadDeadline(time.Now().Add(eventTimeout)))
+		if socket.readEvent().Name == "ready" {
+			return socket
+		}
+		select {
+		case <-timeout:
+			require.FailNow(c.T, "no socket received ready", "timeout: %s", eventTimeout)
+		case <-ticks:
+		}
+	}
 }

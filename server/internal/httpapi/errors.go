@@ -11,6 +11,7 @@ import (
 
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apperror"
+	"trocarta/server/internal/database"
 )
 
 var statusByKind = map[apperror.Kind]int{
@@ -57,7 +58,7 @@ func EncodeError(err error) api.APIError {
 	}
 }
 
-// toAppError also translates Echo's own errors. It returns nil for an unexpected error.
+// toAppError also translates Echo's own errors and database outages. It returns nil for an unexpected error.
 func toAppError(err error) *apperror.Error {
 	if appErr, ok := errors.AsType[*apperror.Error](err); ok {
 		return appErr
@@ -69,7 +70,9 @@ func toAppError(err error) *apperror.Error {
 		return apperror.TooLarge("the request body is over the route's size limit")
 	case http.StatusBadRequest, http.StatusUnsupportedMediaType:
 		return apperror.Invalid("", "a parameter or the body is malformed")
-	default:
-		return nil
 	}
+	if database.IsOutage(err) {
+		return apperror.Unavailable("a connection of the server failed")
+	}
+	return nil
 }

@@ -114,7 +114,7 @@ func ParsePrice(text string) (Cents, error) {
 	if !pricePattern.MatchString(text) {
 		return 0, fmt.Errorf("%q is not a non-negative decimal with at most 12 whole digits", text)
 	}
-	return Cents(decimal.RequireFromString(text).Round(2).Shift(2).IntPart()), nil
+	return convertToCents(decimal.RequireFromString(text)), nil
 }
 
 // Export writes one snapshot of every card as a catalog file, and returns the number of cards.

@@ -29,6 +29,8 @@ type Record struct {
 	FoilPriceUSD Cents
 	// PricedAt is required with a price.
 	PricedAt time.Time
+	// HasMalformedPrice means that a price is unknown because the provider's value was not an amount.
+	HasMalformedPrice bool
 	// Position locates the record in its source for error messages: a file's line number.
 	Position int
 }
@@ -59,6 +61,16 @@ const (
 
 func (record *Record) getID() string {
 	return cmp.Or(record.ID, record.GameID+"-"+record.ProviderID)
+}
+
+// baseSetMachampProviderID is number 8 of the Pokémon Base Set, which TCGplayer files under Deck Exclusives.
+const baseSetMachampProviderID = "42425"
+
+// correctSet moves a product that its provider files elsewhere to the set that is printed on the card.
+func (record *Record) correctSet() {
+	if record.GameID == GamePokemon && record.ProviderID == baseSetMachampProviderID {
+		record.SetCode, record.SetName = "BS", "Base Set"
+	}
 }
 
 // Validate returns the reason why SaveRecords would reject the record at the time now.

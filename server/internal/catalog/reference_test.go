@@ -78,16 +78,13 @@ func TestReferenceCatalog(t *testing.T) {
 	importReferenceCatalog(t, service, directory)
 
 	t.Run("adopts the starter cards", func(t *testing.T) {
-		// The provider files the Base Set's Machamp under a separate set of deck exclusives.
-		expectedUnadoptedIDs := []string{"pokemon-bs-8"}
-
 		var actualUnadoptedIDs []string
 		err := db.Table("catalog_cards").Where("provider_id IS NULL AND game_id <> 'lorcana'").Pluck("id", &actualUnadoptedIDs).Error
 
 		require.NoError(t, err)
-		assert.Equal(t, expectedUnadoptedIDs, actualUnadoptedIDs)
+		assert.Empty(t, actualUnadoptedIDs)
 		actualCardCount := len(listStoredIDs(t, db))
-		assert.Equal(t, referenceCardCount+len(expectedUnadoptedIDs), actualCardCount)
+		assert.Equal(t, referenceCardCount, actualCardCount)
 	})
 
 	t.Run("ranks the expected card in the top 5 for 99 percent of the queries", func(t *testing.T) {

@@ -65,3 +65,17 @@ func TestEnsureStarterCatalogDoesNotDuplicateImportedCard(t *testing.T) {
 	actual := searchCards(t, service, catalog.SearchQuery{GameID: catalog.GamePokemon, Text: "charizard 4/102"})
 	assert.Equal(t, []string{"pokemon-1"}, listCardIDs(actual))
 }
+
+func TestDeckExclusiveMachampAdoptsBaseSetCard(t *testing.T) {
+	t.Parallel()
+	service, _ := openService(t)
+	require.NoError(t, service.EnsureStarterCatalog(t.Context()))
+	record := buildProviderRecord("42425")
+	record.SetCode, record.SetName, record.Number, record.Name = "PR-1840", "Deck Exclusives", "008/102", "Machamp"
+
+	saveRecords(t, service, record)
+
+	actual := getCard(t, service, "pokemon-bs-8")
+	assert.NotEmpty(t, actual.Prices)
+	assert.Equal(t, "BS", actual.SetCode)
+}

@@ -92,6 +92,7 @@ func (service *Service) stageRecords(ctx context.Context, tx pgx.Tx, records ite
 			sourceErr = &RecordError{Position: record.Position, Cause: err}
 			return nil, sourceErr
 		}
+		record.correctSet()
 		return buildStagingRow(&record), nil
 	})
 	recordCount, err := tx.CopyFrom(ctx, pgx.Identifier{"staged_records"}, stagingColumns, source)
@@ -124,6 +125,10 @@ func convertEmptyToNil(text string) *string {
 func matchRecords(ctx context.Context, tx pgx.Tx) error {
 	if _, err := tx.Exec(ctx, matchRecordsSQL); err != nil {
 		return fmt.Errorf("match records to cards: %w", err)
+	}
+
+	if _, err := tx.Exec(ctx, matchLorcanaPromosSQL); err != nil {
+		return fmt.Errorf("match Lorcana promos to cards: %w", err)
 	}
 
 	var position int

@@ -51,6 +51,27 @@ SELECT record.*, coalesce(matches.card_id, record.id) AS card_id, matches.card_i
 FROM staged_records AS record LEFT JOIN matches USING (ordinal);
 ANALYZE matched_records (card_id, game_id, is_new)`
 
+// matchLorcanaPromosSQL pairs the remaining Lorcana promos by number and name alone. TCGplayer files
+// them in a few groups (DLPC, D23), and other sources under their printed sets (P1, P2). A pair is one
+// record and one card, of which one has a provider id; any further candidate makes it ambiguous.
+const matchLorcanaPromosSQL = `
+WITH candidates AS (
+    SELECT ordinal, NULL AS card_id, provider_id, set_code, printing_key, name_key
+    FROM matched_records WHERE game_id = 'lorcana' AND is_new
+    UNION ALL
+    SELECT NULL, id, provider_id, set_code, printing_key, name_key
+    FROM catalog_cards AS card
+    WHERE game_id = 'lorcana' AND NOT EXISTS (SELECT FROM matched_records WHERE card_id = card.id)
+), pairs AS (
+    SELECT max(ordinal) AS ordinal, max(card_id) AS card_id FROM candidates
+    -- Expansions (1, 2) and quests (Q1) have the same code in every source.
+    WHERE set_code !~* '^Q?[0-9]+$'
+    GROUP BY split_part(printing_key, '|', 2), name_key
+    HAVING count(ordinal) = 1 AND count(card_id) = 1 AND count(provider_id) = 1
+)
+UPDATE matched_records AS record SET card_id = pairs.card_id, is_new = false
+FROM pairs WHERE record.ordinal = pairs.ordinal`
+
 // findConflictSQL returns the first record that shares its card with an earlier record, or whose id
 // belongs to a card of another game or provider product.
 const findConflictSQL = `

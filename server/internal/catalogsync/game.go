@@ -26,6 +26,8 @@ type GameSummary struct {
 	SkippedRecordCount int
 	// FirstSkipReason is empty when no record was skipped.
 	FirstSkipReason string
+	// MalformedPriceCount counts the records that were written without one of their prices.
+	MalformedPriceCount int
 	catalog.WriteSummary
 }
 
@@ -89,6 +91,9 @@ func (service *Service) downloadRecords(
 			summary.SkippedRecordCount++
 			summary.FirstSkipReason = cmp.Or(summary.FirstSkipReason, fmt.Sprintf("providerId %q: %v", record.ProviderID, err))
 			continue
+		}
+		if record.HasMalformedPrice {
+			summary.MalformedPriceCount++
 		}
 		if err := destination.appendRecord(record); err != nil {
 			return summary, err

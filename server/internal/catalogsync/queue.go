@@ -82,6 +82,9 @@ func (service *Service) runGameJob(ctx context.Context, game GameSource, logger 
 	if summary.SkippedRecordCount > 0 {
 		logger.WarnContext(ctx, "invalid records skipped", "records", summary.SkippedRecordCount, "first", summary.FirstSkipReason)
 	}
+	if summary.MalformedPriceCount > 0 {
+		logger.WarnContext(ctx, "malformed prices skipped", "records", summary.MalformedPriceCount)
+	}
 	logger.InfoContext(ctx, "sync finished", "records", summary.RecordCount, "created_cards", summary.CreatedCardCount,
 		"updated_cards", summary.UpdatedCardCount, "changed_prices", summary.ChangedPriceCount)
 	return nil

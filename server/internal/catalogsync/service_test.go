@@ -79,6 +79,17 @@ func TestInvalidRecordIsSkipped(t *testing.T) {
 	assert.EqualValues(t, 2, actual.CreatedCardCount)
 }
 
+func TestRecordWithMalformedPriceIsWrittenAndCounted(t *testing.T) {
+	f := newFixture(t)
+	malformed := buildRecord("2", 0)
+	malformed.HasMalformedPrice = true
+
+	actual := f.syncMagic(buildSource(today, buildRecord("1", 150), malformed))
+
+	assert.Equal(t, 1, actual.MalformedPriceCount)
+	assert.EqualValues(t, 2, actual.CreatedCardCount)
+}
+
 func TestBuildTimeInFutureIsRejected(t *testing.T) {
 	f := newFixture(t)
 

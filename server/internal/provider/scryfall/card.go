@@ -2,7 +2,6 @@ package scryfall
 
 import (
 	"cmp"
-	"fmt"
 	"slices"
 	"strings"
 	"time"
@@ -21,7 +20,7 @@ type face struct {
 	} `json:"image_uris"`
 }
 
-// card is one line of a bulk file. A null price decodes as the empty string.
+// card is one line of a bulk file.
 type card struct {
 	face
 	ID          string   `json:"id"`
@@ -37,9 +36,9 @@ type card struct {
 	Games       []string `json:"games"`
 	Faces       []face   `json:"card_faces"`
 	Prices      struct {
-		Normal string `json:"usd"`
-		Foil   string `json:"usd_foil"`
-		Etched string `json:"usd_etched"`
+		Normal catalog.ProviderPrice `json:"usd"`
+		Foil   catalog.ProviderPrice `json:"usd_foil"`
+		Etched catalog.ProviderPrice `json:"usd_etched"`
 	} `json:"prices"`
 }
 
@@ -89,15 +88,12 @@ func (c *card) getImageURL() string {
 	return cmp.Or(c.ImageURLs.Normal, c.listNamedFaces()[0].ImageURLs.Normal)
 }
 
-func (c *card) buildRecord(pricedAt time.Time) (catalog.Record, error) {
-	price, priceErr := catalog.ParsePrice(c.Prices.Normal)
-	foilPrice, foilPriceErr := catalog.ParsePrice(cmp.Or(c.Prices.Foil, c.Prices.Etched))
-	if err := cmp.Or(priceErr, foilPriceErr); err != nil {
-		return catalog.Record{}, fmt.Errorf("prices of Scryfall card %s: %w", c.ID, err)
-	}
+func (c *card) buildRecord(pricedAt time.Time) catalog.Record {
+	price, foilPrice := c.Prices.Normal, cmp.Or(c.Prices.Foil, c.Prices.Etched)
 	return catalog.Record{
 		GameID: catalog.GameMagic, ProviderID: c.ID, SetCode: c.SetCode, SetName: c.SetName, Number: c.Number,
 		Name: c.getName(), NameEs: c.getSpanishName(), Rarity: c.Rarity, ImageURL: c.getImageURL(),
-		PriceUSD: price, FoilPriceUSD: foilPrice, PricedAt: pricedAt,
-	}, nil
+		PriceUSD: price.Cents, FoilPriceUSD: foilPrice.Cents, PricedAt: pricedAt,
+		HasMalformedPrice: price.IsMalformed || foilPrice.IsMalformed,
+	}
 }

@@ -35,10 +35,7 @@ func (client *Client) FetchRecords(ctx context.Context, _ string, builtAt time.T
 				yield(catalog.Record{}, err)
 				return
 			}
-			if !printing.isPaper() {
-				continue
-			}
-			if record, err := printing.buildRecord(builtAt); !yield(record, err) || err != nil {
+			if printing.isPaper() && !yield(printing.buildRecord(builtAt), nil) {
 				return
 			}
 		}

@@ -53,6 +53,14 @@ func TestEtchedPriceReplacesMissingFoilPrice(t *testing.T) {
 	assert.Equal(t, catalog.Cents(410), actual.FoilPriceUSD)
 }
 
+func TestMalformedPriceLosesOnlyThatPrice(t *testing.T) {
+	actual := fetchRecord(t, `"prices":{"usd":"N/A","usd_foil":"3.25"}`)
+
+	assert.Zero(t, actual.PriceUSD)
+	assert.Equal(t, catalog.Cents(325), actual.FoilPriceUSD)
+	assert.True(t, actual.HasMalformedPrice)
+}
+
 func TestDoubleFacedCardHasImageOfFront(t *testing.T) {
 	actual := fetchRecord(t, `"name":"Day // Night","card_faces":[{"name":"Day","image_uris":{"normal":"https://images.test/front.jpg"}},`+
 		`{"name":"Night","image_uris":{"normal":"https://images.test/back.jpg"}}]`)

@@ -12,24 +12,25 @@ type priceKey struct {
 }
 
 // priceTable holds the market prices of one group.
-type priceTable map[priceKey]catalog.Cents
+type priceTable map[priceKey]catalog.ProviderPrice
 
 func buildPriceTable(prices []price) priceTable {
 	table := make(priceTable, len(prices))
 	for _, price := range prices {
-		table[priceKey{price.ProductID, price.Subtype}] = catalog.Cents(price.MarketPrice.Shift(2).Round(0).IntPart())
+		table[priceKey{price.ProductID, price.Subtype}] = price.MarketPrice
 	}
 	return table
 }
 
-// findFirstPrice returns the product's price for the first of subtypes that has one, or else 0.
-func (table priceTable) findFirstPrice(productID int, subtypes []string) catalog.Cents {
+// findFirstPrice returns the product's price for the first of subtypes that has one. A malformed
+// price ends the search, because the next subtype's amount would replace the stored one.
+func (table priceTable) findFirstPrice(productID int, subtypes []string) catalog.ProviderPrice {
 	for _, subtype := range subtypes {
-		if cents := table[priceKey{productID, subtype}]; cents > 0 {
-			return cents
+		if price := table[priceKey{productID, subtype}]; price.Cents > 0 || price.IsMalformed {
+			return price
 		}
 	}
-	return 0
+	return catalog.ProviderPrice{}
 }
 
 // listUnknownSubtypes returns the distinct subtypes of prices that belong to neither finish.

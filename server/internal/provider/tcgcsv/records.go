@@ -94,16 +94,18 @@ func fetchOptionalResults[Result any](ctx context.Context, client *Client, path 
 
 func buildRecord(game game, set set, card *product, prices priceTable) catalog.Record {
 	number := card.getAttribute("Number")
+	normalPrice, foilPrice := prices.findFirstPrice(card.ID, game.normalSubtypes), prices.findFirstPrice(card.ID, game.foilSubtypes)
 	record := catalog.Record{
-		GameID:       game.id,
-		ProviderID:   strconv.Itoa(card.ID),
-		SetCode:      set.code,
-		SetName:      set.name,
-		Number:       number,
-		Name:         stripCardNumber(card.Name, number),
-		Rarity:       card.getAttribute("Rarity"),
-		PriceUSD:     prices.findFirstPrice(card.ID, game.normalSubtypes),
-		FoilPriceUSD: prices.findFirstPrice(card.ID, game.foilSubtypes),
+		GameID:            game.id,
+		ProviderID:        strconv.Itoa(card.ID),
+		SetCode:           set.code,
+		SetName:           set.name,
+		Number:            number,
+		Name:              stripCardNumber(card.Name, number),
+		Rarity:            card.getAttribute("Rarity"),
+		PriceUSD:          normalPrice.Cents,
+		FoilPriceUSD:      foilPrice.Cents,
+		HasMalformedPrice: normalPrice.IsMalformed || foilPrice.IsMalformed,
 	}
 	if card.ImageCount > 0 {
 		record.ImageURL = card.ImageURL

@@ -183,3 +183,19 @@ func TestFetchRecordsLogsUnknownPriceSubtype(t *testing.T) {
 	require.NoError(t, err)
 	assert.Contains(t, output.String(), "subtypes=[Etched]")
 }
+
+func TestMalformedPriceLosesOnlyThatPrice(t *testing.T) {
+	t.Parallel()
+	provider := startProvider(t, catalog.GamePokemon, groupFixture{
+		id: 1, products: []object{buildCard(1, "Onix", "9/12")},
+		prices: []object{buildPrice(1, "Normal", `"N/A"`), buildPrice(1, "1st Edition", "90"), buildPrice(1, "Holofoil", "3.25")},
+	})
+
+	actual, err := provider.fetchRecords(t)
+
+	require.NoError(t, err)
+	require.Len(t, actual, 1)
+	assert.Zero(t, actual[0].PriceUSD)
+	assert.Equal(t, catalog.Cents(325), actual[0].FoilPriceUSD)
+	assert.True(t, actual[0].HasMalformedPrice)
+}

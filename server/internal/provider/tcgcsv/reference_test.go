@@ -106,11 +106,11 @@ func TestReferenceBuild(t *testing.T) {
 		}
 	})
 
-	t.Run("adopts the starter cards except Machamp", func(t *testing.T) {
+	t.Run("adopts the starter cards", func(t *testing.T) {
 		var actual []string
 		query := db.Table("catalog_cards").Where("provider_id IS NULL AND game_id NOT IN (?, ?)", catalog.GameMagic, catalog.GameLorcana)
 		require.NoError(t, query.Pluck("name", &actual).Error)
-		assert.Equal(t, []string{"Machamp"}, actual)
+		assert.Empty(t, actual)
 	})
 
 	t.Run("makes a new card and its price searchable", func(t *testing.T) {

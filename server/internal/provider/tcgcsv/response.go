@@ -3,7 +3,7 @@ package tcgcsv
 import (
 	"strings"
 
-	"github.com/shopspring/decimal"
+	"trocarta/server/internal/catalog"
 )
 
 // envelope wraps every JSON file.
@@ -49,6 +49,6 @@ func (product *product) getAttribute(name string) string {
 type price struct {
 	ProductID int    `json:"productId"`
 	Subtype   string `json:"subTypeName"`
-	// MarketPrice is in USD. It decodes null, a product without recent sales, as zero.
-	MarketPrice decimal.Decimal `json:"marketPrice"`
+	// MarketPrice is null for a product without recent sales.
+	MarketPrice catalog.ProviderPrice `json:"marketPrice"`
 }

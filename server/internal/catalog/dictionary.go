@@ -35,7 +35,7 @@ func (builder dictionaryBuilder) buildDictionary() dictionary {
 		postingCount += len(postings)
 	}
 	result := dictionary{
-		terms:       slices.Sorted(maps.Keys(builder)),
+		terms:       packStrings(slices.Sorted(maps.Keys(builder))),
 		termIndexes: make(map[string]int32, len(builder)),
 		offsets:     make([]int32, 1, len(builder)+1),
 		postings:    make([]int32, 0, postingCount),
@@ -54,55 +54,32 @@ func (d *dictionary) findExact(term string) []int32 {
 	if !isKnown {
 		return nil
 	}
-	return d.postings[d.offsets[termIndex]:d.offsets[termIndex+1]]
+	return d.getPostings(int(termIndex))
 }
 
 // findPrefix returns the postings of all terms that start with prefix, unordered and with repeats.
 func (d *dictionary) findPrefix(prefix string) []int32 {
-	start, _ := slices.BinarySearch(d.terms, prefix)
-	termCount := sort.Search(len(d.terms)-start, func(offset int) bool {
-		return !strings.HasPrefix(d.terms[start+offset], prefix)
-	})
-	return d.postings[d.offsets[start]:d.offsets[start+termCount]]
+	start, end := d.findPrefixRange(prefix)
+	return d.postings[d.offsets[start]:d.offsets[end]]
 }
 
-const (
-	minTypoTermLength = 4
-	typoAlphabet      = "abcdefghijklmnopqrstuvwxyz0123456789"
-)
+// findPrefixRange returns the bounds within terms of those that start with prefix.
+func (d *dictionary) findPrefixRange(prefix string) (start, end int) {
+	start, _ = slices.BinarySearch(d.terms, prefix)
+	return start, start + sort.Search(len(d.terms)-start, func(offset int) bool {
+		return !strings.HasPrefix(d.terms[start+offset], prefix)
+	})
+}
 
-// addTypoMatches adds to matches the cards of each term that is one deletion, transposition,
-// substitution or insertion away from term. A term shorter than minTypoTermLength adds none.
-func (d *dictionary) addTypoMatches(matches bitset, term string) {
-	if len(term) < minTypoTermLength {
-		return
-	}
-	variant := make([]byte, 0, len(term)+1)
-	addVariant := func() {
-		// Indexing the map with the conversion itself does not allocate.
-		if termIndex, isKnown := d.termIndexes[string(variant)]; isKnown {
-			matches.addAll(d.postings[d.offsets[termIndex]:d.offsets[termIndex+1]])
-		}
-	}
-	addEachLetter := func(head, tail string) {
-		variant = append(append(append(variant[:0], head...), 0), tail...)
-		for _, letter := range []byte(typoAlphabet) {
-			variant[len(head)] = letter
-			addVariant()
-		}
-	}
+func (d *dictionary) getPostings(termIndex int) []int32 {
+	return d.postings[d.offsets[termIndex]:d.offsets[termIndex+1]]
+}
 
-	for position := range len(term) + 1 {
-		head, tail := term[:position], term[position:]
-		addEachLetter(head, tail)
-		if len(tail) >= 1 {
-			addEachLetter(head, tail[1:])
-			variant = append(append(variant[:0], head...), tail[1:]...)
-			addVariant()
-		}
-		if len(tail) >= 2 {
-			variant = append(append(append(variant[:0], head...), tail[1], tail[0]), tail[2:]...)
-			addVariant()
-		}
+// packStrings moves texts into one allocation, so that a scan in their order reads memory sequentially.
+func packStrings(texts []string) []string {
+	packed := strings.Join(texts, "")
+	for index, text := range texts {
+		texts[index], packed = packed[:len(text)], packed[len(text):]
 	}
+	return texts
 }

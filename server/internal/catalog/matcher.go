@@ -56,7 +56,7 @@ func (m *matcher) matchLiterally() {
 	m.collectAllWords(false)
 }
 
-// matchWithTypos collects the names one edit away, then all words with one edit allowed in each.
+// matchWithTypos collects the names one edit away, then all words with one edit allowed in a word.
 func (m *matcher) matchWithTypos() {
 	key := strings.Join(m.request.words, "")
 	if len(key) < minTypoTermLength {
@@ -91,22 +91,27 @@ func (m *matcher) collectNameAndNumber(key string) {
 	}
 }
 
+// collectAllWords with allowsTypos corrects the words that no card has, or every word if there is none.
 func (m *matcher) collectAllWords(allowsTypos bool) {
 	if m.isFull() {
 		return
 	}
 	words := m.request.words
+	postingsByWord, hasUnknownWord := make([][]int32, len(words)), false
+	for position := range words {
+		postingsByWord[position] = m.findWordPostings(position)
+		hasUnknownWord = hasUnknownWord || len(postingsByWord[position]) == 0
+	}
+	if hasUnknownWord && !allowsTypos {
+		return
+	}
 	for position, word := range words {
 		if slices.Contains(words[:position], word) {
 			continue
 		}
 		clear(m.operand)
-		if position == len(words)-1 {
-			m.operand.addAll(m.index.words.findPrefix(word))
-		} else {
-			m.operand.addAll(m.index.words.findExact(word))
-		}
-		if allowsTypos {
+		m.operand.addAll(postingsByWord[position])
+		if allowsTypos && (!hasUnknownWord || len(postingsByWord[position]) == 0) {
 			m.index.words.addTypoMatches(m.operand, word)
 		}
 		if position == 0 {
@@ -116,6 +121,14 @@ func (m *matcher) collectAllWords(allowsTypos bool) {
 		}
 	}
 	m.collectTier()
+}
+
+// findWordPostings looks up the request's word at position, and the last word as a prefix.
+func (m *matcher) findWordPostings(position int) []int32 {
+	if position == len(m.request.words)-1 {
+		return m.index.words.findPrefix(m.request.words[position])
+	}
+	return m.index.words.findExact(m.request.words[position])
 }
 
 func (m *matcher) collectTier() {

@@ -23,6 +23,8 @@ func loadOperations() (operationTable, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}
+	// requireSession enforces the default requirement. The validator's own check would buffer every body.
+	spec.Security = nil
 	toEchoPath := strings.NewReplacer("{", ":", "}", "")
 	operations := operationTable{}
 	for path, pathItem := range spec.Paths.Map() {

@@ -15,7 +15,9 @@ import (
 	"trocarta/server/internal/apperror"
 )
 
-var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateUUID))
+var uuidFormatOption = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+	"uuid": openapi3.NewCallbackValidator(validateUUID),
+})
 
 // ValidateValue checks a decoded JSON value that did not arrive by HTTP, such as a socket payload.
 func ValidateValue(schema *openapi3.Schema, jsonValue any) error {

@@ -26,6 +26,10 @@ func NewLogger(output io.Writer, level slog.Level) *slog.Logger {
 }
 
 func redactAttribute(_ []string, attribute slog.Attr) slog.Attr {
+	// Value.Any allocates for the other kinds, none of which is an error.
+	if attribute.Value.Kind() != slog.KindAny {
+		return attribute
+	}
 	if err, isError := attribute.Value.Any().(error); isError {
 		return slog.String(attribute.Key, redactError(err))
 	}

@@ -13,6 +13,7 @@ import (
 	"trocarta/server/internal/app"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/logging"
+	"trocarta/server/internal/memory"
 	"trocarta/server/internal/notification"
 	"trocarta/server/internal/provider/smtp"
 )
@@ -64,5 +65,6 @@ func runServer(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	go memory.ReleaseWhenIdle(ctx)
 	return errors.Join(server.ListenAndServe(ctx, net.JoinHostPort(config.Host, config.Port)), server.Close())
 }

@@ -80,7 +80,7 @@ func GetUsers(db *gorm.DB, userIDs ...uuid.UUID) (map[uuid.UUID]*User, error) {
 		return usersByID, nil
 	}
 	var users []*User
-	if err := db.Where("id = ANY(?)", database.NewArray(userIDs)).Find(&users).Error; err != nil {
+	if err := db.Where("id = ANY(?)", database.NewUUIDArray(userIDs)).Find(&users).Error; err != nil {
 		return nil, err
 	}
 	for _, user := range users {

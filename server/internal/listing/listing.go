@@ -91,7 +91,7 @@ func (l *Listing) alignWithCard(card *collection.OwnedCard) {
 // GetListings returns the listings of any user by id, closed ones included. An unknown id is absent.
 func GetListings(db *gorm.DB, listingIDs []uuid.UUID) (map[uuid.UUID]*Listing, error) {
 	var listings []*Listing
-	err := db.Where("id = ANY(?)", database.NewArray(listingIDs)).Find(&listings).Error
+	err := db.Where("id = ANY(?)", database.NewUUIDArray(listingIDs)).Find(&listings).Error
 	return lo.KeyBy(listings, func(listing *Listing) uuid.UUID { return listing.ID }), err
 }
 

@@ -61,7 +61,7 @@ func hasNameQuery(nameQuery string) bool { return strings.TrimSpace(nameQuery) !
 // filterByNameKeys tests each row against a hash table of nameKeys, which can be thousands. CASE keeps the
 // planner from estimating each of them or from making the test a join.
 func filterByNameKeys(query *gorm.DB, nameKeys []string) *gorm.DB {
-	return query.Where("CASE WHEN name_key IN (SELECT unnest(?::text[])) THEN true END", database.NewArray(nameKeys))
+	return query.Where("CASE WHEN name_key IN (SELECT unnest((SELECT ?::text[]))) THEN true END", database.NewArray(nameKeys))
 }
 
 func (s *Service) listNewestFirst(ctx context.Context, viewer *viewer, query *gorm.DB, cursor *string) (database.Page[Detail], error) {

@@ -21,7 +21,7 @@ type listingPhoto struct {
 // getPhotoKeys returns each listing's photos in display order. A closed or removed listing has none.
 func getPhotoKeys(db *gorm.DB, listingIDs ...uuid.UUID) (map[uuid.UUID][]uuid.UUID, error) {
 	var rows []listingPhoto
-	err := db.Table("open_listing_photos").Where("listing_id = ANY(?)", database.NewArray(listingIDs)).Order("sort_index").Find(&rows).Error
+	err := db.Table("open_listing_photos").Where("listing_id = ANY(?)", database.NewUUIDArray(listingIDs)).Order("sort_index").Find(&rows).Error
 	return lo.GroupByMap(rows, func(row listingPhoto) (uuid.UUID, uuid.UUID) { return row.ListingID, row.PhotoID }), err
 }
 

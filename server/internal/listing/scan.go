@@ -12,6 +12,8 @@ import (
 	"trocarta/server/internal/database"
 )
 
+// The statements read parameters through subqueries, as in (SELECT ?::text), which hides their values from the
+// planner. PostgreSQL then reuses one plan, instead of planning each execution for longer than it runs.
 const (
 	exploreOrder = "boosted DESC, created_at DESC, id DESC"
 
@@ -36,7 +38,7 @@ AND NOT EXISTS (SELECT FROM unnest(area.position_ids) AS position_range CROSS JO
 
 	cellScanSQL = "SELECT candidate.* FROM " + areasSQL + " CROSS JOIN LATERAL (?) AS candidate"
 
-	nameScanSQL = "SELECT candidate.* FROM " + areasSQL + " CROSS JOIN unnest(?::text[]) AS searched(name_key) CROSS JOIN LATERAL (?) AS candidate"
+	nameScanSQL = "SELECT candidate.* FROM " + areasSQL + " CROSS JOIN unnest((SELECT ?::text[])) AS searched(name_key) CROSS JOIN LATERAL (?) AS candidate"
 
 	// adaptiveScanSQL runs one of its two branches for each area. OFFSET 0 keeps the planner from
 	// flattening a subquery, which would repeat isSparseSQL or read the ranges without their index.
@@ -49,7 +51,7 @@ CROSS JOIN LATERAL (
 ) AS candidate`
 
 	// maxProbedNameCount is the most names that get an index probe each. More are frequent enough to filter a scan by.
-	maxProbedNameCount = 150
+	maxProbedNameCount = 500
 )
 
 // selectCandidates builds a subquery that holds, in no order, at least the first maxCount listings that viewer
@@ -90,17 +92,23 @@ func (s *Service) selectFilteredListings(viewer *viewer, query ExploreQuery) (*g
 	if err != nil {
 		return nil, err
 	}
-	hiddenUserIDs := database.NewArray(append([]uuid.UUID{viewer.ID}, viewer.separatedUserIDs...))
-	filters := map[string]any{"game_id": query.GameID, "condition": query.Condition, "finish": query.Finish, "set_code": query.SetCode}
+	hiddenUserIDs := database.NewUUIDArray(append([]uuid.UUID{viewer.ID}, viewer.separatedUserIDs...))
 	listings := s.db.Table("listings").Select("boosted, created_at, id, position_id, user_id").
 		Where("state = 'active'").
-		Where("user_id NOT IN (SELECT unnest(?::uuid[]) UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL)", hiddenUserIDs).
-		Where(lo.OmitByValues(filters, []any{""}))
+		Where("user_id NOT IN (SELECT unnest((SELECT ?::uuid[])) UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL)", hiddenUserIDs)
+	for _, filter := range []struct{ column, value string }{
+		{"game_id", query.GameID}, {"condition", query.Condition}, {"finish", query.Finish}, {"set_code", query.SetCode},
+	} {
+		if filter.value != "" {
+			listings = listings.Where(filter.column+" = (SELECT ?::text)", filter.value)
+		}
+	}
 	if query.predicate != nil {
 		listings = listings.Where(query.predicate)
 	}
 	if lastKey != nil {
-		listings = listings.Where("(boosted, created_at, id) < (?, ?, ?)", lastKey.Boosted, lastKey.CreatedAt, lastKey.ID)
+		listings = listings.Where("(boosted, created_at, id) < ((SELECT ?::boolean), (SELECT ?::timestamptz), (SELECT ?::uuid))",
+			lastKey.Boosted, lastKey.CreatedAt, lastKey.ID)
 	}
 	return listings, nil
 }

@@ -82,7 +82,7 @@ func listCandidates(db *gorm.DB, search *listing.Search) ([]*candidate, error) {
 // addOverlaps sets myListingIDs on each candidate.
 func addOverlaps(db *gorm.DB, viewerID uuid.UUID, candidates []*candidate, now time.Time) error {
 	collectorIDs := lo.Map(candidates, func(collector *candidate, _ int) uuid.UUID { return collector.userID })
-	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectMyListingsSQL, viewerID, maxOwnListingCount, database.NewArray(collectorIDs), now))
+	rowsByCollector, err := fetchRowsByCollector(db.Raw(selectMyListingsSQL, viewerID, maxOwnListingCount, database.NewUUIDArray(collectorIDs), now))
 	for _, collector := range candidates {
 		collector.myListingIDs = getListingIDs(rowsByCollector[collector.userID])
 	}

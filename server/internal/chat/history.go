@@ -54,12 +54,3 @@ func (s *Service) ListMessages(ctx context.Context, userID, channelID uuid.UUID,
 	}
 	return page, nil
 }
-
-// GetMessage does not check membership. It serves the delivery of an event, which names its recipients.
-func (s *Service) GetMessage(ctx context.Context, messageID uuid.UUID) (*Message, error) {
-	row, err := database.TakeRow[StoredMessage](s.db.WithContext(ctx).Where("id = ?", messageID), "message")
-	if err != nil {
-		return nil, err
-	}
-	return s.decryptMessage(*row)
-}

@@ -111,12 +111,15 @@ func (s *Service) appendMessage(tx *database.Tx, channel *Channel, message *Stor
 	if err := tx.Model(channel).Update("last_sequence", message.Sequence).Error; err != nil {
 		return err
 	}
-	s.publisher.PublishAfterCommit(tx, events.Event{
-		Kind:         events.KindMessageCreated,
-		RecipientIDs: []uuid.UUID{channel.FirstMemberID, channel.SecondMemberID},
-		SubjectID:    message.ID,
-	})
-	return tx.Create(message).Error
+	if err := tx.Create(message).Error; err != nil {
+		return err
+	}
+	event, err := NewMessageEvent(*message, channel.FirstMemberID, channel.SecondMemberID)
+	if err != nil {
+		return err
+	}
+	s.publisher.PublishAfterCommit(tx, event)
+	return nil
 }
 
 func (s *Service) notifyRecipient(tx *database.Tx, channel *Channel, senderID uuid.UUID) error {

@@ -1,5 +1,5 @@
 // Package events tells every replica about a committed change, through PostgreSQL's NOTIFY.
-// An event carries ids and is only a hint: the database is the truth.
+// An event is only a hint: the database is the truth.
 package events
 
 import (
@@ -36,6 +36,8 @@ type Event struct {
 	Kind         Kind        `json:"kind"`
 	RecipientIDs []uuid.UUID `json:"recipientIds"`
 	SubjectID    uuid.UUID   `json:"subjectId"`
+	// Row is a copy of a subject that does not change, which saves each replica a query. It holds no plaintext.
+	Row json.RawMessage `json:"row,omitempty"`
 }
 
 type Publisher struct {

@@ -10,6 +10,8 @@ import (
 
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apitest"
+	"trocarta/server/internal/chat"
+	"trocarta/server/internal/events"
 )
 
 func TestMessageReachesOtherPartyOnAnotherReplica(t *testing.T) {
@@ -65,10 +67,27 @@ func TestMessageHoldsOneThousandCodePoints(t *testing.T) {
 	t.Parallel()
 	fixture := apitest.NewTradeFixture(t)
 	expected := strings.Repeat("🃏", 1000)
+	recipient := fixture.Owner.ConnectSocket()
 
-	actual := fixture.Proposer.ConnectSocket().SendMessage(fixture.CreateProposedTrade().ChatChannelID, expected)
+	fixture.Proposer.ConnectSocket().SendMessage(fixture.CreateProposedTrade().ChatChannelID, expected)
 
-	assert.Equal(t, expected, actual.Text)
+	assert.Equal(t, expected, waitForTextMessage(recipient).Text)
+}
+
+func TestStalledNotificationDoesNotDelayMessage(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	recipient := fixture.Owner.ConnectSocket()
+	tx := fixture.Server.App.DB.Begin()
+	defer tx.Rollback()
+	require.NoError(t, tx.Exec("LOCK TABLE notifications").Error)
+	messageEvent, err := chat.NewMessageEvent(chat.StoredMessage{ID: uuid.New(), Kind: chat.KindProposed}, fixture.Owner.ID)
+	require.NoError(t, err)
+
+	fixture.Server.App.Realtime.HandleEvent(t.Context(), events.Event{Kind: events.KindNotificationsCreated, RecipientIDs: messageEvent.RecipientIDs})
+	fixture.Server.App.Realtime.HandleEvent(t.Context(), messageEvent)
+
+	assert.Equal(t, messageEvent.SubjectID, apitest.WaitForPayload[api.Message](recipient, "message:new").ID)
 }
 
 func TestPropertyInAnotherCaseDoesNotReplaceValidatedOne(t *testing.T) {

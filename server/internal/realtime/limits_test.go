@@ -16,7 +16,7 @@ import (
 
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apitest"
-	"trocarta/server/internal/events"
+	"trocarta/server/internal/chat"
 	"trocarta/server/internal/realtime"
 )
 
@@ -173,7 +173,10 @@ func emitUntilDropped(t *testing.T, fixture *apitest.TradeFixture, message api.M
 	t.Helper()
 	const batchSize = 100
 	server := fixture.Server.App.Realtime
-	event := events.Event{Kind: events.KindMessageCreated, RecipientIDs: []uuid.UUID{fixture.Owner.ID}, SubjectID: message.ID}
+	var stored chat.StoredMessage
+	require.NoError(t, fixture.Server.App.DB.Take(&stored, "id = ?", message.ID).Error)
+	event, err := chat.NewMessageEvent(stored, fixture.Owner.ID)
+	require.NoError(t, err)
 	initialCount := server.CountConnections()
 	for eventCount := 0; server.CountConnections() == initialCount; eventCount += batchSize {
 		require.Less(t, eventCount, maxStalledEventCount, "the socket is still open")

@@ -14,6 +14,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/labstack/echo/v5/middleware"
 	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/queue"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"trocarta/server/internal/api"
@@ -65,9 +66,10 @@ type Server struct {
 	io      *socket.Server
 	handler http.Handler
 	// payloadSchemas is keyed by event name.
-	payloadSchemas   openapi3.Schemas
-	userEventLimiter *middleware.RateLimiterMemoryStore
-	isListening      atomic.Bool
+	payloadSchemas    openapi3.Schemas
+	userEventLimiter  *middleware.RateLimiterMemoryStore
+	notificationQueue *queue.Queue
+	isListening       atomic.Bool
 }
 
 func NewServer(config Config) (*Server, error) {
@@ -75,7 +77,12 @@ func NewServer(config Config) (*Server, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}
-	server := &Server{config: config, payloadSchemas: spec.Components.Schemas["SocketEvents"].Value.Properties, userEventLimiter: newUserEventLimiter()}
+	server := &Server{
+		config:            config,
+		payloadSchemas:    spec.Components.Schemas["SocketEvents"].Value.Properties,
+		userEventLimiter:  newUserEventLimiter(),
+		notificationQueue: queue.New(),
+	}
 
 	options := socket.DefaultServerOptions()
 	options.SetTransports(types.NewSet(socket.WebSocket))

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"trocarta/server/internal/api"
@@ -14,6 +15,10 @@ import (
 )
 
 func getUserRoom(userID uuid.UUID) socket.Room { return socket.Room("user:" + userID.String()) }
+
+func getUserRooms(userIDs []uuid.UUID) []socket.Room {
+	return lo.Map(userIDs, func(userID uuid.UUID, _ int) socket.Room { return getUserRoom(userID) })
+}
 
 func getSessionRoom(sessionID uuid.UUID) socket.Room {
 	return socket.Room("session:" + sessionID.String())

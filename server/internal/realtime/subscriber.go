@@ -13,6 +13,9 @@ import (
 	"trocarta/server/internal/httpapi"
 )
 
+// maxQueuedNotificationCount is in events. It is reached only when the database stalls.
+const maxQueuedNotificationCount = 5000
+
 // IsListening reports whether events arrive, without which the server accepts no socket.
 func (s *Server) IsListening() bool { return s.isListening.Load() }
 
@@ -26,21 +29,37 @@ func (s *Server) SetListening(isListening bool) {
 	}
 }
 
-// HandleEvent reads the database only when a recipient has a socket on this replica. When delivery fails,
-// it drops the recipients' sockets, which makes them refetch.
+// HandleEvent reads the database only when a recipient has a socket on this replica. Notifications have a
+// queue of their own, so that their queries do not delay chat messages.
 func (s *Server) HandleEvent(ctx context.Context, event events.Event) {
 	if !slices.ContainsFunc(event.RecipientIDs, s.hasSocket) {
 		return
 	}
-	userRooms := lo.Map(event.RecipientIDs, func(userID uuid.UUID, _ int) socket.Room { return getUserRoom(userID) })
+	switch {
+	case event.Kind != events.KindNotificationsCreated:
+		s.deliverOrDrop(ctx, event)
+	case s.notificationQueue.Size() < maxQueuedNotificationCount:
+		s.notificationQueue.Enqueue(func() { s.deliverOrDrop(ctx, event) })
+	default:
+		s.dropUserSockets(event.RecipientIDs)
+	}
+}
+
+func (s *Server) deliverOrDrop(ctx context.Context, event events.Event) {
 	operationCtx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
-	if err := s.deliverEvent(operationCtx, event, s.io.To(userRooms...)); err != nil && ctx.Err() == nil {
+	if err := s.deliverEvent(operationCtx, event, s.io.To(getUserRooms(event.RecipientIDs)...)); err != nil && ctx.Err() == nil {
 		s.config.Logger.ErrorContext(ctx, "deliver event", "kind", event.Kind, "error", err)
-		for _, client := range s.io.Sockets().Sockets().Values() {
-			if slices.ContainsFunc(userRooms, client.Rooms().Has) {
-				dropConnection(client.Conn())
-			}
+		s.dropUserSockets(event.RecipientIDs)
+	}
+}
+
+// dropUserSockets makes the users' clients reconnect and refetch what they missed.
+func (s *Server) dropUserSockets(userIDs []uuid.UUID) {
+	userRooms := getUserRooms(userIDs)
+	for _, client := range s.io.Sockets().Sockets().Values() {
+		if slices.ContainsFunc(userRooms, client.Rooms().Has) {
+			dropConnection(client.Conn())
 		}
 	}
 }
@@ -48,7 +67,7 @@ func (s *Server) HandleEvent(ctx context.Context, event events.Event) {
 func (s *Server) deliverEvent(ctx context.Context, event events.Event, recipients *socket.BroadcastOperator) error {
 	switch event.Kind {
 	case events.KindMessageCreated:
-		message, err := s.config.Chats.GetMessage(ctx, event.SubjectID)
+		message, err := s.config.Chats.DecodeMessageEvent(event)
 		if err != nil {
 			return err
 		}

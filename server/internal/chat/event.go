@@ -1,0 +1,24 @@
+package chat
+
+import (
+	"encoding/json"
+
+	"github.com/google/uuid"
+
+	"trocarta/server/internal/events"
+)
+
+// NewMessageEvent carries the stored row. With the longest text it takes under 6,000 of NOTIFY's 8,000 bytes.
+func NewMessageEvent(message StoredMessage, recipientIDs ...uuid.UUID) (events.Event, error) {
+	row, err := json.Marshal(message)
+	return events.Event{Kind: events.KindMessageCreated, RecipientIDs: recipientIDs, SubjectID: message.ID, Row: row}, err
+}
+
+// DecodeMessageEvent returns the message of an event from NewMessageEvent.
+func (s *Service) DecodeMessageEvent(event events.Event) (*Message, error) {
+	var stored StoredMessage
+	if err := json.Unmarshal(event.Row, &stored); err != nil {
+		return nil, err
+	}
+	return s.decryptMessage(stored)
+}

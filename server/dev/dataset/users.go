@@ -14,7 +14,7 @@ import (
 
 // Users come in groups of 10 consecutive indexes, who live in one city and trade with each other.
 const (
-	groupSize = 10
+	GroupSize = 10
 	// Each 5th user is Pro. The last user of each 20th group is suspended.
 	proUserInterval, suspendedUserInterval = 5, 200
 	unlistedCardCount                      = 10
@@ -47,13 +47,13 @@ var (
 		DenseCity, DenseCity, madrid, DenseCity, bogota, DenseCity, madrid, SparseCity, DenseCity, lima,
 		DenseCity, madrid, DenseCity, bogota, DenseCity, madrid, DenseCity, bogota, DenseCity, lima,
 	}
-	listingCounts = [groupSize]int{4, 4, 6, 8, 10, 20, 12, 16, 30, 90}
+	listingCounts = [GroupSize]int{4, 4, 6, 8, 10, 20, 12, 16, 30, 90}
 )
 
 // GetEmail returns the address with which the user at userIndex signs in.
 func GetEmail(userIndex int) string { return fmt.Sprintf("user%d@example.com", userIndex) }
 
-func GetCity(userIndex int) City { return groupCities[userIndex/groupSize%len(groupCities)] }
+func GetCity(userIndex int) City { return groupCities[userIndex/GroupSize%len(groupCities)] }
 
 func IsPro(userIndex int) bool { return userIndex%proUserInterval == 0 }
 
@@ -68,7 +68,7 @@ func (s Size) getCardCount(userIndex int) int {
 	case LargestCollectorIndex:
 		return s.LargestCollectorRowCount
 	default:
-		return listingCounts[userIndex%groupSize] + unlistedCardCount
+		return listingCounts[userIndex%GroupSize] + unlistedCardCount
 	}
 }
 
@@ -100,7 +100,7 @@ func copySeeds(ctx context.Context, tx pgx.Tx, size Size) error {
 		}.Round()
 		return []any{
 			index, cipher.HashText(email), []byte(cipher.EncryptText(email)), city.Name, city.Currency, position.Lat, position.Lng,
-			listing.GetCell(position), IsPro(index), IsSuspended(index), size.getCardCount(index), listingCounts[index%groupSize],
+			listing.GetCell(position), IsPro(index), IsSuspended(index), size.getCardCount(index), listingCounts[index%GroupSize],
 		}, nil
 	}))
 	return err

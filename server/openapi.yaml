@@ -648,6 +648,15 @@ paths:
           content: {application/json: {schema: {$ref: '#/components/schemas/Rating'}}}
         default: {$ref: '#/components/responses/Error'}
 
+  /unread-messages:
+    get:
+      operationId: getUnreadMessageCount
+      tags: [Trades]
+      responses:
+        '200':
+          description: The sum of `unreadCount` over all of the user's trades.
+          content: {application/json: {schema: {$ref: '#/components/schemas/UnreadCount'}}}
+        default: {$ref: '#/components/responses/Error'}
   /chats/{id}:
     parameters: [{$ref: '#/components/parameters/Id'}]
     get:
@@ -750,6 +759,23 @@ paths:
         '200':
           description: The matching listings in the user's regions.
           content: {application/json: {schema: {$ref: '#/components/schemas/ListingPage'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /watched-printings:
+    get:
+      operationId: listWatchedPrintings
+      tags: [Watchlist]
+      description: |
+        Needs Pro.
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          description: Up to 200 catalog card ids, comma-separated.
+          schema: {type: string, minLength: 1, maxLength: 16000}
+      responses:
+        '200':
+          description: Those of the printings that a watch item matches.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WatchedPrintingPage'}}}
         default: {$ref: '#/components/responses/Error'}
   /matches:
     get:
@@ -1807,6 +1833,17 @@ components:
       required: [item]
       properties:
         item: {nullable: true, allOf: [{$ref: '#/components/schemas/WatchItem'}]}
+    WatchedPrinting:
+      type: object
+      required: [catalogCardId, item]
+      properties:
+        catalogCardId: {$ref: '#/components/schemas/CatalogCardId'}
+        item: {$ref: '#/components/schemas/WatchItem'}
+    WatchedPrintingPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/WatchedPrinting'}}
     Match:
       type: object
       required: [user, distanceKm, theirListings, myListings]

@@ -43,6 +43,7 @@ async function prepareServices({
   api.respondByDefault('GET /collection', buildCollectionDelta());
   api.respondByDefault('GET /collection/prices', buildCollectionPrices());
   api.respondByDefault('GET /trades', buildPage([]));
+  api.respondByDefault('GET /unread-messages', {unreadCount: 0});
   if (user !== null) {
     api.respondByDefault('GET /me', user);
     await services.tokenStorage.setToken(buildToken(user.id));

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {
   generatedApi,
-  useGetWatchStatusQuery,
+  useListWatchedPrintingsQuery,
   type CatalogCard,
 } from '../services/generatedApi';
 import {useAppDispatch} from './useAppDispatch';
@@ -11,20 +11,28 @@ import {useProAction} from './useProAction';
 import type {ToastOptions} from './useToast';
 import {useWatchActions} from './useWatchActions';
 
+export interface WatchToggleOptions {
+  /** For a row of a list: its `getWatchBatchIds`. */
+  batchIds?: string;
+  toastPosition?: ToastOptions['position'];
+}
+
 /** For a free user it sends no request, and `toggleWatch` opens Go Pro, then resumes after a purchase. */
 export function useWatchToggle(
   card: CatalogCard,
-  toastPosition?: ToastOptions['position'],
+  {batchIds = card.id, toastPosition}: WatchToggleOptions = {},
 ) {
   const dispatch = useAppDispatch();
   const {isPro} = useCurrentUser();
   const {watchCard, removeItem} = useWatchActions(toastPosition);
   const {runWithPro} = useProAction(watchUnlessWatched);
-  const {currentData, isFetching} = useGetWatchStatusQuery(
-    isPro ? {id: card.id} : skipToken,
+  const {currentData, isFetching} = useListWatchedPrintingsQuery(
+    isPro ? {ids: batchIds} : skipToken,
   );
   // The item can belong to another printing of `card`.
-  const item = (isPro ? currentData?.item : null) ?? null;
+  const item =
+    currentData?.items.find(({catalogCardId}) => catalogCardId === card.id)
+      ?.item ?? null;
 
   /** A returning subscriber can already watch the card, with options that saving would reset. */
   async function watchUnlessWatched(watchedCard: CatalogCard) {

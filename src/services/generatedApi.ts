@@ -536,6 +536,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Trades", "Profiles"],
       }),
+      getUnreadMessageCount: build.query<
+        GetUnreadMessageCountApiResponse,
+        GetUnreadMessageCountApiArg
+      >({
+        query: () => ({ url: `/unread-messages` }),
+        providesTags: ["Trades"],
+      }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
           url: `/chats/${encodeURIComponent(String(queryArg.id))}`,
@@ -628,6 +635,18 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Explore"],
+      }),
+      listWatchedPrintings: build.query<
+        ListWatchedPrintingsApiResponse,
+        ListWatchedPrintingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watched-printings`,
+          params: {
+            ids: queryArg.ids,
+          },
+        }),
+        providesTags: ["Watchlist"],
       }),
       listMatches: build.query<ListMatchesApiResponse, ListMatchesApiArg>({
         query: () => ({ url: `/matches` }),
@@ -1031,6 +1050,9 @@ export type RateTradeApiArg = {
   id: string;
   newRating: NewRating;
 };
+export type GetUnreadMessageCountApiResponse =
+  /** status 200 The sum of `unreadCount` over all of the user's trades. */ UnreadCount;
+export type GetUnreadMessageCountApiArg = void;
 export type ListMessagesApiResponse =
   /** status 200 Messages in ascending sequence order. */ MessagePage;
 export type ListMessagesApiArg = {
@@ -1073,6 +1095,12 @@ export type ListWatchItemListingsApiResponse =
 export type ListWatchItemListingsApiArg = {
   id: CatalogCardId;
   cursor?: string;
+};
+export type ListWatchedPrintingsApiResponse =
+  /** status 200 Those of the printings that a watch item matches. */ WatchedPrintingPage;
+export type ListWatchedPrintingsApiArg = {
+  /** Up to 200 catalog card ids, comma-separated. */
+  ids: string;
 };
 export type ListMatchesApiResponse =
   /** status 200 Up to 30 nearby collectors, best match first. */ MatchPage;
@@ -1770,6 +1798,9 @@ export type NewRating = {
   stars: number;
   comment?: string;
 };
+export type UnreadCount = {
+  unreadCount: number;
+};
 export type MessagePage = {
   items: Message[];
   nextCursor: string | null;
@@ -1801,6 +1832,13 @@ export type WatchOptions = {
   alertsOn: boolean;
   /** Matches only this printing instead of any. */
   isPrintingPinned?: boolean;
+};
+export type WatchedPrinting = {
+  catalogCardId: CatalogCardId;
+  item: WatchItem;
+};
+export type WatchedPrintingPage = {
+  items: WatchedPrinting[];
 };
 export type Match = {
   user: PublicUser;
@@ -1875,9 +1913,6 @@ export type Notification = NotificationTarget & {
 export type NotificationPage = {
   items: Notification[];
   nextCursor: string | null;
-};
-export type UnreadCount = {
-  unreadCount: number;
 };
 export type NotificationReadMarker = {
   ids?: string[];
@@ -2000,6 +2035,7 @@ export const {
   useCancelTradeMutation,
   useCheckInTradeMutation,
   useRateTradeMutation,
+  useGetUnreadMessageCountQuery,
   useListMessagesQuery,
   useMarkChatReadMutation,
   useSubmitPurchaseMutation,
@@ -2008,6 +2044,7 @@ export const {
   useSaveWatchItemMutation,
   useDeleteWatchItemMutation,
   useListWatchItemListingsQuery,
+  useListWatchedPrintingsQuery,
   useListMatchesQuery,
   useGetStatsQuery,
   useListMissingCardsQuery,

@@ -18,6 +18,7 @@ import {
   setUpFakeApi,
 } from '../../support/fakeApi';
 import {renderScreen} from '../../support/render';
+import {buildWatchItem} from '../watchlist/watchlistFactories';
 
 const SEARCH_ROUTE = 'GET /catalog/search';
 
@@ -196,4 +197,23 @@ test('an unreachable server falls back to the cards seen before', async () => {
 
   await screen.findByText('Cartas vistas hace poco');
   expect(await findResult()).toBeOnTheScreen();
+});
+
+test('the results of a Pro user share one request for their watch status', async () => {
+  const pikachu = buildCatalogCard({
+    id: 'pikachu',
+    name: 'Pikachu',
+    nameEs: null,
+  });
+  api.respond(SEARCH_ROUTE, buildPage([card, pikachu]));
+  api.respond('GET /watched-printings', {
+    items: [{catalogCardId: pikachu.id, item: buildWatchItem({card: pikachu})}],
+  });
+
+  await searchFor(['a'], buildUser({isPro: true}));
+
+  await screen.findByRole('button', {name: 'Dejar de seguir Pikachu'});
+  expect(api.getRequests('GET /watched-printings')).toMatchObject([
+    {query: {ids: `${card.id},pikachu`}},
+  ]);
 });

@@ -16,7 +16,7 @@ const watchItem = {
 
 function renderMissingCards(cards) {
   api.respond('GET /stats/missing-cards', buildPage(cards));
-  api.respondByDefault('GET /watchlist', buildPage([]));
+  api.respondByDefault('GET /watched-printings', {items: []});
   const set = {
     gameId: 'pokemon',
     setCode: 'fo',
@@ -44,19 +44,15 @@ test('one tap watches a missing card', async () => {
   );
 });
 
-test('a card on a later watchlist page shows as watched, with no request for its row', async () => {
-  api.handle('GET /watchlist', ({query}) => ({
-    body: query.cursor
-      ? buildPage([watchItem])
-      : {items: [], nextCursor: 'next'},
-  }));
+test('the rows share one request for their watch status', async () => {
+  api.respond('GET /watched-printings', {
+    items: [{catalogCardId: card.id, item: watchItem}],
+  });
 
-  await renderMissingCards([card]);
+  await renderMissingCards([card, buildCatalogCard()]);
 
-  expect(
-    await screen.findByRole('button', {name: 'Dejar de seguir Gengar'}),
-  ).toBeOnTheScreen();
-  expect(api.getRequests('GET /watchlist/:id')).toEqual([]);
+  await screen.findByRole('button', {name: 'Dejar de seguir Gengar'});
+  expect(api.getRequests('GET /watched-printings')).toHaveLength(1);
 });
 
 test('a set without missing cards is complete', async () => {
@@ -66,7 +62,9 @@ test('a set without missing cards is complete', async () => {
 });
 
 test('a failed watchlist request is reported', async () => {
-  api.handle('GET /watchlist', () => buildErrorResponse(500, 'internal_error'));
+  api.handle('GET /watched-printings', () =>
+    buildErrorResponse(500, 'internal_error'),
+  );
 
   await renderMissingCards([card]);
 

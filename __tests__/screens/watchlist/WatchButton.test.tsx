@@ -23,11 +23,12 @@ test('a free user goes to Go Pro without a Pro request', async () => {
   await pressButton('Seguir Charizard');
 
   expect(navigationRequests).toMatchObject([{name: 'GoPro'}]);
-  expect(api.getRequests('GET /watchlist/:id')).toEqual([]);
+  expect(api.getRequests('GET /watched-printings')).toEqual([]);
   expect(api.getRequests('PUT /watchlist/:id')).toEqual([]);
 });
 
 test('watching a card turns its alerts on', async () => {
+  api.respond('GET /watched-printings', {items: []});
   api.respond('GET /watchlist/:id', {item: null});
   api.respond('PUT /watchlist/:id', buildWatchItem());
   await renderButton(true);
@@ -41,7 +42,9 @@ test('watching a card turns its alerts on', async () => {
 
 test('unwatching deletes the item of the printing that was watched', async () => {
   const item = buildWatchItem({card: buildCatalogCard({id: 'base4-4'})});
-  api.respond('GET /watchlist/:id', {item});
+  api.respond('GET /watched-printings', {
+    items: [{catalogCardId: buildCatalogCard().id, item}],
+  });
   api.respond('DELETE /watchlist/base4-4', {});
   await renderButton(true);
 

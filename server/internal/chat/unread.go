@@ -10,6 +10,13 @@ import (
 	"trocarta/server/internal/notification"
 )
 
+// unreadCountSQL counts the messages of the row `channel` that @userID has neither read nor caused.
+const unreadCountSQL = `
+	SELECT count(*) FROM chat_messages unread
+	WHERE unread.channel_id = channel.id AND unread.sender_id IS DISTINCT FROM @userID
+		AND unread.sequence > CASE WHEN channel.first_member_id = @userID
+			THEN channel.first_read_sequence ELSE channel.second_read_sequence END`
+
 // MarkRead moves the user's read marker up to sequence. It never moves back or past the newest message.
 // Reaching the newest message also marks the trade's notifications read.
 func (s *Service) MarkRead(ctx context.Context, userID, channelID uuid.UUID, sequence int) error {
@@ -48,12 +55,7 @@ func (s *Service) GetSummaries(db *gorm.DB, userID uuid.UUID, channelIDs []uuid.
 		UnreadCount int
 	}
 	err := db.Raw(`
-		SELECT newest.*, (
-			SELECT count(*) FROM chat_messages unread
-			WHERE unread.channel_id = channel.id AND unread.sender_id IS DISTINCT FROM @userID
-				AND unread.sequence > CASE WHEN channel.first_member_id = @userID
-					THEN channel.first_read_sequence ELSE channel.second_read_sequence END
-		) AS unread_count
+		SELECT newest.*, (`+unreadCountSQL+`) AS unread_count
 		FROM chat_channels channel
 		JOIN chat_messages newest ON newest.channel_id = channel.id AND newest.sequence = channel.last_sequence
 		WHERE channel.id IN @channelIDs`,
@@ -70,4 +72,12 @@ func (s *Service) GetSummaries(db *gorm.DB, userID uuid.UUID, channelIDs []uuid.
 		summaries[row.ChannelID] = Summary{LastMessage: message, UnreadCount: row.UnreadCount}
 	}
 	return summaries, nil
+}
+
+// CountUnread sums Summary.UnreadCount over userID's channels whose ids the subquery channelIDs selects.
+func (s *Service) CountUnread(db *gorm.DB, userID uuid.UUID, channelIDs *gorm.DB) (int, error) {
+	var unreadCount int
+	err := db.Raw(`SELECT coalesce(sum((`+unreadCountSQL+`)), 0)::bigint FROM chat_channels channel WHERE channel.id IN (@channelIDs)`,
+		map[string]any{"userID": userID, "channelIDs": channelIDs}).Scan(&unreadCount).Error
+	return unreadCount, err
 }

@@ -12,7 +12,7 @@ import (
 	"trocarta/server/internal/database"
 )
 
-const maxPriceIDCount = 200
+const maxCatalogCardIDCount = 200
 
 type CatalogHandlers struct {
 	Catalog *catalog.Service
@@ -45,15 +45,23 @@ func (h CatalogHandlers) ListCardPrintings(ctx context.Context, request api.List
 }
 
 func (h CatalogHandlers) ListPrices(ctx context.Context, request api.ListPricesRequestObject) (api.ListPricesResponseObject, error) {
-	ids := strings.Split(request.Params.Ids, ",")
-	if len(ids) > maxPriceIDCount {
-		return nil, apperror.Invalid("ids", "ids has %d elements; the maximum is %d", len(ids), maxPriceIDCount)
+	ids, err := splitCatalogCardIDs(request.Params.Ids)
+	if err != nil {
+		return nil, err
 	}
 	prices, err := h.Catalog.ListPrices(ctx, ids)
 	if err != nil {
 		return nil, err
 	}
 	return api.ListPrices200JSONResponse{Items: encodeList(prices, encodeReferencePrice)}, nil
+}
+
+func splitCatalogCardIDs(parameter string) ([]string, error) {
+	ids := strings.Split(parameter, ",")
+	if len(ids) > maxCatalogCardIDCount {
+		return nil, apperror.Invalid("ids", "ids has %d elements; the maximum is %d", len(ids), maxCatalogCardIDCount)
+	}
+	return ids, nil
 }
 
 func encodeCatalogCardPage(page database.Page[*catalog.Card]) api.CatalogCardPage {

@@ -35,6 +35,7 @@ func TestProRoutesRefuseFreeUser(t *testing.T) {
 		"set filter":             {http.MethodGet, "/explore?game=pokemon&set=BS", nil},
 		"watchlist":              {http.MethodGet, "/watchlist", nil},
 		"watch status":           {http.MethodGet, watchPath, nil},
+		"watched printings":      {http.MethodGet, "/watched-printings?ids=" + apitest.CharizardID, nil},
 		"new watch item":         {http.MethodPut, watchPath, api.WatchOptions{AlertsOn: true}},
 		"watch item listings":    {http.MethodGet, watchPath + "/listings", nil},
 		"matches":                {http.MethodGet, "/matches", nil},

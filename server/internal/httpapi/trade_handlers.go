@@ -29,6 +29,11 @@ func (h TradeHandlers) ListTrades(ctx context.Context, request api.ListTradesReq
 	return api.ListTrades200JSONResponse{Items: trades, NextCursor: page.NextCursor}, err
 }
 
+func (h TradeHandlers) GetUnreadMessageCount(ctx context.Context, _ api.GetUnreadMessageCountRequestObject) (api.GetUnreadMessageCountResponseObject, error) {
+	unreadCount, err := h.Trades.CountUnreadMessages(ctx, getUserID(ctx))
+	return api.GetUnreadMessageCount200JSONResponse{UnreadCount: unreadCount}, err
+}
+
 func (h TradeHandlers) GetTrade(ctx context.Context, request api.GetTradeRequestObject) (api.GetTradeResponseObject, error) {
 	view, err := h.Trades.GetTrade(ctx, getUserID(ctx), request.ID)
 	return buildTradeResponse[api.GetTrade200JSONResponse](ctx, h, view, err)

@@ -31,6 +31,17 @@ func (h WatchlistHandlers) GetWatchStatus(ctx context.Context, request api.GetWa
 	return api.GetWatchStatus200JSONResponse{Item: new(encodeWatchItem(*detail))}, nil
 }
 
+func (h WatchlistHandlers) ListWatchedPrintings(ctx context.Context, request api.ListWatchedPrintingsRequestObject) (api.ListWatchedPrintingsResponseObject, error) {
+	ids, err := splitCatalogCardIDs(request.Params.Ids)
+	if err != nil {
+		return nil, err
+	}
+	statuses, err := h.Watchlist.ListStatuses(ctx, getUserID(ctx), ids)
+	return api.ListWatchedPrintings200JSONResponse{Items: encodeList(statuses, func(status watchlist.Status) api.WatchedPrinting {
+		return api.WatchedPrinting{CatalogCardID: status.PrintingID, Item: encodeWatchItem(status.Detail)}
+	})}, err
+}
+
 func (h WatchlistHandlers) SaveWatchItem(ctx context.Context, request api.SaveWatchItemRequestObject) (api.SaveWatchItemResponseObject, error) {
 	options := watchlist.Options{AlertsOn: request.Body.AlertsOn, IsPrintingPinned: lo.FromPtr(request.Body.IsPrintingPinned)}
 	detail, err := h.Watchlist.SaveItem(ctx, getUserID(ctx), request.ID, options)

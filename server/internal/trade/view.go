@@ -81,6 +81,15 @@ func (s *Service) ListTrades(ctx context.Context, userID uuid.UUID, scope Scope,
 	return database.NewPage(views, pageSize, func(view View) sortKey { return sortKey{view.UpdatedAt, view.ID} })
 }
 
+// CountUnreadMessages covers all of userID's trades, open and closed.
+func (s *Service) CountUnreadMessages(ctx context.Context, userID uuid.UUID) (int, error) {
+	if err := s.expireUserTrades(ctx, userID); err != nil {
+		return 0, err
+	}
+	db := s.db.WithContext(ctx)
+	return s.chats.CountUnread(db, userID, queryUserTrades(db, userID).Select("chat_channel_id"))
+}
+
 func (s *Service) getView(ctx context.Context, userID, tradeID uuid.UUID) (*View, error) {
 	db := s.db.WithContext(ctx)
 	trade, err := getUserTrade(db, userID, tradeID)

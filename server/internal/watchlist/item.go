@@ -58,15 +58,11 @@ func selectItems(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 
 // findMatchingItem returns the item of that printing, else the unpinned item of its card, else nil.
 func findMatchingItem(db *gorm.DB, userID uuid.UUID, catalogCardID string) (*Item, error) {
-	var items []*Item
-	err := selectItems(db, userID).
-		Where(`catalog_card_id = ? OR NOT is_printing_pinned
-			AND (game_id, name_key) = (SELECT game_id, name_key FROM catalog_cards WHERE id = ?)`, catalogCardID, catalogCardID).
-		Order("is_printing_pinned DESC").Limit(1).Find(&items).Error
-	if err != nil || len(items) == 0 {
+	rows, err := findMatchingItems(db, userID, []string{catalogCardID})
+	if err != nil || len(rows) == 0 {
 		return nil, err
 	}
-	return items[0], nil
+	return &rows[0].Item, nil
 }
 
 // RefreshNameKeys copies the names that a catalog update changed to the items.

@@ -7,12 +7,13 @@ import type {
   CatalogSet,
   GameId,
 } from '../../services/generatedApi';
+import {getWatchBatchIds} from '../../utils/watchBatches';
 
 export interface CatalogResultsProps {
   gameId: GameId;
   query: string;
   set: CatalogSet | null;
-  renderRow: (card: CatalogCard) => ReactElement;
+  renderRow: (card: CatalogCard, watchBatchIds: string) => ReactElement;
   onClearSet: () => void;
 }
 
@@ -51,7 +52,9 @@ function CatalogList({
       key={[gameId, set?.code, query].join()}
       data={cards}
       keyExtractor={card => card.id}
-      renderItem={({item}) => renderRow(item)}
+      renderItem={({item, index}) =>
+        renderRow(item, getWatchBatchIds(cards, index))
+      }
       onEndReached={onEndReached}
       refreshing={refreshing}
       onRefresh={onRefresh}

@@ -11,11 +11,17 @@ import CatalogCardPanel from './CatalogCardPanel';
 
 interface CatalogResultRowProps {
   card: CatalogCard;
+  watchBatchIds: string;
   onPress: (card: CatalogCard) => void;
   onQuickAdd: (card: CatalogCard) => void;
 }
 
-function CatalogResultRow({card, onPress, onQuickAdd}: CatalogResultRowProps) {
+function CatalogResultRow({
+  card,
+  watchBatchIds,
+  onPress,
+  onQuickAdd,
+}: CatalogResultRowProps) {
   const {t} = useTranslation('catalog');
   const name = useCardText().getCardName(card);
   const isCollectionReady = useAppSelector(selectCollectionStatus) === 'ready';
@@ -32,7 +38,11 @@ function CatalogResultRow({card, onPress, onQuickAdd}: CatalogResultRowProps) {
         isDisabled={!isCollectionReady}
         onPress={() => onQuickAdd(card)}
       />
-      <WatchButton card={card} toastPosition="bottom" />
+      <WatchButton
+        card={card}
+        batchIds={watchBatchIds}
+        toastPosition="bottom"
+      />
     </CatalogCardPanel>
   );
 }

@@ -16,7 +16,7 @@ const UNANCHORED_CONTENT = {disabled: true};
 
 interface PagedListViewProps<Item> {
   list: PagedList<Item>;
-  renderRow: (item: Item) => ReactElement;
+  renderRow: (item: Item, index: number) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement | null;
   /** Set it when no `ActionBar` follows. */
@@ -49,7 +49,9 @@ function PagedListView<Item extends {id: string}>({
     <FlashList
       data={list.items}
       keyExtractor={item => item.id}
-      renderItem={({item}) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({item, index}) => (
+        <View style={styles.row}>{renderRow(item, index)}</View>
+      )}
       contentContainerStyle={[
         styles.content,
         list.items.length === 0 && styles.emptyContent,

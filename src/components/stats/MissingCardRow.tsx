@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
-import {usePendingAction} from '../../hooks/usePendingAction';
 import {usePricing} from '../../hooks/usePricing';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
-import {useWatchActions} from '../../hooks/useWatchActions';
-import type {CatalogCard, WatchItem} from '../../services/generatedApi';
+import {useWatchToggle} from '../../hooks/useWatchToggle';
+import type {CatalogCard} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import {getDefaultFinish} from '../../services/collection/cardForm';
 import {joinDetails} from '../../utils/text';
@@ -18,25 +17,18 @@ import Panel from '../shared/Panel';
 
 interface MissingCardRowProps {
   card: CatalogCard;
-  /** Null when the card is not watched. */
-  watchItem: WatchItem | null;
-  isWatchlistLoading: boolean;
+  watchBatchIds: string;
 }
 
-function MissingCardRow({
-  card,
-  watchItem,
-  isWatchlistLoading,
-}: MissingCardRowProps) {
+function MissingCardRow({card, watchBatchIds}: MissingCardRowProps) {
   const {t} = useTranslation('watchlist');
   const {sizes} = useTheme();
   const styles = useThemedStyles(createStyles);
   const name = useCardText().getCardName(card);
   const price = usePricing().getReferencePrice(card, getDefaultFinish(card));
-  const {watchCard, removeItem} = useWatchActions();
-  const {isPending, runAction} = usePendingAction(() =>
-    watchItem ? removeItem(watchItem) : watchCard(card),
-  );
+  const {isWatched, isBusy, toggleWatch} = useWatchToggle(card, {
+    batchIds: watchBatchIds,
+  });
 
   return (
     <Panel style={styles.row}>
@@ -51,11 +43,11 @@ function MissingCardRow({
         <PriceLabel {...price} variant="metadataStrong" />
       </View>
       <IconButton
-        icon={watchItem ? 'eye-check' : 'eye-plus-outline'}
-        label={t(watchItem ? 'toggle.remove' : 'toggle.add', {name})}
-        variant={watchItem ? 'filled' : 'tinted'}
-        isDisabled={isPending || isWatchlistLoading}
-        onPress={runAction}
+        icon={isWatched ? 'eye-check' : 'eye-plus-outline'}
+        label={t(isWatched ? 'toggle.remove' : 'toggle.add', {name})}
+        variant={isWatched ? 'filled' : 'tinted'}
+        isDisabled={isBusy}
+        onPress={toggleWatch}
       />
     </Panel>
   );

@@ -1,21 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
-import type {ToastOptions} from '../../hooks/useToast';
-import {useWatchToggle} from '../../hooks/useWatchToggle';
+import {
+  useWatchToggle,
+  type WatchToggleOptions,
+} from '../../hooks/useWatchToggle';
 import type {CatalogCard} from '../../services/generatedApi';
 import type {ColorName} from '../../theme/colors';
 import Button from '../shared/Button';
 import IconButton from '../shared/IconButton';
 
-interface WatchButtonProps {
+interface WatchButtonProps extends WatchToggleOptions {
   card: CatalogCard;
   variant?: 'icon' | 'labeled';
   /** For the `icon` variant. */
   color?: ColorName;
   /** For the layout of the `labeled` variant. */
   style?: StyleProp<ViewStyle>;
-  toastPosition?: ToastOptions['position'];
 }
 
 function WatchButton({
@@ -23,11 +24,11 @@ function WatchButton({
   variant = 'icon',
   color,
   style,
-  toastPosition,
+  ...toggleOptions
 }: WatchButtonProps) {
   const {t} = useTranslation('watchlist');
   const name = useCardText().getCardName(card);
-  const {isWatched, isBusy, toggleWatch} = useWatchToggle(card, toastPosition);
+  const {isWatched, isBusy, toggleWatch} = useWatchToggle(card, toggleOptions);
   const icon = isWatched ? 'eye-check' : 'eye-plus-outline';
 
   return variant === 'icon' ? (

@@ -6,15 +6,20 @@ import WatchButton from './WatchButton';
 
 interface WatchResultRowProps {
   card: CatalogCard;
+  watchBatchIds: string;
 }
 
 /** A search result whose whole surface toggles the watch. */
-function WatchResultRow({card}: WatchResultRowProps) {
-  const {toggleWatch} = useWatchToggle(card, 'bottom');
+function WatchResultRow({card, watchBatchIds}: WatchResultRowProps) {
+  const toggleOptions = {
+    batchIds: watchBatchIds,
+    toastPosition: 'bottom',
+  } as const;
+  const {toggleWatch} = useWatchToggle(card, toggleOptions);
 
   return (
     <CatalogCardPanel card={card} onPress={toggleWatch}>
-      <WatchButton card={card} toastPosition="bottom" />
+      <WatchButton card={card} {...toggleOptions} />
     </CatalogCardPanel>
   );
 }

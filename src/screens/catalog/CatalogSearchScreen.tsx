@@ -57,12 +57,13 @@ function CatalogSearchScreen({
     [navigation, folderId],
   );
 
-  function renderRow(card: CatalogCard) {
+  function renderRow(card: CatalogCard, watchBatchIds: string) {
     return isForWatchlist ? (
-      <WatchResultRow card={card} />
+      <WatchResultRow card={card} watchBatchIds={watchBatchIds} />
     ) : (
       <CatalogResultRow
         card={card}
+        watchBatchIds={watchBatchIds}
         onPress={openCard}
         onQuickAdd={addOneCopy}
       />

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/shared/AppText';
 import Banner from '../../components/shared/Banner';
@@ -8,23 +9,34 @@ import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import MissingCardRow from '../../components/stats/MissingCardRow';
 import SetProgress from '../../components/stats/SetProgress';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {usePagedList} from '../../hooks/usePagedList';
-import {useWatchLookup} from '../../hooks/useWatchLookup';
 import type {RootScreenProps} from '../../navigation/routes';
+import {
+  generatedApi,
+  useListWatchedPrintingsQuery,
+} from '../../services/generatedApi';
 import {useMissingCardPagesInfiniteQuery} from '../../services/pagedApi';
+import {getWatchBatchIds} from '../../utils/watchBatches';
 
 function MissingCardsScreen({route}: RootScreenProps<'MissingCards'>) {
   const {t} = useTranslation(['stats', 'common']);
+  const dispatch = useAppDispatch();
   const {set} = route.params;
   const list = usePagedList(
     useMissingCardPagesInfiniteQuery({game: set.gameId, set: set.setCode}),
   );
-  const {findItem, isLoading, isError, refetch} = useWatchLookup();
+  // Shares the request of the first rows, to report its failure.
+  const {isError} = useListWatchedPrintingsQuery(
+    list.items.length > 0 ? {ids: getWatchBatchIds(list.items, 0)} : skipToken,
+  );
+  const refetch = () =>
+    dispatch(generatedApi.util.invalidateTags(['Watchlist']));
 
   return (
     <Screen>
       <ScreenHeader title={t('missing.title')} />
-      {isError && list.items.length > 0 && (
+      {isError && (
         <Banner
           variant="strip"
           message={t('missing.watchlistFailed')}
@@ -42,11 +54,10 @@ function MissingCardsScreen({route}: RootScreenProps<'MissingCards'>) {
             </AppText>
           </Panel>
         }
-        renderRow={card => (
+        renderRow={(card, index) => (
           <MissingCardRow
             card={card}
-            watchItem={findItem(card)}
-            isWatchlistLoading={isLoading}
+            watchBatchIds={getWatchBatchIds(list.items, index)}
           />
         )}
         emptyState={

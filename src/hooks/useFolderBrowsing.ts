@@ -21,16 +21,20 @@ export interface CardSort {
 }
 
 const DEFAULT_SORT: CardSort = {order: 'recent', isReversed: false};
+const NO_COUNTS: ReadonlyMap<string, number> = new Map();
 const BINDER_SORT: CardSort = {order: 'number', isReversed: false};
 
 /** Sorting comes first, so a keystroke or a filter costs only a linear pass. */
 export function useFolderBrowsing(items: CollectionItem[]) {
   const dispatch = useAppDispatch();
   const view = useAppSelector(selectFolderView);
-  const ownedCounts = useAppSelector(selectOwnedCounts);
   const [query, setQuery] = useState('');
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
+  // Each edit would recount the whole collection, and only this filter reads the counts.
+  const ownedCounts = useAppSelector(state =>
+    filters.isDuplicatesOnly ? selectOwnedCounts(state) : NO_COUNTS,
+  );
   const deferredQuery = useDeferredValue(query);
 
   const {order, isReversed} = view === 'binder' ? BINDER_SORT : sort;

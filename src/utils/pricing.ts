@@ -1,4 +1,3 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {
   Amount,
   CatalogCard,
@@ -9,6 +8,7 @@ import type {
   ReferencePrice,
 } from '../services/generatedApi';
 import {findReferencePrice} from './cardAttributes';
+import {memoizeByIdentity} from './memoize';
 import {convertMoney} from './money';
 
 /** The props of a `PriceLabel`. */
@@ -47,10 +47,17 @@ export function createPricing(
     return convertMoney(money, currency, exchangeRates) ?? money;
   }
 
-  // Memoized, since a large collection has few distinct prices.
-  const convertFromUsd = weakMapMemoize((amount: Amount) =>
-    convertForDisplay({amount, currency: 'USD'}),
-  );
+  // A large collection has few distinct prices.
+  const moneyByUsdAmount = new Map<Amount, Money>();
+
+  function convertFromUsd(amount: Amount): Money {
+    let money = moneyByUsdAmount.get(amount);
+    if (money === undefined) {
+      money = convertForDisplay({amount, currency: 'USD'});
+      moneyByUsdAmount.set(amount, money);
+    }
+    return money;
+  }
 
   function getReferencePrice(
     card: Pick<CatalogCard, 'prices'>,
@@ -62,7 +69,7 @@ export function createPricing(
   }
 
   // Memoized, since every total converts every row.
-  const getUnitPrice = weakMapMemoize(
+  const getUnitPrice = memoizeByIdentity(
     ({card, finish, estPrice}: PricedCopy): Price =>
       estPrice === null
         ? getReferencePrice(card, finish)

@@ -1,6 +1,12 @@
+const NON_ASCII_PATTERN = /[^ -~]/;
+
 /** Removes case and accents, so that `relampago` matches `Relámpago`. */
 export function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().trim();
+  // Most names are ASCII, and `normalize` calls into the platform on Hermes.
+  const unaccentedText = NON_ASCII_PATTERN.test(text)
+    ? text.normalize('NFD').replace(/\p{M}/gu, '')
+    : text;
+  return unaccentedText.toLowerCase().trim();
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

@@ -46,6 +46,20 @@ test('the generated face stays when the image fails', () => {
   expect(screen.getByText('Mew', HIDDEN)).toBeOnTheScreen();
 });
 
+test('the scenery is not drawn while the image loads', () => {
+  render(buildImage('Mew'), {wrapper});
+
+  expect(screen.UNSAFE_queryByType(RadialGradient)).toBeNull();
+});
+
+test('the scenery is drawn when the image fails', () => {
+  render(buildImage('Mew'), {wrapper});
+
+  fireEvent(screen.getByTestId('image', HIDDEN), 'error');
+
+  expect(screen.UNSAFE_queryByType(RadialGradient)).not.toBeNull();
+});
+
 test('a recycled instance shows the face until the new image loads', () => {
   render(buildImage('Mew'), {wrapper});
   fireEvent(screen.getByTestId('image', HIDDEN), 'load');
@@ -62,10 +76,11 @@ test('a face narrower than 84 points has no caption', () => {
 });
 
 test('two faces of one card have distinct gradient ids', () => {
+  const card = buildCatalogCard({imageUrl: null});
   render(
     <>
-      {buildImage('Mew')}
-      {buildImage('Mew')}
+      <CardImage card={card} width={120} />
+      <CardImage card={card} width={120} />
     </>,
     {wrapper},
   );

@@ -7,6 +7,7 @@ import {
   updateCard,
 } from '../../../src/store/collection/editThunks';
 import {
+  selectFolderItems,
   selectFolders,
   selectItem,
   selectItems,
@@ -217,4 +218,13 @@ describe('baseVersion', () => {
 
     expect(getBaseVersions(app)).toEqual(['1']);
   });
+});
+
+test('an edit keeps the items of another folder identical', async () => {
+  const app = await startOffline();
+  const unfiledItems = app.select(selectFolderItems, 'unfiled');
+
+  app.dispatch(updateCard(row.id, {quantity: 2}));
+
+  expect(app.select(selectFolderItems, 'unfiled')).toBe(unfiledItems);
 });

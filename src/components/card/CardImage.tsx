@@ -29,9 +29,16 @@ function CardImage({
   const {CachedImage} = usePlatform();
   // Lists recycle this component, so the state names the image that it describes.
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const {imageUrl} = card;
   const isImageLoaded = imageUrl !== null && imageUrl === loadedUrl;
+  const isImageMissing = imageUrl === null || imageUrl === failedUrl;
   const scale = width / cardFace.width;
+
+  function handleError() {
+    setLoadedUrl(null);
+    setFailedUrl(imageUrl);
+  }
 
   return (
     <View
@@ -45,7 +52,12 @@ function CardImage({
         },
       ]}>
       {!isImageLoaded && (
-        <CardFace card={card} width={width} hasCaption={hasCaption} />
+        <CardFace
+          card={card}
+          width={width}
+          hasCaption={hasCaption}
+          hasScenery={isImageMissing}
+        />
       )}
       {imageUrl !== null && (
         <CachedImage
@@ -54,7 +66,7 @@ function CardImage({
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
           onLoad={() => setLoadedUrl(imageUrl)}
-          onError={() => setLoadedUrl(null)}
+          onError={handleError}
         />
       )}
       {finish === 'foil' &&

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Svg, {
   Circle,
   ClipPath,
@@ -10,19 +11,23 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import {useSvgId} from '../../hooks/useSvgId';
-import {type CardArtwork, cardFace} from '../../theme/cardArtwork';
+import type {GameId} from '../../services/generatedApi';
+import {cardFace, createCardArtwork} from '../../theme/cardArtwork';
 import {cardFaceColors} from '../../theme/colors';
 
 const EDGE_WIDTH = 0.8;
 
 interface CardSceneryProps {
-  artwork: CardArtwork;
+  gameId: GameId;
+  name: string;
+  hasCaption: boolean;
   width: number;
 }
 
 /** The frame and landscape of a generated face. */
-function CardScenery({artwork, width}: CardSceneryProps) {
+function CardScenery({gameId, name, hasCaption, width}: CardSceneryProps) {
   const id = useSvgId();
+  const artwork = createCardArtwork(gameId, name, hasCaption);
   const {lightColor, darkColor} = artwork;
   const artBounds = {
     x: cardFace.inset,
@@ -79,4 +84,4 @@ function CardScenery({artwork, width}: CardSceneryProps) {
   );
 }
 
-export default CardScenery;
+export default memo(CardScenery);

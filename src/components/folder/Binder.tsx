@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -114,4 +114,4 @@ const createStyles = ({colors}: Theme) =>
     pages: {flex: 1},
   });
 
-export default Binder;
+export default memo(Binder);

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {CardInteraction} from '../../hooks/useCardSelection';
@@ -74,4 +74,4 @@ function CardList({
   );
 }
 
-export default CardList;
+export default memo(CardList);

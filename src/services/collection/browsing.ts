@@ -1,5 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {getCardName} from '../../utils/cardAttributes';
+import {memoizeByIdentity} from '../../utils/memoize';
 import type {Pricing} from '../../utils/pricing';
 import {normalizeSearchText} from '../../utils/text';
 import type {CatalogCard} from '../generatedApi';
@@ -27,13 +28,7 @@ export function getFolderKey(folderId: string | null): string {
   return folderId ?? UNFILED_KEY;
 }
 
-export function filterByFolder(items: CollectionItem[], folderKey: string) {
-  return folderKey === ALL_CARDS_KEY
-    ? items
-    : items.filter(item => getFolderKey(item.folderId) === folderKey);
-}
-
-const getSearchText = weakMapMemoize(
+const getSearchText = memoizeByIdentity(
   ({name, nameEs, setName, setCode, number}: CatalogCard) =>
     normalizeSearchText([name, nameEs, setName, setCode, number].join(' ')),
 );
@@ -56,7 +51,7 @@ const getSortName = weakMapMemoize((card: CatalogCard, language: string) =>
 );
 
 /** Pads each run of digits, so that plain string comparison puts `9` before `10a`. */
-const getPrintingKey = weakMapMemoize(
+const getPrintingKey = memoizeByIdentity(
   ({gameId, setName, setCode, number}: CatalogCard) =>
     [
       gameId,

@@ -5,12 +5,7 @@ import type {
   Folder,
   OwnedCard,
 } from '../generatedApi';
-import type {
-  CollectionItem,
-  CollectionSnapshot,
-  QueuedEdit,
-  Table,
-} from './types';
+import type {CollectionItem, QueuedEdit, Table} from './types';
 
 // The per-row functions are memoized on the identity of their arguments, so a
 // row that an edit does not touch stays the same object.
@@ -50,12 +45,18 @@ const applyCardEdit = weakMapMemoize(
 /** One entry per row. `weakMapMemoize` would allocate a map per argument, for each of 50,000 rows. */
 const itemsByRow = new WeakMap<OwnedCard, CollectionItem>();
 
+/** A card whose folder is not in `folders` is unfiled. */
 function getItem(
   row: OwnedCard,
-  card: CatalogCard,
-  folderId: string | null,
+  card: CatalogCard | undefined,
+  folders: Table<Folder>,
   isPending: boolean,
-): CollectionItem {
+): CollectionItem | undefined {
+  if (card === undefined) {
+    return undefined;
+  }
+  const folderId =
+    row.folderId !== null && row.folderId in folders ? row.folderId : null;
   const cachedItem = itemsByRow.get(row);
   if (
     cachedItem?.card === card &&
@@ -77,10 +78,14 @@ function setRow<Row>(table: Table<Row>, id: string, row: Row | undefined) {
   }
 }
 
+/** Returns `serverFolders` itself when no folder is edited, so that editing a card rebuilds no other item. */
 export function overlayFolders(
   serverFolders: Table<Folder>,
   queue: QueuedEdit[],
 ): Table<Folder> {
+  if (queue.every(({edit}) => edit.folder === undefined)) {
+    return serverFolders;
+  }
   const folders = {...serverFolders};
   for (const {edit} of queue) {
     if (edit.folder !== undefined) {
@@ -91,13 +96,25 @@ export function overlayFolders(
   return folders;
 }
 
-/** A card whose folder is not in `folders` is unfiled. */
-export function overlayCards(
-  snapshot: Pick<CollectionSnapshot, 'cards' | 'catalogCards'>,
+/** The server's rows, without the queued card edits. */
+export function buildServerItems(
+  cards: Table<OwnedCard>,
+  catalogCards: Table<CatalogCard>,
+  folders: Table<Folder>,
+): CollectionItem[] {
+  return Object.values(cards)
+    .map(row => getItem(row, catalogCards[row.catalogCardId], folders, false))
+    .filter(item => item !== undefined);
+}
+
+/** Returns the item of each row that `queue` edits, or undefined for a row that it deletes. */
+export function buildEditedItems(
+  cards: Table<OwnedCard>,
+  catalogCards: Table<CatalogCard>,
   folders: Table<Folder>,
   queue: QueuedEdit[],
-): CollectionItem[] {
-  const rows = {...snapshot.cards};
+): Map<string, CollectionItem | undefined> {
+  const rows = new Map<string, OwnedCard | undefined>();
   const queuedCatalogCards: Table<CatalogCard> = {};
   const pendingIds = new Set<string>();
   for (const {edit, catalogCard, restoredRow, isAcknowledged} of queue) {
@@ -105,7 +122,8 @@ export function overlayCards(
       continue;
     }
     const {id} = edit.card;
-    setRow(rows, id, applyCardEdit(edit, rows[id] ?? restoredRow));
+    const row = rows.has(id) ? rows.get(id) : cards[id];
+    rows.set(id, applyCardEdit(edit, row ?? restoredRow));
     if (catalogCard !== null) {
       queuedCatalogCards[catalogCard.id] ??= catalogCard;
     }
@@ -114,14 +132,29 @@ export function overlayCards(
     }
   }
 
-  return Object.values(rows).flatMap(row => {
-    const card =
-      snapshot.catalogCards[row.catalogCardId] ??
-      queuedCatalogCards[row.catalogCardId];
-    const folderId =
-      row.folderId !== null && row.folderId in folders ? row.folderId : null;
-    return card ? getItem(row, card, folderId, pendingIds.has(row.id)) : [];
-  });
+  const getCard = ({catalogCardId}: OwnedCard) =>
+    catalogCards[catalogCardId] ?? queuedCatalogCards[catalogCardId];
+  return new Map(
+    [...rows].map(([id, row]) => [
+      id,
+      row && getItem(row, getCard(row), folders, pendingIds.has(id)),
+    ]),
+  );
+}
+
+/** An edited row keeps its index, and new rows come last. */
+export function overlayCards(
+  serverItems: CollectionItem[],
+  editedItems: Map<string, CollectionItem | undefined>,
+): CollectionItem[] {
+  if (editedItems.size === 0) {
+    return serverItems;
+  }
+  const newItems = new Map(editedItems);
+  return serverItems
+    .map(item => (newItems.delete(item.id) ? editedItems.get(item.id) : item))
+    .concat([...newItems.values()])
+    .filter(item => item !== undefined);
 }
 
 /**

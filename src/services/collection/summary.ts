@@ -5,6 +5,8 @@ import type {Money} from '../generatedApi';
 import type {CollectionItem} from './types';
 
 const COVER_CARD_COUNT = 3;
+/** Below every known price. */
+const UNPRICED_RANK = -1;
 
 export interface CollectionSummary {
   /** Copies, not rows. */
@@ -20,18 +22,24 @@ export interface CollectionSummary {
   coverItems: CollectionItem[];
 }
 
-/** For ordering only. An unknown price is below every known one. */
-export function getPriceRank(item: CollectionItem, pricing: Pricing): number {
-  const {money} = pricing.getUnitPrice(item);
-  return money?.currency === pricing.currency ? Number(money.amount) : -1;
+interface CoverCandidate {
+  item: CollectionItem;
+  /** For ordering only. */
+  rank: number;
 }
 
-function findCoverItems(items: CollectionItem[], pricing: Pricing) {
-  return items
-    .map(item => ({item, rank: getPriceRank(item, pricing)}))
-    .sort((first, second) => second.rank - first.rank)
-    .slice(0, COVER_CARD_COUNT)
-    .map(({item}) => item);
+/** Keeps the highest ranks in `candidates`, in descending order. Among equals, the earliest wins. */
+function addCoverCandidate(
+  candidates: CoverCandidate[],
+  item: CollectionItem,
+  rank: number,
+) {
+  const lowestRank = candidates[COVER_CARD_COUNT - 1]?.rank ?? -Infinity;
+  if (rank > lowestRank) {
+    candidates.push({item, rank});
+    candidates.sort((first, second) => second.rank - first.rank);
+    candidates.splice(COVER_CARD_COUNT);
+  }
 }
 
 function addCount(counts: Map<string, number>, key: string, count: number) {
@@ -47,13 +55,16 @@ export function summarizeItems(
   // Decimal arithmetic runs once per distinct amount, not once per row.
   const countsByAmount = new Map<string, number>();
   const countsByPriceDate = new Map<string, number>();
+  const coverCandidates: CoverCandidate[] = [];
   for (const item of items) {
     const {money, reference} = pricing.getUnitPrice(item);
     cardCount += item.quantity;
     if (money?.currency === pricing.currency) {
       addCount(countsByAmount, money.amount, item.quantity);
+      addCoverCandidate(coverCandidates, item, Number(money.amount));
     } else {
       unpricedCount += item.quantity;
+      addCoverCandidate(coverCandidates, item, UNPRICED_RANK);
     }
     if (reference !== null) {
       addCount(countsByPriceDate, reference.fetchedAt, item.quantity);
@@ -69,7 +80,7 @@ export function summarizeItems(
     value: {amount: total.toFixed(2), currency: pricing.currency},
     priceDate: [...countsByPriceDate.keys()].sort().pop() ?? null,
     countsByPriceDate,
-    coverItems: findCoverItems(items, pricing),
+    coverItems: coverCandidates.map(({item}) => item),
   };
 }
 

@@ -1,6 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {filterByFolder} from '../../services/collection/browsing';
+import {ALL_CARDS_KEY} from '../../services/collection/browsing';
+import {createFolderGrouper} from '../../services/collection/folderGroups';
 import {
+  buildEditedItems,
+  buildServerItems,
   getQueuedQuantityVersions,
   overlayCards,
   overlayFolders,
@@ -56,28 +59,43 @@ export function selectIsFolderLimitReached(state: RootState): boolean {
   );
 }
 
+const selectCards = (state: RootState) => selectSnapshot(state).cards;
+const selectCatalogCards = (state: RootState) =>
+  selectSnapshot(state).catalogCards;
+
+const selectServerItems = createSelector(
+  [selectCards, selectCatalogCards, selectFoldersById],
+  buildServerItems,
+);
+
+const selectEditedItems = createSelector(
+  [selectCards, selectCatalogCards, selectFoldersById, selectQueue],
+  buildEditedItems,
+);
+
 /** Every owned card, in no particular order. */
 export const selectItems = createSelector(
-  [
-    (state: RootState) => selectSnapshot(state).cards,
-    (state: RootState) => selectSnapshot(state).catalogCards,
-    selectFoldersById,
-    selectQueue,
-  ],
-  (cards, catalogCards, folders, queue) =>
-    overlayCards({cards, catalogCards}, folders, queue),
+  [selectServerItems, selectEditedItems],
+  overlayCards,
 );
 
-export const selectItemsById = createSelector(
-  [selectItems],
-  items => new Map(items.map(item => [item.id, item])),
-);
+function indexItems(items: CollectionItem[]) {
+  return new Map(items.map(item => [item.id, item]));
+}
 
+export const selectItemsById = createSelector([selectItems], indexItems);
+
+const selectServerItemsById = createSelector([selectServerItems], indexItems);
+
+/** Avoids `selectItemsById`, which each edit rebuilds. */
 export function selectItem(
   state: RootState,
   ownedCardId: string,
 ): CollectionItem | undefined {
-  return selectItemsById(state).get(ownedCardId);
+  const editedItems = selectEditedItems(state);
+  return editedItems.has(ownedCardId)
+    ? editedItems.get(ownedCardId)
+    : selectServerItemsById(state).get(ownedCardId);
 }
 
 /** The number of owned copies by catalog card id. */
@@ -108,10 +126,19 @@ export const selectPricing = createSelector(
   createPricing,
 );
 
-export const selectFolderItems = createSelector(
-  [selectItems, (_state: RootState, folderKey: string) => folderKey],
-  filterByFolder,
+const NO_ITEMS: CollectionItem[] = [];
+
+/** A folder that an edit does not touch keeps its array, so its summary is not computed again. */
+const selectItemsByFolder = createSelector(
+  [selectItems],
+  createFolderGrouper(),
 );
+
+export function selectFolderItems(state: RootState, folderKey: string) {
+  return folderKey === ALL_CARDS_KEY
+    ? selectItems(state)
+    : (selectItemsByFolder(state).get(folderKey) ?? NO_ITEMS);
+}
 
 export const selectFolderSummary = createSelector(
   [selectFolderItems, selectPricing],

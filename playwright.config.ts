@@ -55,6 +55,13 @@ export default defineConfig({
       testMatch: '*.scenes.ts',
       use: {deviceScaleFactor: 2},
     },
+    {
+      name: 'bench',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.bench.ts',
+      timeout: 1_800_000,
+      use: {actionTimeout: 120_000},
+    },
   ],
   webServer: [
     {

@@ -9,6 +9,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
+    <script src="/dev/preview/index.bundle?platform=web&dev=%IS_DEV%"></script>
   </body>
 </html>

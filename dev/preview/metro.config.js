@@ -6,6 +6,8 @@ const phoneConfig = require('../../metro.config');
 const API_BASE_URL = `http://127.0.0.1:${process.env.PORT ?? 8080}`;
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8082);
 
+/** Serves the page with a bundle that has no development checks. */
+const PRODUCTION_URL = '/production';
 const PAGE_PATH = path.join(__dirname, 'index.html');
 const STATIC_FILES = new Map([
   [
@@ -28,10 +30,14 @@ function addPageRoutes(metroMiddleware) {
     if (staticFile) {
       response.setHeader('Content-Type', staticFile.type);
       response.end(fs.readFileSync(staticFile.filePath));
-    } else if (request.url === '/') {
+    } else if (request.url === '/' || request.url === PRODUCTION_URL) {
       const page = fs.readFileSync(PAGE_PATH, 'utf8');
       response.setHeader('Content-Type', 'text/html; charset=utf-8');
-      response.end(page.replace('%API_BASE_URL%', API_BASE_URL));
+      response.end(
+        page
+          .replace('%API_BASE_URL%', API_BASE_URL)
+          .replace('%IS_DEV%', String(request.url !== PRODUCTION_URL)),
+      );
     } else {
       metroMiddleware(request, response, next);
     }

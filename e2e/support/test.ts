@@ -7,20 +7,26 @@ import type {TestUser} from './users';
 type OpenAppOptions = Partial<DeviceState> & {
   /** Runs before the app loads, for example to intercept its first requests. */
   beforeLoad?: (page: Page) => Promise<unknown>;
+  isProductionBundle?: boolean;
 };
+
+export type OpenApp = (
+  user?: TestUser,
+  options?: OpenAppOptions,
+) => Promise<Page>;
 
 interface Fixtures {
   /** Patterns of console errors and warnings that this test expects. */
   allowedConsoleMessages: RegExp[];
   /** Opens the app on a new phone, signed in as `user` or else signed out. */
-  openApp: (user?: TestUser, options?: OpenAppOptions) => Promise<Page>;
+  openApp: OpenApp;
 }
 
 /** Fails at once, with Metro's message, when the app does not compile. */
-async function loadApp(page: Page): Promise<void> {
+async function loadApp(page: Page, path: string): Promise<void> {
   const [bundleResponse] = await Promise.all([
     page.waitForResponse(/index\.bundle/, {timeout: 0}),
-    page.goto('/'),
+    page.goto(path),
   ]);
   if (!bundleResponse.ok()) {
     const {message} = await (await fetch(bundleResponse.url())).json();
@@ -35,7 +41,8 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
 
-    await provide(async (user, {beforeLoad, ...deviceState} = {}) => {
+    await provide(async (user, options = {}) => {
+      const {beforeLoad, isProductionBundle, ...deviceState} = options;
       const context = await browser.newContext();
       contexts.push(context);
       await context.addInitScript(
@@ -49,7 +56,7 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       collectProblems(page, problems);
       await beforeLoad?.(page);
-      await loadApp(page);
+      await loadApp(page, isProductionBundle ? '/production' : '/');
       return page;
     });
 

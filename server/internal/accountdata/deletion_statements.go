@@ -1,6 +1,7 @@
 package accountdata
 
-const isOwnChannel = `(first_member_id = @user OR second_member_id = @user)`
+// isOwnChannel goes through the channel's trade, whose parties are indexed.
+const isOwnChannel = `id IN (SELECT chat_channel_id FROM trades WHERE ` + isOwnTrade + `)`
 
 // hasDeletedCounterparty matches the user's trades that nobody can open after this deletion.
 const hasDeletedCounterparty = isOwnTrade + ` AND EXISTS (

@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"cmp"
+	"maps"
 	"slices"
 	"strings"
 	"sync"
@@ -15,11 +16,14 @@ type gameIndex struct {
 	cardsByID map[string]*Card
 	// printings groups the cards by name key, ordered by set name and number.
 	printings map[string][]*Card
-	sets      []Set
-	names     dictionary
-	words     dictionary
-	numbers   dictionary
-	matchers  sync.Pool
+	// nameKeys is sorted and distinct. The name key of cards[n] is nameKeys[nameKeyIndexes[n]].
+	nameKeys       []string
+	nameKeyIndexes []int32
+	sets           []Set
+	names          dictionary
+	words          dictionary
+	numbers        dictionary
+	matchers       sync.Pool
 }
 
 func buildGameIndex(version int64, cards []*Card) *gameIndex {
@@ -36,6 +40,12 @@ func buildGameIndex(version int64, cards []*Card) *gameIndex {
 	index.cards = rankCards(cards)
 	for _, printings := range index.printings {
 		slices.SortFunc(printings, comparePrintings)
+	}
+	index.nameKeys = packStrings(slices.Sorted(maps.Keys(index.printings)))
+	index.nameKeyIndexes = make([]int32, len(cards))
+	for position, card := range index.cards {
+		keyIndex, _ := slices.BinarySearch(index.nameKeys, card.NameKey)
+		index.nameKeyIndexes[position] = int32(keyIndex)
 	}
 
 	names, words, numbers := dictionaryBuilder{}, dictionaryBuilder{}, dictionaryBuilder{}

@@ -4,6 +4,8 @@ import (
 	"slices"
 	"strings"
 	"unicode/utf8"
+
+	"github.com/samber/lo"
 )
 
 // matchRequest is a normalized query against one game's index.
@@ -19,8 +21,8 @@ type matchRequest struct {
 type matcher struct {
 	index   *gameIndex
 	request matchRequest
-	results []*Card
-	// collected holds the indexes of results, tier the current tier, and operand one of its conditions.
+	results []int32
+	// collected holds the same indexes as results, tier the current tier, and operand one of its conditions.
 	collected, tier, operand bitset
 }
 
@@ -31,6 +33,24 @@ func newMatcher(index *gameIndex) *matcher {
 
 // findCards returns the matches of request in the tiers that matchTiers collects, best first.
 func (index *gameIndex) findCards(request matchRequest, matchTiers func(*matcher)) []*Card {
+	cardIndexes := index.findCardIndexes(request, matchTiers)
+	return lo.Map(cardIndexes, func(cardIndex int32, _ int) *Card { return index.cards[cardIndex] })
+}
+
+// findNameKeys returns the distinct name keys of the cards that findCards returns, sorted.
+func (index *gameIndex) findNameKeys(request matchRequest, matchTiers func(*matcher)) []string {
+	matchedKeys := newBitset(len(index.nameKeys))
+	for _, cardIndex := range index.findCardIndexes(request, matchTiers) {
+		matchedKeys.add(index.nameKeyIndexes[cardIndex])
+	}
+	var nameKeys []string
+	for keyIndex := range matchedKeys.all() {
+		nameKeys = append(nameKeys, index.nameKeys[keyIndex])
+	}
+	return nameKeys
+}
+
+func (index *gameIndex) findCardIndexes(request matchRequest, matchTiers func(*matcher)) []int32 {
 	if len(request.words) == 0 {
 		return nil
 	}
@@ -146,7 +166,7 @@ func (m *matcher) collectCard(cardIndex int32) {
 	isInSet := m.request.setCode == "" || strings.EqualFold(card.SetCode, m.request.setCode)
 	if isInSet && !m.isFull() && !m.collected.contains(cardIndex) {
 		m.collected.add(cardIndex)
-		m.results = append(m.results, card)
+		m.results = append(m.results, cardIndex)
 	}
 }
 

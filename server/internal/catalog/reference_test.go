@@ -144,6 +144,12 @@ func BenchmarkReferenceCatalog(b *testing.B) {
 		})
 	})
 
+	b.Run("name keys of a short prefix", func(b *testing.B) {
+		for b.Loop() {
+			require.NotEmpty(b, service.FindNameKeys("", "ch"))
+		}
+	})
+
 	b.Run("build index", func(b *testing.B) {
 		initialHeapByteCount := measureLiveHeap()
 		var replica *catalog.Service

@@ -75,11 +75,8 @@ func (service *Service) FindNameKeys(gameID, text string) []string {
 func (service *Service) matchNameKeys(gameID string, request matchRequest, matchTiers func(*matcher)) []string {
 	nameKeys := []string{}
 	for _, candidateGameID := range gameIDs {
-		if gameID != "" && gameID != candidateGameID {
-			continue
-		}
-		for _, card := range service.getIndex(candidateGameID).findCards(request, matchTiers) {
-			nameKeys = append(nameKeys, card.NameKey)
+		if gameID == "" || gameID == candidateGameID {
+			nameKeys = append(nameKeys, service.getIndex(candidateGameID).findNameKeys(request, matchTiers)...)
 		}
 	}
 	return nameKeys

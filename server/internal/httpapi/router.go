@@ -78,7 +78,7 @@ func NewRouter(handlers Handlers, config RouterConfig) (*echo.Echo, error) {
 	if config.IsRateLimitEnabled {
 		router.Use(limitRate())
 	}
-	router.Use(validateRequests(operations))
+	router.Use(validateRequests(operations), queueUploads())
 
 	api.RegisterHandlers(router, api.NewStrictHandler(&handlers, nil))
 	return router, nil

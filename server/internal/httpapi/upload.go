@@ -21,16 +21,22 @@ const (
 	filePartName           = "file"
 )
 
-// maxFileBytesByRoute lists the multipart routes. Their bodies skip the validator, which would copy
+type uploadLimit struct {
+	maxFileBytes int64
+	// maxConcurrentCount is the number of the route's uploads that a replica holds in memory at once.
+	maxConcurrentCount int64
+}
+
+// uploadLimitByRoute lists the multipart routes. Their bodies skip the validator, which would copy
 // them several times, and their handlers read the parts with readPartContent.
-var maxFileBytesByRoute = map[routeKey]int64{
-	{method: http.MethodPost, echoPath: "/photos"}:  photo.MaxUploadBytes,
-	{method: http.MethodPost, echoPath: "/imports"}: importer.MaxFileBytes,
+var uploadLimitByRoute = map[routeKey]uploadLimit{
+	{method: http.MethodPost, echoPath: "/photos"}:  {maxFileBytes: photo.MaxUploadBytes, maxConcurrentCount: 4},
+	{method: http.MethodPost, echoPath: "/imports"}: {maxFileBytes: importer.MaxFileBytes, maxConcurrentCount: 2},
 }
 
 func getMaxFileBytes(c *echo.Context) (maxFileBytes int64, isMultipart bool) {
-	maxFileBytes, isMultipart = maxFileBytesByRoute[getRouteKey(c)]
-	return maxFileBytes, isMultipart
+	limit, isMultipart := uploadLimitByRoute[getRouteKey(c)]
+	return limit.maxFileBytes, isMultipart
 }
 
 // limitBodySize applies a multipart route's own limit, and maxJSONBodyBytes to every other route.

@@ -998,6 +998,7 @@ components:
         - card_reserved
         - card_changed
         - collection_full
+        - trade_collection_full
         - watchlist_full
         - insufficient_quantity
         - already_listed

@@ -30,6 +30,7 @@ const IS_RETRYABLE_BY_CODE: Record<RequestErrorCode, boolean> = {
   card_reserved: false,
   card_changed: false,
   collection_full: false,
+  trade_collection_full: false,
   watchlist_full: false,
   insufficient_quantity: false,
   already_listed: false,

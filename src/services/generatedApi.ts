@@ -1181,6 +1181,7 @@ export type ErrorCode =
   | "card_reserved"
   | "card_changed"
   | "collection_full"
+  | "trade_collection_full"
   | "watchlist_full"
   | "insufficient_quantity"
   | "already_listed"

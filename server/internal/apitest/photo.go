@@ -24,16 +24,26 @@ func EncodeJPEG(t testing.TB, source image.Image) []byte {
 
 func NewJPEG(t testing.TB) []byte { return EncodeJPEG(t, image.NewGray(image.Rect(0, 0, 60, 40))) }
 
-// PostFile sends content as the one part of a multipart body.
-func (c *Client) PostFile(path, partName string, content []byte) Response {
+type requestBody struct {
+	contentType string
+	content     []byte
+}
+
+func newMultipartBody(t testing.TB, partName string, content []byte) requestBody {
 	var body bytes.Buffer
 	writer := multipart.NewWriter(&body)
 	part, err := writer.CreateFormFile(partName, "upload")
-	require.NoError(c.T, err)
+	require.NoError(t, err)
 	_, err = part.Write(content)
-	require.NoError(c.T, err)
-	require.NoError(c.T, writer.Close())
-	return c.SendRequest(http.MethodPost, path, writer.FormDataContentType(), &body)
+	require.NoError(t, err)
+	require.NoError(t, writer.Close())
+	return requestBody{contentType: writer.FormDataContentType(), content: body.Bytes()}
+}
+
+// PostFile sends content as the one part of a multipart body.
+func (c *Client) PostFile(path, partName string, content []byte) Response {
+	body := newMultipartBody(c.T, partName, content)
+	return c.SendRequest(http.MethodPost, path, body.contentType, bytes.NewReader(body.content))
 }
 
 func (u *User) PostPhoto(purpose api.PhotoPurpose, content []byte) Response {

@@ -9,6 +9,7 @@ import (
 	"trocarta/server/internal/account"
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/chat"
+	"trocarta/server/internal/collection"
 	"trocarta/server/internal/database"
 	"trocarta/server/internal/geo"
 	"trocarta/server/internal/notification"
@@ -102,6 +103,9 @@ func (s *Service) completeTrade(tx *database.Tx, trade *Trade, offer *Offer, now
 	if err := s.inventory.TransferCards(tx, offer.getInventoryLines(), trade.ProposerID, trade.OwnerID); err != nil {
 		return err
 	}
+	if err := requireRowLimit(tx, trade.ProposerID, trade.OwnerID); err != nil {
+		return err
+	}
 	if err := account.AddCompletedTrade(tx, trade.ProposerID, trade.OwnerID); err != nil {
 		return err
 	}
@@ -114,5 +118,19 @@ func (s *Service) completeTrade(tx *database.Tx, trade *Trade, offer *Offer, now
 		s.SweepUserTrades(ctx, trade.ProposerID)
 		s.SweepUserTrades(ctx, trade.OwnerID)
 	})
+	return nil
+}
+
+// requireRowLimit follows the transfer, since merged and emptied rows decide whether the cards fit.
+func requireRowLimit(tx *database.Tx, userIDs ...uuid.UUID) error {
+	for _, userID := range userIDs {
+		rowCount, err := collection.CountCards(tx.DB, userID)
+		if err != nil {
+			return err
+		}
+		if rowCount > collection.MaxRowCount {
+			return apperror.Conflict("trade_collection_full", "the trade would take a party's collection over %d rows", collection.MaxRowCount)
+		}
+	}
 	return nil
 }

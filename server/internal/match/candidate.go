@@ -18,8 +18,6 @@ import (
 const (
 	// maxNearbyListingCount is divided equally among the viewer's watch items.
 	maxNearbyListingCount = 10_000
-	// maxCandidateCount is how many collectors have their watchlist compared with the viewer's listings.
-	maxCandidateCount = 1000
 	// maxOwnListingCount is how many of the viewer's newest listings are compared.
 	maxOwnListingCount = 2000
 	// maxSideListingCount lets both sides fit in one offer.
@@ -36,16 +34,21 @@ ORDER BY nearby.user_id, watch_items.catalog_card_id, nearby.created_at DESC, ne
 
 	// selectMyListingsSQL is the only read of other users' watchlists. It skips a hidden one, which
 	// therefore cannot affect the ranking, and one whose owner cannot open it without Pro.
+	// OFFSET 0 makes each card probe the index of its watchers, where a join would read every watchlist.
 	selectMyListingsSQL = `
-SELECT DISTINCT ON (watch_items.user_id, watch_items.catalog_card_id) watch_items.user_id AS collector_id, listings.id AS listing_id
-FROM users
-JOIN watch_items ON watch_items.user_id = users.id
-JOIN (
-	SELECT id, game_id, name_key, catalog_card_id, created_at FROM listings
-	WHERE user_id = ? AND state = 'active' ORDER BY created_at DESC, id DESC LIMIT ?
-) AS listings ON ` + watchlist.MatchesListingSQL + `
-WHERE users.id = ANY(?) AND users.shares_watchlist_overlap AND users.pro_expires_at > ?
-ORDER BY watch_items.user_id, watch_items.catalog_card_id, listings.created_at DESC, listings.id`
+SELECT DISTINCT ON (watcher.user_id, watcher.catalog_card_id) watcher.user_id AS collector_id, listings.id AS listing_id, listings.position_id
+FROM (
+	SELECT DISTINCT ON (catalog_card_id) * FROM (
+		SELECT id, game_id, name_key, catalog_card_id, position_id, created_at FROM listings
+		WHERE user_id = ? AND state = 'active' ORDER BY created_at DESC, id DESC LIMIT ?
+	) AS newest ORDER BY catalog_card_id, created_at DESC, id
+) AS listings
+CROSS JOIN LATERAL (
+	SELECT user_id, catalog_card_id FROM watch_items WHERE ` + watchlist.MatchesListingSQL + `
+		AND CASE WHEN user_id IN (SELECT unnest(?::uuid[])) THEN true END OFFSET 0
+) AS watcher
+JOIN users ON users.id = watcher.user_id AND users.shares_watchlist_overlap AND users.pro_expires_at > ?
+ORDER BY watcher.user_id, watcher.catalog_card_id, listings.created_at DESC, listings.id`
 )
 
 // candidate is a collector who lists at least one card that the viewer watches.
@@ -89,10 +92,22 @@ func addOverlaps(db *gorm.DB, viewerID uuid.UUID, candidates []*candidate, now t
 	return err
 }
 
+// fetchRowsByCollector scans the rows itself, because GORM takes longer than the query for thousands of them.
 func fetchRowsByCollector(query *gorm.DB) (map[uuid.UUID][]listingRow, error) {
-	var rows []listingRow
-	err := query.Scan(&rows).Error
-	return lo.GroupBy(rows, func(row listingRow) uuid.UUID { return row.CollectorID }), err
+	rows, err := query.Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer func() { _ = rows.Close() }()
+	rowsByCollector := map[uuid.UUID][]listingRow{}
+	var row listingRow
+	for rows.Next() {
+		if err := rows.Scan(&row.CollectorID, &row.ListingID, &row.PositionID); err != nil {
+			return nil, err
+		}
+		rowsByCollector[row.CollectorID] = append(rowsByCollector[row.CollectorID], row)
+	}
+	return rowsByCollector, rows.Err()
 }
 
 // getListingIDs deduplicates, because a pinned and an unpinned item can match the same listing.
@@ -100,8 +115,8 @@ func getListingIDs(rows []listingRow) []uuid.UUID {
 	return lo.Slice(lo.UniqMap(rows, func(row listingRow, _ int) uuid.UUID { return row.ListingID }), 0, maxSideListingCount)
 }
 
-func takeBestCandidates(candidates []*candidate, maxCount int) []*candidate {
-	return lo.Slice(slices.SortedFunc(slices.Values(candidates), compareCandidates), 0, maxCount)
+func takeBestCandidates(candidates []*candidate) []*candidate {
+	return lo.Slice(slices.SortedFunc(slices.Values(candidates), compareCandidates), 0, maxMatchCount)
 }
 
 // compareCandidates puts two-way matches first, then those with more cards, then the nearest.

@@ -47,11 +47,10 @@ func (s *Service) ListMatches(ctx context.Context, userID uuid.UUID) ([]Match, e
 	if err != nil || len(candidates) == 0 {
 		return nil, err
 	}
-	candidates = takeBestCandidates(candidates, maxCandidateCount)
 	if err := addOverlaps(db, userID, candidates, now); err != nil {
 		return nil, err
 	}
-	return buildMatches(ctx, search, takeBestCandidates(candidates, maxMatchCount))
+	return buildMatches(ctx, search, takeBestCandidates(candidates))
 }
 
 // buildMatches omits the listings that have become unavailable since the candidates were read.

@@ -41,7 +41,7 @@ func (r OversizedRequest) Send(client *Client) Response {
 	return client.SendRequest(r.method, r.path, r.body.contentType, body)
 }
 
-// BuildOversizedRequests returns the proposer's requests. Each is valid but for its size.
+// BuildOversizedRequests returns the proposer's requests.
 func (f *TradeFixture) BuildOversizedRequests() []OversizedRequest {
 	t, user := f.Server.t, f.Proposer
 	const photoPath, importPath = "/photos?purpose=avatar", "/imports"
@@ -66,6 +66,8 @@ func (f *TradeFixture) BuildOversizedRequests() []OversizedRequest {
 		newInvalidRequest("ImportLine", importPath, api.ErrorCodeMalformedFile,
 			newFileBody(t, []byte("Count,Name\n1,"+strings.Repeat("a,", parser.MaxByteCount/2-10)))),
 		newInvalidRequest("EditCount", "/collection/edits", api.ErrorCodeInvalidInput, newJSONBody(t, api.CollectionEditBatch{Edits: edits})),
+		newInvalidRequest("EmptyEditCount", "/collection/edits", api.ErrorCodeInvalidInput,
+			newJSONBody(t, map[string]any{"edits": make([]struct{}, 340_000)})),
 		newInvalidRequest("TradeLineCount", "/trades", api.ErrorCodeInvalidInput, newJSONBody(t, proposal)),
 		{
 			Name: "SearchQuery", ExpectedStatus: http.StatusBadRequest, ExpectedCode: api.ErrorCodeInvalidInput,

@@ -10,6 +10,7 @@ import (
 	"iter"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/kpym/utf8reader"
 )
@@ -21,12 +22,10 @@ const (
 	maxTitleRowCount = 100
 	// maxRecordLength is in bytes. It bounds the memory that the fields of one record take.
 	maxRecordLength = 256 << 10
+	byteOrderMark   = "\uFEFF"
 )
 
 var errRecordTooLong = errors.New("row is longer than 256 KB")
-
-// newlineReplacer covers the bare CR of Excel's Macintosh CSV, which encoding/csv reads as text.
-var newlineReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 // Table is a header and the text below it.
 type Table struct {
@@ -48,8 +47,14 @@ type Record struct {
 
 // DecodeText returns content as UTF-8 with LF line endings.
 func DecodeText(content []byte) (string, error) {
-	text, err := io.ReadAll(utf8reader.New(bytes.NewReader(content), utf8reader.WithPeekSize(len(content)+1)))
-	return newlineReplacer.Replace(strings.ToValidUTF8(string(text), "\uFFFD")), err
+	var err error
+	// utf8reader would return valid UTF-8 unchanged, after copying it repeatedly.
+	if !utf8.Valid(content) {
+		content, err = io.ReadAll(utf8reader.New(bytes.NewReader(content), utf8reader.WithPeekSize(len(content)+1)))
+	}
+	text := strings.ToValidUTF8(strings.TrimPrefix(string(content), byteOrderMark), "\uFFFD")
+	// Excel's Macintosh CSV has bare CRs, which encoding/csv reads as text.
+	return strings.ReplaceAll(strings.ReplaceAll(text, "\r\n", "\n"), "\r", "\n"), err
 }
 
 // FindTable returns the table whose delimiter and header row get the highest score, then have the

@@ -39,16 +39,6 @@ function formatPoint(x: number, y: number): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
-function getArtHeight(hasCaption: boolean): number {
-  return hasCaption
-    ? cardFace.captionedArtHeight
-    : cardFace.height - 2 * cardFace.inset;
-}
-
-export function getArtCenterY(hasCaption: boolean): number {
-  return cardFace.inset + getArtHeight(hasCaption) * 0.45;
-}
-
 function createRaysPath(centerY: number, rotation: number): string {
   const centerX = cardFace.width / 2;
   const step = Math.PI / RAY_COUNT;
@@ -82,11 +72,14 @@ export function createCardArtwork(
 ) {
   const pickRandom = createRandomRange(name);
   const hueShift = pickRandom(MIN_HUE_SHIFT, MAX_HUE_SHIFT);
-  const artHeight = getArtHeight(hasCaption);
-  const centerY = getArtCenterY(hasCaption);
+  const artHeight = hasCaption
+    ? cardFace.captionedArtHeight
+    : cardFace.height - 2 * cardFace.inset;
+  const centerY = cardFace.inset + artHeight * 0.45;
 
   return {
     artHeight,
+    centerY,
     lightColor: rotateHue(gameColors[gameId].light, hueShift),
     darkColor: rotateHue(gameColors[gameId].dark, hueShift),
     sun: {
@@ -102,3 +95,5 @@ export function createCardArtwork(
     ),
   };
 }
+
+export type CardArtwork = ReturnType<typeof createCardArtwork>;

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
 import type {CatalogCard} from '../../services/generatedApi';
-import {cardFace, getArtCenterY} from '../../theme/cardArtwork';
+import {cardFace, createCardArtwork} from '../../theme/cardArtwork';
 import {cardFaceColors, gameColors} from '../../theme/colors';
 import {GAME_ICONS, getPrintingCode} from '../../utils/cardAttributes';
 
@@ -21,36 +21,24 @@ interface CardFaceProps {
   card: CardFaceData;
   width: number;
   hasCaption: boolean;
-  /** False while an image loads. A flat colour then replaces the drawing, which is most of a list row's cost. */
-  hasScenery: boolean;
 }
 
 /** The generated face. Its text is part of the picture and ignores the system text size. */
-function CardFace({card, width, hasCaption, hasScenery}: CardFaceProps) {
+function CardFace({card, width, hasCaption}: CardFaceProps) {
   const {getCardName} = useCardText();
+  const artwork = useMemo(
+    () => createCardArtwork(card.gameId, card.name, hasCaption),
+    [card.gameId, card.name, hasCaption],
+  );
   const styles = useMemo(() => createStyles(width / cardFace.width), [width]);
 
   return (
     <>
-      {hasScenery ? (
-        <CardScenery
-          gameId={card.gameId}
-          name={card.name}
-          hasCaption={hasCaption}
-          width={width}
-        />
-      ) : (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            {backgroundColor: gameColors[card.gameId].dark},
-          ]}
-        />
-      )}
+      <CardScenery artwork={artwork} width={width} />
       <View
         style={[
           styles.glyph,
-          {height: (2 * getArtCenterY(hasCaption) * width) / cardFace.width},
+          {height: (2 * artwork.centerY * width) / cardFace.width},
         ]}>
         <MaterialDesignIcons
           name={GAME_ICONS[card.gameId]}

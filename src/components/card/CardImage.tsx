@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {CatalogCard, Finish} from '../../services/generatedApi';
 import {cardFace} from '../../theme/cardArtwork';
+import {gameColors} from '../../theme/colors';
 import AnimatedFoilSheen from './AnimatedFoilSheen';
 import CardFace, {type CardFaceData} from './CardFace';
 import FoilSheen from './FoilSheen';
@@ -31,13 +32,13 @@ function CardImage({
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const {imageUrl} = card;
-  const isImageLoaded = imageUrl !== null && imageUrl === loadedUrl;
   const isImageMissing = imageUrl === null || imageUrl === failedUrl;
+  const isImageLoading = !isImageMissing && imageUrl !== loadedUrl;
   const scale = width / cardFace.width;
 
-  function handleError() {
-    setLoadedUrl(null);
-    setFailedUrl(imageUrl);
+  function handleLoad() {
+    setLoadedUrl(imageUrl);
+    setFailedUrl(null);
   }
 
   return (
@@ -50,14 +51,11 @@ function CardImage({
           height: cardFace.height * scale,
           borderRadius: cardFace.radius * scale,
         },
+        // A face would be most of a list row's cost, only to be covered by the image.
+        isImageLoading && {backgroundColor: gameColors[card.gameId].dark},
       ]}>
-      {!isImageLoaded && (
-        <CardFace
-          card={card}
-          width={width}
-          hasCaption={hasCaption}
-          hasScenery={isImageMissing}
-        />
+      {isImageMissing && (
+        <CardFace card={card} width={width} hasCaption={hasCaption} />
       )}
       {imageUrl !== null && (
         <CachedImage
@@ -65,8 +63,8 @@ function CardImage({
           uri={imageUrl}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
-          onLoad={() => setLoadedUrl(imageUrl)}
-          onError={handleError}
+          onLoad={handleLoad}
+          onError={() => setFailedUrl(imageUrl)}
         />
       )}
       {finish === 'foil' &&

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import Svg, {
   Circle,
   ClipPath,
@@ -11,23 +10,19 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import {useSvgId} from '../../hooks/useSvgId';
-import type {GameId} from '../../services/generatedApi';
-import {cardFace, createCardArtwork} from '../../theme/cardArtwork';
+import {type CardArtwork, cardFace} from '../../theme/cardArtwork';
 import {cardFaceColors} from '../../theme/colors';
 
 const EDGE_WIDTH = 0.8;
 
 interface CardSceneryProps {
-  gameId: GameId;
-  name: string;
-  hasCaption: boolean;
+  artwork: CardArtwork;
   width: number;
 }
 
 /** The frame and landscape of a generated face. */
-function CardScenery({gameId, name, hasCaption, width}: CardSceneryProps) {
+function CardScenery({artwork, width}: CardSceneryProps) {
   const id = useSvgId();
-  const artwork = createCardArtwork(gameId, name, hasCaption);
   const {lightColor, darkColor} = artwork;
   const artBounds = {
     x: cardFace.inset,
@@ -84,4 +79,4 @@ function CardScenery({gameId, name, hasCaption, width}: CardSceneryProps) {
   );
 }
 
-export default memo(CardScenery);
+export default CardScenery;

@@ -20,6 +20,13 @@ import (
 	"trocarta/server/migrations"
 )
 
+const (
+	idleTransactionSetting = "idle_in_transaction_session_timeout"
+	// idleTransactionTimeout frees the locks of a replica that hangs or whose host vanishes. PostgreSQL
+	// would otherwise keep them until TCP gives up, after hours.
+	idleTransactionTimeout = "1min"
+)
+
 // Clock returns the current time in UTC, truncated to PostgreSQL's microsecond precision.
 type Clock func() time.Time
 
@@ -34,6 +41,9 @@ func Open(databaseURL string, maxConnectionCount int, clock Clock) (*gorm.DB, er
 	}
 	// JIT compilation adds 50 to 400 ms to an Explore query that runs in a few.
 	config.RuntimeParams["jit"] = "off"
+	if config.RuntimeParams[idleTransactionSetting] == "" {
+		config.RuntimeParams[idleTransactionSetting] = idleTransactionTimeout
+	}
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesInUTC))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)

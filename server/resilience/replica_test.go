@@ -95,3 +95,23 @@ func TestRequestDuringOutageAnswersUnavailable(t *testing.T) {
 
 	fixture.Owner.Get("/me").AssertError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
+
+func TestSignOutWithLostCommitReplyClosesSocket(t *testing.T) {
+	fixture, cluster := startSplitTrade(t)
+	socket := fixture.Owner.ReconnectSocket()
+	cluster.proxy.dropsNextCommitReply.Store(true)
+
+	fixture.Owner.Post("/auth/sign-out", nil)
+
+	socket.WaitForEvent(apitest.EventDisconnect)
+}
+
+func TestDeletionWithLostCommitReplyClosesSocket(t *testing.T) {
+	fixture, cluster := startSplitTrade(t)
+	socket := fixture.Owner.ReconnectSocket()
+	cluster.proxy.dropsNextCommitReply.Store(true)
+
+	fixture.Owner.Delete("/me")
+
+	socket.WaitForEvent(apitest.EventDisconnect)
+}

@@ -62,7 +62,9 @@ func (d *Deleter) deleteUser(tx *database.Tx, userID uuid.UUID) error {
 	if err := d.auth.DeleteUserCredentials(tx, user); err != nil {
 		return err
 	}
-	d.publisher.PublishAfterCommit(tx, events.Event{Kind: events.KindUserDisabled, RecipientIDs: []uuid.UUID{userID}})
+	if err := d.publisher.PublishWithCommit(tx, events.Event{Kind: events.KindUserDisabled, RecipientIDs: []uuid.UUID{userID}}); err != nil {
+		return err
+	}
 	// Last, because changing a unique column blocks the foreign key checks of other transactions.
 	return tx.Exec(clearUserStatement, sql.Named("user", userID), sql.Named("now", d.clock())).Error
 }

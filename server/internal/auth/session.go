@@ -62,8 +62,10 @@ func (s *Service) RenewSession(ctx context.Context, session Session) (string, er
 // RevokeSession invalidates the session's tokens and closes its sockets.
 func (s *Service) RevokeSession(ctx context.Context, session Session) error {
 	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		s.publisher.PublishAfterCommit(tx, events.Event{Kind: events.KindSessionRevoked, RecipientIDs: []uuid.UUID{session.UserID}, SubjectID: session.ID})
-		return tx.Exec("DELETE FROM sessions WHERE id = ?", session.ID).Error
+		if err := tx.Exec("DELETE FROM sessions WHERE id = ?", session.ID).Error; err != nil {
+			return err
+		}
+		return s.publisher.PublishWithCommit(tx, events.Event{Kind: events.KindSessionRevoked, RecipientIDs: []uuid.UUID{session.UserID}, SubjectID: session.ID})
 	})
 }
 

@@ -51,11 +51,7 @@ func NewPublisher(db *gorm.DB, logger *slog.Logger) *Publisher {
 
 // Publish logs a failure instead of returning it, because the change has already committed.
 func (p *Publisher) Publish(ctx context.Context, event Event) {
-	payload, err := json.Marshal(event)
-	if err == nil {
-		err = p.db.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", channelName, string(payload)).Error
-	}
-	if err != nil {
+	if err := sendNotification(p.db.WithContext(ctx), event); err != nil {
 		p.logger.ErrorContext(ctx, "publish event", "kind", event.Kind, "error", err)
 	}
 }
@@ -63,4 +59,18 @@ func (p *Publisher) Publish(ctx context.Context, event Event) {
 // PublishAfterCommit defers Publish, since NOTIFY inside a transaction serializes commits.
 func (p *Publisher) PublishAfterCommit(tx *database.Tx, event Event) {
 	tx.AfterCommit(func(ctx context.Context) { p.Publish(ctx, event) })
+}
+
+// PublishWithCommit makes the event part of the commit, so that a crash cannot lose it. It is for the
+// rare events that end a socket's access, which no refetch makes up for.
+func (p *Publisher) PublishWithCommit(tx *database.Tx, event Event) error {
+	return sendNotification(tx.DB, event)
+}
+
+func sendNotification(db *gorm.DB, event Event) error {
+	payload, err := json.Marshal(event)
+	if err != nil {
+		return err
+	}
+	return db.Exec("SELECT pg_notify(?, ?)", channelName, string(payload)).Error
 }

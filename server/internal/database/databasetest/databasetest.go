@@ -6,6 +6,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"io/fs"
 	"os"
 	"testing"
 
@@ -27,7 +28,18 @@ const (
 
 type gooseMigrator struct{}
 
-func (gooseMigrator) Hash() (string, error) { return common.HashDirs(migrations.Files, "*.sql", ".") }
+// Hash includes the file names, which hold the versions. HashDirs reads only the contents.
+func (gooseMigrator) Hash() (string, error) {
+	fileNames, err := fs.Glob(migrations.Files, "*.sql")
+	if err != nil {
+		return "", err
+	}
+	hash := common.NewRecursiveHash(common.Field("fileNames", fileNames))
+	if err := hash.AddDirs(migrations.Files, "*.sql", "."); err != nil {
+		return "", err
+	}
+	return hash.String(), nil
+}
 
 func (gooseMigrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
 	return database.Migrate(ctx, pool)

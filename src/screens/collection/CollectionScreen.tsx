@@ -33,6 +33,9 @@ import {
 } from '../../store/collection/selectors';
 import type {Theme} from '../../theme/theme';
 
+/** The rows that fit below the hero on a tall phone. Each totals its folder, which delays the start. */
+const INITIAL_ROW_COUNT = 6;
+
 function CollectionScreen() {
   const {t} = useTranslation(['collection', 'folders', 'stats', 'watchlist']);
   const navigation = useNavigation();
@@ -167,6 +170,7 @@ function CollectionScreen() {
             <FolderRow folderKey={item} />
           )
         }
+        initialNumToRender={INITIAL_ROW_COUNT}
         ListHeaderComponent={listHeader}
         refreshControl={
           <RefreshControl {...refreshProps} tintColor={colors.onHero} />

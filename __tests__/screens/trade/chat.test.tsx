@@ -125,6 +125,25 @@ test('queued messages are sent one at a time after a reconnection', async () => 
   expect(getSentTexts()).toEqual(['uno', 'uno', 'dos']);
 });
 
+test('a reconnection resends a message that an outage failed, and no refused one', async () => {
+  const {storeSentMessage} = serveChannel();
+  api.socket.handle('message:send', ({text}) => ({
+    error: {code: text === 'uno' ? 'user_blocked' : 'unavailable', message: ''},
+  }));
+  await renderTradeRoom(api, trade);
+  await sendText('uno');
+  await sendText('dos');
+  await waitFor(() =>
+    expect(screen.getAllByText(/^No se envió/)).toHaveLength(2),
+  );
+
+  api.socket.handle('message:send', storeSentMessage);
+  api.socket.dropConnections();
+
+  await waitForTexts(['dos']);
+  expect(getSentTexts()).toEqual(['uno', 'dos', 'dos']);
+});
+
 test('retrying a failed message reuses its id', async () => {
   const {storeSentMessage} = serveChannel();
   api.socket.handle('message:send', () => ({

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {RequestError} from '../../services/apiError';
+import {isRetryableError, type RequestError} from '../../services/apiError';
 import type {
   Message,
   MessagePage,
@@ -231,6 +231,12 @@ export const chatSlice = createSlice({
       .addCase(socketReady, state => {
         for (const channelId of Object.keys(state.channels)) {
           updateChannel(state, channelId, {isStale: true, isJoined: false});
+        }
+        // A server outage fails a message and then drops the socket.
+        for (const message of state.outbox) {
+          if (message.error !== null && isRetryableError(message.error)) {
+            message.error = null;
+          }
         }
       }),
   selectors: {

@@ -3,9 +3,11 @@ package resilience
 import (
 	"context"
 	"errors"
+	"fmt"
 	"net/http"
 
 	"trocarta/server/internal/api"
+	"trocarta/server/internal/trade"
 )
 
 func (a *actor) blockUser(ctx context.Context) error {
@@ -44,6 +46,14 @@ func (a *actor) deleteAccount(ctx context.Context) error {
 	// errAccountDeleted answers the retry of a deletion that committed.
 	if err := a.sendRequest(ctx, http.MethodDelete, "/me", nil, nil); err != nil && !errors.Is(err, errAccountDeleted) {
 		return err
+	}
+	// By the end of the run, the counterparties would have cancelled what the deletion left open.
+	counterpartyIDs, err := trade.ListOpenCounterpartyIDs(a.workload.App.DB, a.user.ID)
+	if err != nil {
+		return err
+	}
+	if len(counterpartyIDs) > 0 {
+		return fmt.Errorf("deleted user %s has open trades with %v", a.user.ID, counterpartyIDs)
 	}
 	a.workload.ledger.recordDeletion(a.user.ID)
 	a.createUser()

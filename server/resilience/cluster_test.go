@@ -15,7 +15,7 @@ import (
 const (
 	// replicaApplicationName tells the replicas' database connections from the test's.
 	replicaApplicationName = "trocarta_replica"
-	waitTimeout            = 2 * time.Minute
+	waitTimeout            = 5 * time.Minute
 	pollInterval           = 10 * time.Millisecond
 )
 

@@ -31,6 +31,9 @@ func generateChecksums(t *testing.T) map[string]string {
 
 func TestGenerateIsDeterministic(t *testing.T) {
 	t.Parallel()
+	expected := generateChecksums(t)
 
-	assert.Equal(t, generateChecksums(t), generateChecksums(t))
+	actual := generateChecksums(t)
+
+	assert.Equal(t, expected, actual)
 }

@@ -1,8 +1,8 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {View} from 'react-native';
 import {RadialGradient} from 'react-native-svg';
-import CardImage from '../../../src/components/card/CardImage';
+import CardImage, {FACE_DELAY_MS} from '../../../src/components/card/CardImage';
 import {PlatformContext} from '../../../src/context/PlatformContext';
 import {createI18n} from '../../../src/i18n/createI18n';
 import {buildCatalogCard} from '../../support/factories';
@@ -30,8 +30,44 @@ function buildImage(name, width = 120) {
   );
 }
 
-test('no face is drawn while the image loads', () => {
+function advanceTime(durationMs) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('the generated face shows while a slow image loads', () => {
   render(buildImage('Mew'), {wrapper});
+
+  advanceTime(FACE_DELAY_MS);
+
+  expect(screen.getByText('Mew', HIDDEN)).toBeOnTheScreen();
+});
+
+test('an image that loads within the delay never draws a face', () => {
+  render(buildImage('Mew'), {wrapper});
+  fireEvent(screen.getByTestId('image', HIDDEN), 'load');
+
+  advanceTime(FACE_DELAY_MS);
+
+  expect(screen.queryByText('Mew', HIDDEN)).toBeNull();
+});
+
+test('a recycled instance restarts the delay', () => {
+  render(buildImage('Mew'), {wrapper});
+  advanceTime(FACE_DELAY_MS - 1);
+
+  screen.rerender(buildImage('Gengar'));
+  advanceTime(FACE_DELAY_MS - 1);
+
+  expect(screen.queryByText('Gengar', HIDDEN)).toBeNull();
+});
+
+test('no face is drawn before the delay ends', () => {
+  render(buildImage('Mew'), {wrapper});
+
+  advanceTime(FACE_DELAY_MS - 1);
 
   expect(screen.queryByText('Mew', HIDDEN)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {CatalogCard, Finish} from '../../services/generatedApi';
@@ -7,6 +7,9 @@ import {gameColors} from '../../theme/colors';
 import AnimatedFoilSheen from './AnimatedFoilSheen';
 import CardFace, {type CardFaceData} from './CardFace';
 import FoilSheen from './FoilSheen';
+
+/** A face is most of a list row's cost, so an image that loads sooner never draws one. */
+export const FACE_DELAY_MS = 300;
 
 export type CardImageData = CardFaceData & Pick<CatalogCard, 'imageUrl'>;
 
@@ -30,15 +33,23 @@ function CardImage({
   const {CachedImage} = usePlatform();
   // Lists recycle this component, so the state names the image that it describes.
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const [faceUrl, setFaceUrl] = useState<string | null>(null);
   const {imageUrl} = card;
-  const isImageMissing = imageUrl === null || imageUrl === failedUrl;
-  const isImageLoading = !isImageMissing && imageUrl !== loadedUrl;
+  const isFaceVisible = imageUrl === null || imageUrl === faceUrl;
+  const isPlaceholderVisible = !isFaceVisible && imageUrl !== loadedUrl;
   const scale = width / cardFace.width;
+
+  useEffect(() => {
+    if (!isPlaceholderVisible) {
+      return;
+    }
+    const timer = setTimeout(() => setFaceUrl(imageUrl), FACE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPlaceholderVisible, imageUrl]);
 
   function handleLoad() {
     setLoadedUrl(imageUrl);
-    setFailedUrl(null);
+    setFaceUrl(null);
   }
 
   return (
@@ -51,10 +62,9 @@ function CardImage({
           height: cardFace.height * scale,
           borderRadius: cardFace.radius * scale,
         },
-        // A face would be most of a list row's cost, only to be covered by the image.
-        isImageLoading && {backgroundColor: gameColors[card.gameId].dark},
+        isPlaceholderVisible && {backgroundColor: gameColors[card.gameId].dark},
       ]}>
-      {isImageMissing && (
+      {isFaceVisible && (
         <CardFace card={card} width={width} hasCaption={hasCaption} />
       )}
       {imageUrl !== null && (
@@ -64,7 +74,7 @@ function CardImage({
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
           onLoad={handleLoad}
-          onError={() => setFailedUrl(imageUrl)}
+          onError={() => setFaceUrl(imageUrl)}
         />
       )}
       {finish === 'foil' &&

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {sortItems, type SortOrder} from '../services/collection/browsing';
+import type {SortOrder} from '../services/collection/browsing';
+import {createItemSorter} from '../services/collection/itemSorter';
 import type {CollectionItem} from '../services/collection/types';
 import {usePricing} from './usePricing';
 
@@ -11,8 +12,9 @@ export function useSortedItems(
 ): CollectionItem[] {
   const {language} = useTranslation().i18n;
   const pricing = usePricing();
-  return useMemo(
-    () => sortItems(items, order, {pricing, language, isReversed}),
-    [items, order, pricing, language, isReversed],
+  const sortItems = useMemo(
+    () => createItemSorter(order, {pricing, language, isReversed}),
+    [order, pricing, language, isReversed],
   );
+  return useMemo(() => sortItems(items), [sortItems, items]);
 }

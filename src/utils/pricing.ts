@@ -68,13 +68,14 @@ export function createPricing(
     return {money, reference};
   }
 
-  // Memoized, since every total converts every row.
-  const getUnitPrice = memoizeByIdentity(
-    ({card, finish, estPrice}: PricedCopy): Price =>
-      estPrice === null
-        ? getReferencePrice(card, finish)
-        : {money: convertForDisplay(estPrice), reference: null},
-  );
+  // Memoized, since every total converts every estimate.
+  const convertEstimate = memoizeByIdentity(convertForDisplay);
+
+  function getUnitPrice({card, finish, estPrice}: PricedCopy): Price {
+    return estPrice === null
+      ? getReferencePrice(card, finish)
+      : {money: convertEstimate(estPrice), reference: null};
+  }
 
   return {
     currency,

@@ -4,6 +4,7 @@ import {
 } from '../../../src/services/collection/browsing';
 import {
   countStaleCopies,
+  mergeSummaries,
   summarizeItems,
 } from '../../../src/services/collection/summary';
 import {createPricing} from '../../../src/utils/pricing';
@@ -23,6 +24,32 @@ function buildItem(overrides = {}, cardOverrides = {}) {
     isPending: false,
   };
 }
+
+test('merged summaries equal the summary of all their items', () => {
+  const buildPricedItem = (priceUsd, fetchedAt) =>
+    buildItem(
+      {quantity: 2},
+      {prices: [buildReferencePrice({priceUsd, fetchedAt})]},
+    );
+  const groups = [
+    [
+      buildPricedItem('0.33', '2030-01-03T00:00:00Z'),
+      buildPricedItem('9.99', '2030-01-01T00:00:00Z'),
+    ],
+    [
+      buildItem({}, {prices: []}),
+      buildPricedItem('5.10', '2030-01-01T00:00:00Z'),
+      buildPricedItem('20.00', '2030-01-02T00:00:00Z'),
+    ],
+  ];
+
+  const actual = mergeSummaries(
+    groups.map(items => summarizeItems(items, pricing)),
+    pricing,
+  );
+
+  expect(actual).toEqual(summarizeItems(groups.flat(), pricing));
+});
 
 test('countStaleCopies counts the copies whose reference price is over 7 days old', () => {
   const buildPricedItem = (quantity, fetchedAt) =>

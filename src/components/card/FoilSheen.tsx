@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useSvgId} from '../../hooks/useSvgId';
@@ -49,4 +50,4 @@ function FoilSheen() {
   );
 }
 
-export default FoilSheen;
+export default memo(FoilSheen);

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {CardInteraction} from '../../hooks/useCardSelection';
@@ -10,6 +10,10 @@ import CardRow from './CardRow';
 import CardTile from './CardTile';
 
 const GRID_COLUMN_COUNT = 3;
+/** About one row of tiles. Each search or sort renders this buffer twice over, beside the visible rows. */
+const DRAW_DISTANCE = 200;
+
+const getItemKey = (item: CollectionItem) => item.id;
 
 interface CardListProps extends CardInteraction {
   items: CollectionItem[];
@@ -23,7 +27,8 @@ function CardList({
   isGrid,
   criteriaKey,
   selectedIds,
-  ...handlers
+  onPress,
+  onLongPress,
 }: CardListProps) {
   const {sizes, spacing} = useTheme();
   const insets = useSafeAreaInsets();
@@ -38,18 +43,18 @@ function CardList({
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [criteriaKey]);
 
-  function renderItem({item}: {item: CollectionItem}) {
-    const cellProps = {
-      ...handlers,
-      item,
-      isSelected: selectedIds?.has(item.id),
-    };
-    return isGrid ? (
-      <CardTile {...cellProps} width={tileWidth} />
-    ) : (
-      <CardRow {...cellProps} />
-    );
-  }
+  const renderItem = useCallback(
+    ({item}: {item: CollectionItem}) => {
+      const isSelected = selectedIds?.has(item.id);
+      const cellProps = {item, isSelected, onPress, onLongPress};
+      return isGrid ? (
+        <CardTile {...cellProps} width={tileWidth} />
+      ) : (
+        <CardRow {...cellProps} />
+      );
+    },
+    [isGrid, tileWidth, selectedIds, onPress, onLongPress],
+  );
 
   return (
     <FlashList
@@ -57,7 +62,8 @@ function CardList({
       ref={listRef}
       data={items}
       numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
-      keyExtractor={item => item.id}
+      keyExtractor={getItemKey}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       // Otherwise a card added at the top would push itself out of view.
       maintainVisibleContentPosition={{disabled: true}}

@@ -1,10 +1,13 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAppSelector} from '../../hooks/useAppSelector';
 import type {FolderBrowsing} from '../../hooks/useFolderBrowsing';
 import {usePricing} from '../../hooks/usePricing';
 import {useSummaryText} from '../../hooks/useSummaryText';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {prepareSearch} from '../../services/collection/browsing';
 import {summarizeItems} from '../../services/collection/summary';
+import {selectFolderSummary} from '../../store/collection/selectors';
 import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
 import AppText from '../shared/AppText';
@@ -14,6 +17,7 @@ import SortButton from './SortButton';
 import ViewButton from './ViewButton';
 
 interface FolderToolbarProps {
+  folderKey: string;
   browsing: FolderBrowsing;
   searchPlaceholder: string;
   isSearchFocused?: boolean;
@@ -21,18 +25,21 @@ interface FolderToolbarProps {
 
 /** Search and filters, above the count and value of the cards that match. */
 function FolderToolbar({
+  folderKey,
   browsing,
   searchPlaceholder,
   isSearchFocused,
 }: FolderToolbarProps) {
-  const {visibleItems, view} = browsing;
+  const {sortedItems, visibleItems, view} = browsing;
   const styles = useThemedStyles(createStyles);
   const pricing = usePricing();
-  // Totalling costs more than searching, so the cards render first.
-  const summarizedItems = useDeferredValue(visibleItems);
+  const folderSummary = useAppSelector(state =>
+    selectFolderSummary(state, folderKey),
+  );
+  const isNarrowed = visibleItems.length < sortedItems.length;
   const summary = useMemo(
-    () => summarizeItems(summarizedItems, pricing),
-    [summarizedItems, pricing],
+    () => (isNarrowed ? summarizeItems(visibleItems, pricing) : folderSummary),
+    [isNarrowed, visibleItems, pricing, folderSummary],
   );
   const {cardCountText, unpricedText, staleText, valueText, isValueStale} =
     useSummaryText(summary);
@@ -45,11 +52,12 @@ function FolderToolbar({
           placeholder={searchPlaceholder}
           autoFocus={isSearchFocused}
           value={browsing.query}
+          onFocus={() => prepareSearch(sortedItems)}
           onChangeText={browsing.setQuery}
           style={styles.fill}
         />
         <FilterButton
-          items={browsing.sortedItems}
+          items={sortedItems}
           filters={browsing.filters}
           cardCountText={cardCountText}
           onChange={browsing.setFilters}

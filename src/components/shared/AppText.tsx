@@ -1,7 +1,12 @@
-import {Text, type TextProps} from 'react-native';
-import {useTheme} from '../../hooks/useTheme';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {ColorName} from '../../theme/colors';
-import {MAX_FONT_SCALE, type TextVariant} from '../../theme/typography';
+import type {Theme} from '../../theme/theme';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,19 +21,35 @@ function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const {colors, typography} = useTheme();
+  const colorStyles = useThemedStyles(createColorStyles);
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        {color: colors[color], textAlign: align},
+        variantStyles[variant],
+        colorStyles[color],
+        align && alignmentStyles[align],
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const alignmentStyles = StyleSheet.create({
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});
+
+const createColorStyles = ({colors}: Theme) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, {color}]),
+    ),
+  );
 
 export default AppText;

@@ -33,7 +33,7 @@ import {
 } from '../../store/collection/selectors';
 import type {Theme} from '../../theme/theme';
 
-/** The rows that fit below the hero on a tall phone. Each totals its folder, which delays the start. */
+/** The rows that fit below the hero on a tall phone. Each further one delays the start. */
 const INITIAL_ROW_COUNT = 6;
 
 function CollectionScreen() {

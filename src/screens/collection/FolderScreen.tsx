@@ -53,6 +53,7 @@ function FolderScreen({navigation, route}: RootScreenProps<'Folder'>) {
         addAction={addAction}>
         {hasCards && (
           <FolderToolbar
+            folderKey={folderKey}
             browsing={browsing}
             searchPlaceholder={t(isAllCards ? 'search.all' : 'search.folder')}
             isSearchFocused={route.params.isSearchFocused}

@@ -33,21 +33,33 @@ const getSearchText = memoizeByIdentity(
     normalizeSearchText([name, nameEs, setName, setCode, number].join(' ')),
 );
 
+const getSearchTexts = memoizeByIdentity((items: CollectionItem[]) =>
+  items.map(({card}) => getSearchText(card)),
+);
+
+/** Normalizes the texts of `items`, which the first keystroke would otherwise wait for. */
+export function prepareSearch(items: CollectionItem[]) {
+  getSearchTexts(items);
+}
+
 /** Keeps the items whose names, set or number contain every word of `query`. */
 export function searchItems(items: CollectionItem[], query: string) {
   const words = normalizeSearchText(query)
     .split(/[\s.,:;!?¡¿-]+/)
     .filter(Boolean);
-  return words.length === 0
-    ? items
-    : items.filter(({card}) => {
-        const searchText = getSearchText(card);
-        return words.every(word => searchText.includes(word));
-      });
+  if (words.length === 0) {
+    return items;
+  }
+  const searchTexts = getSearchTexts(items);
+  return items.filter((_item, index) =>
+    words.every(word => searchTexts[index]?.includes(word)),
+  );
 }
 
-const getSortName = weakMapMemoize((card: CatalogCard, language: string) =>
-  normalizeSearchText(getCardName(card, language)),
+const getSortNameReader = weakMapMemoize((language: string) =>
+  memoizeByIdentity((card: CatalogCard) =>
+    normalizeSearchText(getCardName(card, language)),
+  ),
 );
 
 /** Pads each run of digits, so that plain string comparison puts `9` before `10a`. */
@@ -63,7 +75,7 @@ const getPrintingKey = memoizeByIdentity(
     ].join('\t'),
 );
 
-interface SortOptions {
+export interface SortOptions {
   pricing: Pricing;
   language: string;
   isReversed?: boolean;
@@ -79,7 +91,7 @@ function getSortKey(
     case 'recent':
       return -Date.parse(item.createdAt);
     case 'name':
-      return getSortName(item.card, language);
+      return getSortNameReader(language)(item.card);
     case 'number':
       return getPrintingKey(item.card);
     case 'quantity':
@@ -93,6 +105,24 @@ function getSortKey(
   }
 }
 
+interface SortEntry {
+  item: CollectionItem;
+  key: string | number | null;
+}
+
+function createComparator({isReversed}: SortOptions) {
+  const direction = isReversed ? -1 : 1;
+  return (first: SortEntry, second: SortEntry) => {
+    if (first.key === second.key) {
+      return first.item.id < second.item.id ? -1 : 1;
+    }
+    if (first.key === null || second.key === null) {
+      return first.key === null ? 1 : -1;
+    }
+    return first.key < second.key ? -direction : direction;
+  };
+}
+
 /**
  * Names and printings ascend; dates, prices and quantities descend. Ties are
  * ordered by id. Keys are computed once per item, never in the comparator.
@@ -102,17 +132,32 @@ export function sortItems(
   order: SortOrder,
   options: SortOptions,
 ): CollectionItem[] {
-  const direction = options.isReversed ? -1 : 1;
   return items
     .map(item => ({item, key: getSortKey(item, order, options)}))
-    .sort((first, second) => {
-      if (first.key === second.key) {
-        return first.item.id < second.item.id ? -1 : 1;
-      }
-      if (first.key === null || second.key === null) {
-        return first.key === null ? 1 : -1;
-      }
-      return first.key < second.key ? -direction : direction;
-    })
+    .sort(createComparator(options))
     .map(({item}) => item);
+}
+
+/** Finds by binary search the index at which `item` keeps `sortedItems` in the order of `sortItems`. */
+export function findInsertionIndex(
+  sortedItems: CollectionItem[],
+  item: CollectionItem,
+  order: SortOrder,
+  options: SortOptions,
+): number {
+  const compareEntries = createComparator(options);
+  const entry = {item, key: getSortKey(item, order, options)};
+  let start = 0;
+  let end = sortedItems.length;
+  while (start < end) {
+    const middle = Math.floor((start + end) / 2);
+    const middleItem = sortedItems[middle]!;
+    const key = getSortKey(middleItem, order, options);
+    if (compareEntries({item: middleItem, key}, entry) < 0) {
+      start = middle + 1;
+    } else {
+      end = middle;
+    }
+  }
+  return start;
 }

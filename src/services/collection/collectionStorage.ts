@@ -36,7 +36,11 @@ const getSnapshotPrefix = (userId: string) => `collection:${userId}:snapshot:`;
 const getQueuePrefix = (userId: string) => `collection:${userId}:queue:`;
 
 function indexRows<Row extends {id: string}>(rows: Row[]): Table<Row> {
-  return Object.fromEntries(rows.map(row => [row.id, row]));
+  const table: Table<Row> = {};
+  for (const row of rows) {
+    table[row.id] = row;
+  }
+  return table;
 }
 
 function indexQueue(queue: QueuedEdit[]): Table<QueuedEdit> {

@@ -46,6 +46,10 @@ function addCount(counts: Map<string, number>, key: string, count: number) {
   counts.set(key, (counts.get(key) ?? 0) + count);
 }
 
+function getLatestDate(countsByPriceDate: Map<string, number>) {
+  return [...countsByPriceDate.keys()].sort().pop() ?? null;
+}
+
 export function summarizeItems(
   items: CollectionItem[],
   pricing: Pricing,
@@ -78,9 +82,37 @@ export function summarizeItems(
     cardCount,
     unpricedCount,
     value: {amount: total.toFixed(2), currency: pricing.currency},
-    priceDate: [...countsByPriceDate.keys()].sort().pop() ?? null,
+    priceDate: getLatestDate(countsByPriceDate),
     countsByPriceDate,
     coverItems: coverCandidates.map(({item}) => item),
+  };
+}
+
+/** Combines the `summaries` of disjoint groups of items, without reading their rows again. */
+export function mergeSummaries(
+  summaries: CollectionSummary[],
+  pricing: Pricing,
+): CollectionSummary {
+  let cardCount = 0;
+  let unpricedCount = 0;
+  let total = new Big(0);
+  const countsByPriceDate = new Map<string, number>();
+  for (const summary of summaries) {
+    cardCount += summary.cardCount;
+    unpricedCount += summary.unpricedCount;
+    total = total.plus(summary.value.amount);
+    summary.countsByPriceDate.forEach((count, fetchedAt) =>
+      addCount(countsByPriceDate, fetchedAt, count),
+    );
+  }
+  const coverCandidates = summaries.flatMap(summary => summary.coverItems);
+  return {
+    cardCount,
+    unpricedCount,
+    value: {amount: total.toFixed(2), currency: pricing.currency},
+    priceDate: getLatestDate(countsByPriceDate),
+    countsByPriceDate,
+    coverItems: summarizeItems(coverCandidates, pricing).coverItems,
   };
 }
 

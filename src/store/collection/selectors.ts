@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {ALL_CARDS_KEY} from '../../services/collection/browsing';
 import {createFolderGrouper} from '../../services/collection/folderGroups';
 import {
@@ -8,7 +8,10 @@ import {
   overlayCards,
   overlayFolders,
 } from '../../services/collection/overlay';
-import {summarizeItems} from '../../services/collection/summary';
+import {
+  mergeSummaries,
+  summarizeItems,
+} from '../../services/collection/summary';
 import type {CollectionItem} from '../../services/collection/types';
 import {createPricing} from '../../utils/pricing';
 import {selectCurrentUser} from '../session/sessionSlice';
@@ -140,7 +143,22 @@ export function selectFolderItems(state: RootState, folderKey: string) {
     : (selectItemsByFolder(state).get(folderKey) ?? NO_ITEMS);
 }
 
-export const selectFolderSummary = createSelector(
-  [selectFolderItems, selectPricing],
-  summarizeItems,
+const summarizeFolder = weakMapMemoize(summarizeItems);
+
+const selectCollectionSummary = createSelector(
+  [selectItemsByFolder, selectPricing],
+  (itemsByFolder, pricing) =>
+    mergeSummaries(
+      [...itemsByFolder.values()].map(items => summarizeFolder(items, pricing)),
+      pricing,
+    ),
 );
+
+export function selectFolderSummary(state: RootState, folderKey: string) {
+  return folderKey === ALL_CARDS_KEY
+    ? selectCollectionSummary(state)
+    : summarizeFolder(
+        selectFolderItems(state, folderKey),
+        selectPricing(state),
+      );
+}

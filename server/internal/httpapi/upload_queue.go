@@ -1,10 +1,7 @@
 package httpapi
 
 import (
-	"errors"
-	"fmt"
 	"io"
-	"os"
 
 	"github.com/labstack/echo/v5"
 	"github.com/samber/lo"
@@ -23,15 +20,16 @@ func queueUploads() echo.MiddlewareFunc {
 			if !isUpload {
 				return next(c)
 			}
-			file, err := os.CreateTemp("", "trocarta-upload-*")
+			file, err := createSpoolFile()
 			if err != nil {
-				return fmt.Errorf("create the upload's temporary file: %w", err)
-			}
-			defer removeFile(file)
-			if err := spoolBody(c.Request().Body, file); err != nil {
 				return err
 			}
-			c.Request().Body = file
+			defer removeSpoolFile(file)
+			body, err := spoolBody(c.Request().Body, file)
+			if err != nil {
+				return err
+			}
+			c.Request().Body = io.NopCloser(body)
 
 			if err := routeSemaphore.Acquire(c.Request().Context(), 1); err != nil {
 				return err
@@ -40,22 +38,4 @@ func queueUploads() echo.MiddlewareFunc {
 			return next(c)
 		}
 	}
-}
-
-// spoolBody copies body to file and rewinds it.
-func spoolBody(body io.Reader, file *os.File) error {
-	_, err := io.Copy(file, body)
-	if _, isWriteError := errors.AsType[*os.PathError](err); isWriteError {
-		return fmt.Errorf("write the upload's temporary file: %w", err)
-	}
-	if err != nil {
-		return describeMultipartError(err)
-	}
-	_, err = file.Seek(0, io.SeekStart)
-	return err
-}
-
-func removeFile(file *os.File) {
-	_ = file.Close()
-	_ = os.Remove(file.Name())
 }

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"errors"
 	"maps"
-	"net/http"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -50,9 +49,7 @@ func validateRequests(operations operationTable) echo.MiddlewareFunc {
 				if err := validateMultipartHeader(c.Request()); err != nil {
 					return err
 				}
-				// The validator's security check reads the whole body, even with ExcludeRequestBody.
-				input.Request = c.Request().Clone(c.Request().Context())
-				input.Request.Body, input.Options = http.NoBody, &multipartOptions
+				input.Options = &multipartOptions
 			}
 			if err := openapi3filter.ValidateRequest(c.Request().Context(), input); err != nil {
 				return describeValidationError(err)

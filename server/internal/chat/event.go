@@ -5,6 +5,8 @@ import (
 
 	"github.com/google/uuid"
 
+	"trocarta/server/internal/apperror"
+	"trocarta/server/internal/database"
 	"trocarta/server/internal/events"
 )
 
@@ -21,4 +23,26 @@ func (s *Service) DecodeMessageEvent(event events.Event) (*Message, error) {
 		return nil, err
 	}
 	return s.decryptMessage(stored)
+}
+
+func (s *Service) publishMessage(tx *database.Tx, channel *Channel, message StoredMessage) error {
+	event, err := NewMessageEvent(message, channel.FirstMemberID, channel.SecondMemberID)
+	if err != nil {
+		return err
+	}
+	s.publisher.PublishAfterCommit(tx, event)
+	return nil
+}
+
+// republishMessage serves a resent message, whose first attempt can have failed between its commit and
+// its event. It publishes nothing when contact has since been refused.
+func (s *Service) republishMessage(tx *database.Tx, channel *Channel, message StoredMessage) error {
+	err := requireContactAllowed(tx.DB, channel, *message.SenderID)
+	if apperror.GetCode(err) != "" {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	return s.publishMessage(tx, channel, message)
 }

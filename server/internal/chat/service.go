@@ -65,7 +65,7 @@ func (s *Service) SendMessage(ctx context.Context, senderID uuid.UUID, input New
 			if message.ChannelID != channel.ID || lo.FromPtr(message.SenderID) != senderID {
 				return apperror.NotFound("message")
 			}
-			return nil
+			return s.republishMessage(tx, channel, message)
 		}
 		if err := requireContactAllowed(tx.DB, channel, senderID); err != nil {
 			return err
@@ -114,12 +114,7 @@ func (s *Service) appendMessage(tx *database.Tx, channel *Channel, message *Stor
 	if err := tx.Create(message).Error; err != nil {
 		return err
 	}
-	event, err := NewMessageEvent(*message, channel.FirstMemberID, channel.SecondMemberID)
-	if err != nil {
-		return err
-	}
-	s.publisher.PublishAfterCommit(tx, event)
-	return nil
+	return s.publishMessage(tx, channel, *message)
 }
 
 func (s *Service) notifyRecipient(tx *database.Tx, channel *Channel, senderID uuid.UUID) error {

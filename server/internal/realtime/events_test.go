@@ -1,6 +1,7 @@
 package realtime_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -50,6 +51,40 @@ func TestRepeatedMessageIDReturnsFirstMessage(t *testing.T) {
 	actual := sender.EmitWithAck("message:send", message)
 
 	assert.Equal(t, expected, actual)
+}
+
+func TestResentMessageReachesRecipientThatMissedIt(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	sender := fixture.Proposer.ConnectSocket()
+	expected := sender.SendMessage(fixture.CreateProposedTrade().ChatChannelID, "hola")
+	waitForTextMessage(sender)
+	recipient := fixture.Owner.ConnectSocket()
+
+	resendMessage(t, sender, expected)
+
+	assert.Equal(t, expected, waitForTextMessage(recipient))
+}
+
+func TestResentMessageDoesNotReachBlocker(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	sender := fixture.Proposer.ConnectSocket()
+	message := sender.SendMessage(fixture.CreateProposedTrade().ChatChannelID, "hola")
+	waitForTextMessage(sender)
+	fixture.BlockProposer()
+	recipient := fixture.Owner.ConnectSocket()
+
+	resendMessage(t, sender, message)
+
+	fixture.Owner.Delete("/blocks/" + fixture.Proposer.ID.String()).RequireStatus(http.StatusNoContent)
+	expected := sender.SendMessage(message.ChannelID, "adiós")
+	assert.Equal(t, expected, waitForTextMessage(recipient))
+}
+
+func resendMessage(t *testing.T, sender *apitest.Socket, message api.Message) {
+	t.Helper()
+	require.Nil(t, sender.EmitWithAck("message:send", api.NewMessage{ID: message.ID, ChannelID: message.ChannelID, Text: "hola"}).Error)
 }
 
 func TestAnotherUsersMessageIDIsNotFound(t *testing.T) {

@@ -9,6 +9,7 @@ import (
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"trocarta/server/internal/api"
+	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/chat"
 	"trocarta/server/internal/httpapi"
 )
@@ -49,7 +50,7 @@ func addHandler[Payload any](s *Server, client *socket.Socket, eventName string,
 		// The library discards an ack's error argument, so the error goes in the payload.
 		if err != nil {
 			result.Error = new(httpapi.EncodeError(err))
-			if result.Error.Code == api.ErrorCodeInternalError {
+			if isUnexpected := apperror.GetCode(err) == ""; isUnexpected {
 				s.config.Logger.ErrorContext(ctx, "handle socket event", "event", eventName, "error", err)
 			}
 		}

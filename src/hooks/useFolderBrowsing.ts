@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {
   type FolderView,
   searchItems,
@@ -28,6 +28,10 @@ const BINDER_SORT: CardSort = {order: 'number', isReversed: false};
 export function useFolderBrowsing(items: CollectionItem[]) {
   const dispatch = useAppDispatch();
   const view = useAppSelector(selectFolderView);
+  const setView = useCallback(
+    (folderView: FolderView) => dispatch(settingsChanged({folderView})),
+    [dispatch],
+  );
   const [query, setQuery] = useState('');
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
@@ -54,8 +58,7 @@ export function useFolderBrowsing(items: CollectionItem[]) {
     /** Changes with the search, sort and filters, but not with an edit. */
     criteriaKey: JSON.stringify([deferredQuery, order, isReversed, filters]),
     view,
-    setView: (folderView: FolderView) =>
-      dispatch(settingsChanged({folderView})),
+    setView,
     query,
     setQuery,
     sort,

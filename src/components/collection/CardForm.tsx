@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
 import {useCardText} from '../../hooks/useCardText';
@@ -78,11 +78,18 @@ function CardForm({
     },
   });
   const {dialogProps, allowLeaving} = useDiscardGuard(form.dirty);
-  const {values, errors} = form;
+  const {values, errors, setValues} = form;
 
-  function changeValues(changes: Partial<CardFormValues>) {
-    form.setValues(currentValues => ({...currentValues, ...changes}));
-  }
+  // Stable, since Formik renders the form several times before a save.
+  const changeValues = useCallback(
+    (changes: Partial<CardFormValues>) =>
+      setValues(currentValues => ({...currentValues, ...changes})),
+    [setValues],
+  );
+  const changeFolder = useCallback(
+    (folderId: string | null) => changeValues({folderId}),
+    [changeValues],
+  );
 
   function handleDelete() {
     setIsDeleteVisible(false);
@@ -120,10 +127,7 @@ function CardForm({
               />
             }
           />
-          <FolderField
-            folderId={values.folderId}
-            onChange={folderId => changeValues({folderId})}
-          />
+          <FolderField folderId={values.folderId} onChange={changeFolder} />
         </Panel>
         <AmountField
           label={t('form.estPrice')}

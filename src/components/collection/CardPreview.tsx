@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
@@ -50,4 +51,4 @@ const createStyles = ({spacing}: Theme) =>
     priceLabel: {marginTop: spacing.sm},
   });
 
-export default CardPreview;
+export default memo(CardPreview);

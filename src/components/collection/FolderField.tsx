@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useFolderName} from '../../hooks/useFolderName';
@@ -46,4 +46,4 @@ function FolderField({folderId, onChange}: FolderFieldProps) {
   );
 }
 
-export default FolderField;
+export default memo(FolderField);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCardText} from '../../hooks/useCardText';
 import type {CardFields} from '../../services/collection/types';
@@ -85,4 +85,4 @@ function GradingFields({values, onChange}: GradingFieldsProps) {
   );
 }
 
-export default GradingFields;
+export default memo(GradingFields);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -86,4 +86,4 @@ const createStyles = ({spacing}: Theme) =>
     submit: {flex: 1},
   });
 
-export default FilterButton;
+export default memo(FilterButton);

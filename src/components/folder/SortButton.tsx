@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import type {CardSort} from '../../hooks/useFolderBrowsing';
@@ -82,4 +82,4 @@ function SortButton({sort, onChange}: SortButtonProps) {
   );
 }
 
-export default SortButton;
+export default memo(SortButton);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   FOLDER_VIEWS,
@@ -46,4 +46,4 @@ function ViewButton({view, onChange}: ViewButtonProps) {
   );
 }
 
-export default ViewButton;
+export default memo(ViewButton);

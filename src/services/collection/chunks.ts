@@ -23,14 +23,15 @@ export function getChangedChunks<Row>(
   if (table === previousTable) {
     return chunks;
   }
-  for (const id of [...Object.keys(previousTable), ...Object.keys(table)]) {
-    if (previousTable[id] !== table[id]) {
-      chunks.set(getChunkIndex(id), []);
-    }
+  const ids = Object.keys(table);
+  const changedIds = ids.filter(id => previousTable[id] !== table[id]);
+  const deletedIds = Object.keys(previousTable).filter(id => !(id in table));
+  for (const id of changedIds.concat(deletedIds)) {
+    chunks.set(getChunkIndex(id), []);
   }
   if (chunks.size > 0) {
-    for (const [id, row] of Object.entries(table)) {
-      chunks.get(getChunkIndex(id))?.push(row);
+    for (const id of ids) {
+      chunks.get(getChunkIndex(id))?.push(table[id]!);
     }
   }
   return chunks;

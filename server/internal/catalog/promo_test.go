@@ -14,9 +14,9 @@ func buildImportedLorcanaRecord(setCode string) catalog.Record {
 	return record
 }
 
-func buildProviderPromo(providerID string) catalog.Record {
+func buildProviderPromo() catalog.Record {
 	record := buildImportedLorcanaRecord("DLPC")
-	record.ID, record.ProviderID = "", providerID
+	record.ID, record.ProviderID = "", "1"
 	return record
 }
 
@@ -28,19 +28,19 @@ func TestSaveRecordsMatchesLorcanaPromo(t *testing.T) {
 		expectedIDs     []string
 	}{
 		"a provider's promo adopts the imported one": {
-			[]catalog.Record{firstPromo}, []catalog.Record{buildProviderPromo("1")}, []string{"imported-P1"},
+			[]catalog.Record{firstPromo}, []catalog.Record{buildProviderPromo()}, []string{"imported-P1"},
 		},
 		"an imported promo adopts the provider's": {
-			[]catalog.Record{buildProviderPromo("1")}, []catalog.Record{firstPromo}, []string{"lorcana-1"},
+			[]catalog.Record{buildProviderPromo()}, []catalog.Record{firstPromo}, []string{"lorcana-1"},
 		},
 		"a card of an expansion is not adopted": {
-			[]catalog.Record{buildImportedLorcanaRecord("9")}, []catalog.Record{buildProviderPromo("1")}, []string{"imported-9", "lorcana-1"},
+			[]catalog.Record{buildImportedLorcanaRecord("9")}, []catalog.Record{buildProviderPromo()}, []string{"imported-9", "lorcana-1"},
 		},
 		"imported promos of two sets stay distinct": {
 			[]catalog.Record{firstPromo}, []catalog.Record{secondPromo}, []string{"imported-P1", "imported-P3"},
 		},
 		"an ambiguous promo adopts neither card": {
-			[]catalog.Record{firstPromo, secondPromo}, []catalog.Record{buildProviderPromo("1")}, []string{"imported-P1", "imported-P3", "lorcana-1"},
+			[]catalog.Record{firstPromo, secondPromo}, []catalog.Record{buildProviderPromo()}, []string{"imported-P1", "imported-P3", "lorcana-1"},
 		},
 	} {
 		t.Run(name, func(t *testing.T) {

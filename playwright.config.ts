@@ -53,7 +53,13 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.scenes.ts',
-      use: {deviceScaleFactor: 2},
+      timeout: 600_000,
+      teardown: 'contact-sheets',
+    },
+    {
+      name: 'contact-sheets',
+      testDir: 'e2e/screenshots',
+      testMatch: 'contactSheets.teardown.ts',
     },
     {
       name: 'bench',

@@ -5,8 +5,6 @@ import {failRoute, stallRoute} from '../support/interception';
 import {expect, test} from '../support/test';
 import {createEmail, createUser, signIn} from '../support/users';
 
-const SMALL = {includeSmall: true};
-
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name}).click();
 const waitForText = (page: Page, text: string) =>
@@ -16,12 +14,12 @@ const openOwnProfile = (page: Page) => pressButton(page, 'Mi perfil');
 test('sign-in', async ({openApp}) => {
   const page = await openApp();
   await waitForText(page, 'Enviarme un código');
-  await captureScene(page, 'account-welcome', SMALL);
+  await captureScene(page, 'account-welcome');
 
   await page.getByLabel('Correo electrónico').fill(createEmail().slice(-22));
   await pressButton(page, 'Enviarme un código');
   await page.getByLabel('Código de 6 dígitos').fill('482');
-  await captureScene(page, 'account-code', SMALL);
+  await captureScene(page, 'account-code');
 
   await failRoute(page, 'POST /auth/email/verify', 400, 'invalid_code');
   await page.getByLabel('Código de 6 dígitos').fill('482913');
@@ -36,14 +34,14 @@ test('platform sign-in', async ({openApp}) => {
   });
   await pressButton(page, 'Continuar con Google');
   await waitForText(page, 'Google no está disponible');
-  await captureScene(page, 'account-welcome-unavailable', SMALL);
+  await captureScene(page, 'account-welcome-unavailable');
 });
 
 test('onboarding', async ({openApp}) => {
   const page = await openApp(await signIn(createEmail()), {location: 'denied'});
   await page.getByLabel('Tu nombre').fill('Marta');
   await pressButton(page, 'Pokémon');
-  await captureScene(page, 'account-onboarding', SMALL);
+  await captureScene(page, 'account-onboarding');
 
   await pressButton(page, 'Usar mi ubicación');
   await pressButton(page, 'Empezar');
@@ -67,7 +65,7 @@ test('profile with reviews', async ({openApp}) => {
   const page = await openApp(await signIn('lucia@trocarta.test'));
   await openOwnProfile(page);
   await waitForText(page, 'Valoraciones recientes');
-  await captureScene(page, 'account-profile', SMALL);
+  await captureScene(page, 'account-profile');
 });
 
 test('loading profile', async ({openApp}) => {
@@ -84,14 +82,14 @@ test('new profile, settings and Go Pro', async ({openApp}) => {
   await captureScene(page, 'account-profile-empty');
 
   await pressButton(page, 'Ajustes');
-  await captureScene(page, 'account-settings', SMALL);
+  await captureScene(page, 'account-settings');
 
   await pressButton(page, /^Región/);
   await captureScene(page, 'account-region');
   await page.getByRole('button', {name: 'Cerrar', exact: true}).last().click();
 
   await pressButton(page, /^Suscripción/);
-  await captureScene(page, 'account-go-pro', SMALL);
+  await captureScene(page, 'account-go-pro');
 
   await setConnected(page, false);
   await captureScene(page, 'account-offline');

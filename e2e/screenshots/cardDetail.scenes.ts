@@ -45,7 +45,7 @@ test('listed card with other copies and printings', async ({openApp}) => {
   await openFolder(page, 'Sin carpeta');
   await getCardTile(page, query).click();
   await expect(page.getByRole('button', {name: 'Ver anuncio'})).toBeVisible();
-  await captureScene(page, 'detail-listed', {includeSmall: true});
+  await captureScene(page, 'detail-listed');
 
   await page.getByText('Todas tus copias').hover();
   await page.mouse.wheel(0, 2000);
@@ -66,7 +66,7 @@ test('long name in pesos', async ({openApp}) => {
   await openFolder(page, 'Sin carpeta');
   await getCardTile(page, LONG_NAME).click();
   await page.getByText('Valor total').scrollIntoViewIfNeeded();
-  await captureScene(page, 'detail-long', {includeSmall: true});
+  await captureScene(page, 'detail-long');
 
   await page.reload();
   await searchCatalog(page, 'char');
@@ -74,7 +74,7 @@ test('long name in pesos', async ({openApp}) => {
     .getByRole('button', {name: /^Añadir una copia de Charizard de/})
     .first()
     .click();
-  await captureScene(page, 'detail-quick-add-long', {includeSmall: true});
+  await captureScene(page, 'detail-quick-add-long');
 });
 
 test('quick add offline', async ({openApp}) => {
@@ -96,8 +96,8 @@ test('folder organizer', async ({openApp}) => {
   await createFolder(user, 'Repetidas para cambiar en la tienda');
   const page = await openApp(user);
   await expect(page.getByText('Favoritas')).toBeVisible();
-  await captureScene(page, 'folders', {includeSmall: true});
+  await captureScene(page, 'folders');
 
   await page.getByRole('button', {name: 'Organizar carpetas'}).click();
-  await captureScene(page, 'folders-organizer', {includeSmall: true});
+  await captureScene(page, 'folders-organizer');
 });

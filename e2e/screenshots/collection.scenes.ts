@@ -10,26 +10,26 @@ import {createUser, signIn} from '../support/users';
 test('collection, folder and card', async ({openApp}) => {
   const page = await openApp(await signIn('marta@trocarta.test'));
   await expect(page.getByText('Todas las cartas')).toBeVisible();
-  await captureScene(page, 'collection', {includeSmall: true});
+  await captureScene(page, 'collection');
 
   await openFolder(page, 'Todas las cartas');
   await page.getByRole('button', {name: /^Ordenar por/}).click();
   await page.getByRole('radio', {name: 'Precio'}).click();
   await expect(page.getByRole('radio')).toHaveCount(0);
-  await captureScene(page, 'collection-folder', {includeSmall: true});
+  await captureScene(page, 'collection-folder');
 
   await page
     .getByRole('button', {name: /, NM ·/})
     .first()
     .click();
   await expect(page.getByText('Precios de referencia')).toBeVisible();
-  await captureScene(page, 'collection-card', {includeSmall: true});
+  await captureScene(page, 'collection-card');
 });
 
 test('empty collection and folder', async ({openApp}) => {
   const page = await openApp(await createUser());
   await expect(page.getByText('Añade tu primera carta')).toBeVisible();
-  await captureScene(page, 'collection-empty', {includeSmall: true});
+  await captureScene(page, 'collection-empty');
 
   await page.getByRole('button', {name: 'Nueva carpeta'}).click();
   await page.getByRole('textbox', {name: 'Nombre de la carpeta'}).fill('Mazos');
@@ -67,10 +67,10 @@ test('offline edit in pesos', async ({openApp}) => {
   await page.getByRole('button', {name: 'Editar'}).click();
   await page.getByRole('button', {name: 'Aumentar: Cantidad'}).click();
   await page.getByRole('button', {name: 'Guardar'}).click();
-  await captureScene(page, 'collection-folder-offline', {includeSmall: true});
+  await captureScene(page, 'collection-folder-offline');
 
   await page.getByRole('button', {name: 'Volver'}).click();
-  await captureScene(page, 'collection-offline', {includeSmall: true});
+  await captureScene(page, 'collection-offline');
 });
 
 test('reserved card', async ({openApp}) => {
@@ -87,7 +87,7 @@ test('catalog search and add card', async ({openApp}) => {
   await addCard(user, {quantity: 2});
   const page = await openApp(user);
   await searchCatalog(page, '');
-  await captureScene(page, 'catalog-intro', {includeSmall: true});
+  await captureScene(page, 'catalog-intro');
 
   const searchField = page.getByRole('searchbox');
   await searchField.fill('zzzz');
@@ -96,7 +96,7 @@ test('catalog search and add card', async ({openApp}) => {
 
   await searchField.fill('char');
   await expect(page.getByText('Tienes 2')).toBeVisible();
-  await captureScene(page, 'catalog-results', {includeSmall: true});
+  await captureScene(page, 'catalog-results');
 
   await page.getByRole('button', {name: /^Edición/}).click();
   await expect(
@@ -107,7 +107,7 @@ test('catalog search and add card', async ({openApp}) => {
   await page.getByRole('radio', {name: 'Todas las ediciones'}).click();
   await page.getByText('Tienes 2').click();
   await page.getByRole('radio', {name: 'Foil / holo'}).click();
-  await captureScene(page, 'catalog-add-card', {includeSmall: true});
+  await captureScene(page, 'catalog-add-card');
 });
 
 test('failed catalog search', async ({openApp}) => {

@@ -8,7 +8,7 @@ test('the data section of Settings', async ({openApp}) => {
   await page.getByRole('button', {name: 'Mi perfil'}).click();
   await page.getByRole('button', {name: 'Ajustes'}).click();
   await page.getByText('Cerrar sesión').scrollIntoViewIfNeeded();
-  await captureScene(page, 'export-settings', {includeSmall: true});
+  await captureScene(page, 'export-settings');
 
   await stallRoute(page, 'GET /me/export');
   await page.getByRole('button', {name: /^Exportar todos/}).click();

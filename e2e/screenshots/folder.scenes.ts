@@ -9,12 +9,12 @@ test('folder views', async ({openApp}) => {
   const page = await openApp(await signIn('marta@trocarta.test'));
   await openFolder(page, 'Todas las cartas');
   await chooseView(page, 'Lista');
-  await captureScene(page, 'folder-list', {includeSmall: true});
+  await captureScene(page, 'folder-list');
 
   await chooseView(page, 'Álbum');
   await page.getByRole('button', {name: 'Página siguiente'}).click();
   await expect(page.getByText(/^Página 2 de/)).toBeVisible();
-  await captureScene(page, 'folder-binder', {includeSmall: true});
+  await captureScene(page, 'folder-binder');
 });
 
 test('folder filters and selection', async ({openApp}) => {
@@ -22,12 +22,12 @@ test('folder filters and selection', async ({openApp}) => {
   await openFolder(page, 'Todas las cartas');
   await page.getByRole('button', {name: 'Filtros'}).click();
   await page.getByRole('button', {name: 'Pokémon', exact: true}).click();
-  await captureScene(page, 'folder-filters', {includeSmall: true});
+  await captureScene(page, 'folder-filters');
 
   await page.getByRole('button', {name: /^Ver \d/}).click();
   await selectAllCards(page);
   await page.getByRole('checkbox').nth(1).click();
-  await captureScene(page, 'folder-selection', {includeSmall: true});
+  await captureScene(page, 'folder-selection');
 
   await page.getByRole('searchbox').fill('zzzz');
   await captureScene(page, 'folder-no-match');
@@ -50,7 +50,7 @@ test('publishing up to the free limit', async ({
   await page.getByRole('button', {name: 'Publicar', exact: true}).click();
   const submitButton = page.getByRole('button', {name: /^Publicar \d+ cartas/});
   await expect(submitButton).toBeVisible();
-  await captureScene(page, 'folder-publish', {includeSmall: true});
+  await captureScene(page, 'folder-publish');
 
   await submitButton.click();
   await page.getByRole('heading', {name: /Pro/}).first().waitFor();

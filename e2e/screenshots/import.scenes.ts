@@ -9,10 +9,10 @@ test.use({allowedConsoleMessages: [/status of 4\d\d/]});
 test('an import from its source to its result', async ({openApp}) => {
   const page = await openApp(await createUser());
   await expect(page.getByText('Añade tu primera carta')).toBeVisible();
-  await captureScene(page, 'import-entry', {includeSmall: true});
+  await captureScene(page, 'import-entry');
 
   await pressButton(page, 'Importar mi colección');
-  await captureScene(page, 'import', {includeSmall: true});
+  await captureScene(page, 'import');
 
   await pasteText(page, '2 Zzyzx');
   await pressButton(page, 'Revisar lista');
@@ -25,11 +25,11 @@ test('an import from its source to its result', async ({openApp}) => {
 
   await pressButton(page, 'Revisar lista');
   await expect(page.getByText(/listas para importar/)).toBeVisible();
-  await captureScene(page, 'import-preview', {includeSmall: true});
+  await captureScene(page, 'import-preview');
 
   await pressButton(page, /^Edición sin confirmar/);
   await expect(page.getByText(/^Línea 2/)).toBeVisible();
-  await captureScene(page, 'import-rows', {includeSmall: true});
+  await captureScene(page, 'import-rows');
 
   await page.getByRole('button', {name: 'Cambiar'}).first().click();
   const result = page
@@ -45,5 +45,5 @@ test('an import from its source to its result', async ({openApp}) => {
   await pressButton(page, 'Volver');
   await pressButton(page, 'Importar 3 cartas');
   await expect(page.getByText('3 cartas importadas')).toBeVisible();
-  await captureScene(page, 'import-result', {includeSmall: true});
+  await captureScene(page, 'import-result');
 });

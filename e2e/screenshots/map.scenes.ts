@@ -17,7 +17,7 @@ test('the map and a pin preview', async ({openApp}) => {
     .first()
     .click();
   await expect(page.getByText(/a \d+ km|muy cerca/).first()).toBeVisible();
-  await captureScene(page, 'map-preview', {includeSmall: true});
+  await captureScene(page, 'map-preview');
 });
 
 test('the map without listings, and after a failure', async ({openApp}) => {
@@ -42,7 +42,7 @@ test('the region switcher and the map picker', async ({openApp}) => {
   await captureScene(page, 'region-new');
 
   await page.getByRole('button', {name: 'Elegir en el mapa'}).click();
-  await captureScene(page, 'region-map', {includeSmall: true});
+  await captureScene(page, 'region-map');
 
   await dragMapDown(page, 200);
   await page.getByRole('button', {name: 'Usar esta zona'}).click();
@@ -50,5 +50,5 @@ test('the region switcher and the map picker', async ({openApp}) => {
   await expect(
     page.getByRole('radio', {name: 'Todas mis regiones'}),
   ).toBeVisible();
-  await captureScene(page, 'regions', {includeSmall: true});
+  await captureScene(page, 'regions');
 });

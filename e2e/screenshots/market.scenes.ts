@@ -29,11 +29,11 @@ test('explore and a listing', async ({openApp}) => {
   const page = await openApp(await signIn(DEMO_EMAIL));
   await openExplore(page);
   await expect(getListingTiles(page).first()).toBeVisible();
-  await captureScene(page, 'explore', {includeSmall: true});
+  await captureScene(page, 'explore');
 
   await getListingTiles(page).first().click();
   await expect(getButton(page, 'Proponer')).toBeVisible();
-  await captureScene(page, 'listing-detail', {includeSmall: true});
+  await captureScene(page, 'listing-detail');
 });
 
 test('explore while loading', async ({openApp}) => {
@@ -49,7 +49,7 @@ test('explore without listings', async ({openApp}) => {
   await fulfillEmptyPage(page, 'GET /explore');
   await openExplore(page);
   await expect(page.getByText('Aún no hay anuncios cerca')).toBeVisible();
-  await captureScene(page, 'explore-empty', {includeSmall: true});
+  await captureScene(page, 'explore-empty');
 
   await getButton(page, 'Lorcana').click();
   await expect(getButton(page, 'Quitar filtros')).toBeVisible();
@@ -89,11 +89,11 @@ test('a listing with a long name and an amount in COP', async ({openApp}) => {
   await fulfillRoute(page, 'GET /listings/:id', listing);
   await openExplore(page);
   await expect(getListingTiles(page).first()).toBeVisible();
-  await captureScene(page, 'explore-long-text', {includeSmall: true});
+  await captureScene(page, 'explore-long-text');
 
   await getListingTiles(page).first().click();
   await page.getByText(/^Publicado: /).scrollIntoViewIfNeeded();
-  await captureScene(page, 'listing-detail-long-text', {includeSmall: true});
+  await captureScene(page, 'listing-detail-long-text');
 });
 
 test('publishing and closing a listing', async ({openApp}) => {
@@ -108,7 +108,7 @@ test('publishing and closing a listing', async ({openApp}) => {
 
   await getButton(page, /^Charizard.*Foil.*ES(?!.*(km|cerca))/).click();
   await expect(page.getByLabel('Nota')).toBeVisible();
-  await captureScene(page, 'publish', {includeSmall: true});
+  await captureScene(page, 'publish');
 
   await page.getByLabel('Precio por unidad').fill('1.250');
   await page
@@ -120,7 +120,7 @@ test('publishing and closing a listing', async ({openApp}) => {
   await page.getByLabel('Precio por unidad').fill('295');
   await getButton(page, 'Publicar anuncio').click();
   await expect(getButton(page, 'Cerrar anuncio')).toBeVisible();
-  await captureScene(page, 'listing-own', {includeSmall: true});
+  await captureScene(page, 'listing-own');
 
   await getButton(page, 'Cerrar anuncio').click();
   await expect(getButton(page, 'Sí, cerrar')).toBeVisible();

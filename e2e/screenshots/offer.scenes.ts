@@ -44,7 +44,7 @@ test('a proposal and its sheets', async ({openApp}) => {
   await getCardOption(page, 'Pikachu').click();
   await captureScene(page, 'propose-own-cards');
   await getButton(page, /^Listo/).click();
-  await captureScene(page, 'propose', {includeSmall: true});
+  await captureScene(page, 'propose');
 
   await getButton(page, /^Pikachu/).click();
   await expect(getButton(page, 'Quitar de la oferta')).toBeVisible();
@@ -63,11 +63,11 @@ test('a proposal and its sheets', async ({openApp}) => {
 
   await getButton(page, /Cambiar$/).click();
   await expect(page.getByText('Elige una zona segura')).toBeVisible();
-  await captureScene(page, 'propose-zones', {includeSmall: true});
+  await captureScene(page, 'propose-zones');
 
   await page.getByRole('radio', {name: 'Mapa'}).click();
   await expect(getButton(page, 'Elegir esta zona')).toBeVisible();
-  await captureScene(page, 'propose-zone-map', {includeSmall: true});
+  await captureScene(page, 'propose-zone-map');
 });
 
 test('a proposal for a trade-only listing, with no zone nearby', async ({
@@ -82,7 +82,7 @@ test('a proposal for a trade-only listing, with no zone nearby', async ({
   await fulfillEmptyPage(page, 'GET /safe-zones');
   await openProposal(page, 'Charizard', owner);
   await expect(getButton(page, 'Ofrecer Blastoise')).toBeVisible();
-  await captureScene(page, 'propose-suggestions', {includeSmall: true});
+  await captureScene(page, 'propose-suggestions');
 
   await getButton(page, 'Ofrecer Blastoise').click();
   await getButton(page, 'Enviar propuesta').click();
@@ -91,11 +91,11 @@ test('a proposal for a trade-only listing, with no zone nearby', async ({
 
   await getButton(page, 'Sugerir una zona').click();
   await expect(getButton(page, 'Es aquí')).toBeVisible();
-  await captureScene(page, 'zone-suggestion-position', {includeSmall: true});
+  await captureScene(page, 'zone-suggestion-position');
 
   await confirmZonePosition(page);
   await page.getByLabel('Nombre del lugar').fill('Dragón de Cartón');
-  await captureScene(page, 'zone-suggestion-details', {includeSmall: true});
+  await captureScene(page, 'zone-suggestion-details');
 
   await getButton(page, 'Enviar sugerencia').click();
   await expect(page.getByText('Gracias por tu sugerencia')).toBeVisible();
@@ -108,7 +108,7 @@ test('a counteroffer, then a newer revision', async ({openApp}) => {
   await openTradeRoom(page, proposer);
   await getButton(page, 'Contraofertar').click();
   await expect(getButton(page, /Cambiar$/)).toBeVisible();
-  await captureScene(page, 'counteroffer', {includeSmall: true});
+  await captureScene(page, 'counteroffer');
 
   await getButton(page, 'Igualar con efectivo').click();
   await proposer.api.post(`/trades/${trade.id}/counter`, {
@@ -149,7 +149,7 @@ test('proposing again without an unavailable card', async ({openApp}) => {
     await owner.api.post(`/listings/${mewtwo.id}/close`);
   });
   await expect(page.getByText('Quitamos «Mewtwo»')).toBeVisible();
-  await captureScene(page, 'propose-again', {includeSmall: true});
+  await captureScene(page, 'propose-again');
 });
 
 test('proposing again without a listing', async ({openApp}) => {
@@ -159,5 +159,5 @@ test('proposing again without a listing', async ({openApp}) => {
     proposer.api.post(`/trades/${trade.id}/cancel`),
   );
   await expect(getButton(page, 'Ver su perfil')).toBeVisible();
-  await captureScene(page, 'propose-again-no-listing', {includeSmall: true});
+  await captureScene(page, 'propose-again-no-listing');
 });

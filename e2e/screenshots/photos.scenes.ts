@@ -12,20 +12,20 @@ test('photos, boost and the Pro filters', async ({openApp}) => {
   await openListingForm(sellerPage);
   await addPhotos(sellerPage, 3);
   await sellerPage.getByRole('switch').last().click();
-  await captureScene(sellerPage, 'photos-form', {includeSmall: true});
+  await captureScene(sellerPage, 'photos-form');
   await pressButtons(sellerPage, 'Guardar cambios');
   await expect(sellerPage.getByText('Anuncio actualizado')).toBeVisible();
   await pressButtons(sellerPage, /^(Volver|Atrás)$/);
-  await captureScene(sellerPage, 'photos-my-listings', {includeSmall: true});
+  await captureScene(sellerPage, 'photos-my-listings');
 
   await setPro(buyer, true);
   const page = await openApp(buyer);
   await page.getByRole('tab', {name: 'Explorar'}).click();
   await expect(page.getByText('3 fotos')).toBeVisible();
-  await captureScene(page, 'photos-explore', {includeSmall: true});
+  await captureScene(page, 'photos-explore');
   await pressButtons(page, /3 fotos/);
   await page.getByLabel('Ver la foto 2').scrollIntoViewIfNeeded();
-  await captureScene(page, 'photos-listing', {includeSmall: true});
+  await captureScene(page, 'photos-listing');
   await pressButtons(page, 'Ver la foto 2');
   await expect(page.getByText('2 de 3')).toBeVisible();
   await captureScene(page, 'photos-pager');

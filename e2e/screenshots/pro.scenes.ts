@@ -9,19 +9,17 @@ import {
 } from '../support/pro';
 import {test} from '../support/test';
 
-const SMALL = {includeSmall: true};
-
 test('Go Pro, from the offer to the subscription', async ({openApp}) => {
   const page = await openApp(await createUserAtFolderLimit(), {
     billingAnswer: 'refuse',
   });
   await pressNewFolder(page);
   await page.getByText('3,99 € al mes').waitFor();
-  await captureScene(page, 'pro-offer', SMALL);
+  await captureScene(page, 'pro-offer');
 
   await startTrial(page);
   await page.getByText(/rechazó el pago/).waitFor();
-  await captureScene(page, 'pro-refused', SMALL);
+  await captureScene(page, 'pro-refused');
 
   await setBillingAnswer(page, 'grant');
   await failRoute(page, 'POST /billing/purchases', 503, 'unavailable');
@@ -39,7 +37,7 @@ test('Go Pro, from the offer to the subscription', async ({openApp}) => {
 
   await getButton(page, /^Suscripción/).click();
   await getButton(page, 'Gestionar suscripción').waitFor();
-  await captureScene(page, 'pro-active', SMALL);
+  await captureScene(page, 'pro-active');
 });
 
 test('Go Pro with a pending payment', async ({openApp}) => {

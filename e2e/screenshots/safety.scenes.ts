@@ -4,8 +4,6 @@ import {pressButtons, seedMarket} from '../support/market';
 import {expect, test} from '../support/test';
 import {signIn} from '../support/users';
 
-const SMALL = {includeSmall: true};
-
 test("a collector's profile, a report and a block", async ({
   openApp,
   allowedConsoleMessages,
@@ -23,24 +21,24 @@ test("a collector's profile, a report and a block", async ({
   await expect(
     page.getByRole('button', {name: /^Blastoise.*×2/}),
   ).toBeVisible();
-  await captureScene(page, 'safety-profile', SMALL);
+  await captureScene(page, 'safety-profile');
 
   await pressButtons(page, 'Más opciones', 'Bloquear a Diego');
   await expect(page.getByText('¿Bloquear a Diego?')).toBeVisible();
-  await captureScene(page, 'safety-block', SMALL);
+  await captureScene(page, 'safety-block');
 
   await pressButtons(page, 'Cancelar', 'Más opciones', 'Denunciar a Diego');
   await page.getByRole('radio', {name: 'Carta falsa'}).click();
-  await captureScene(page, 'safety-report', SMALL);
+  await captureScene(page, 'safety-report');
 
   await page.getByLabel('Bloquear también a Diego').click();
   await pressButtons(page, 'Enviar denuncia');
   await expect(page.getByText('Denuncia enviada')).toBeVisible();
-  await captureScene(page, 'safety-report-sent', SMALL);
+  await captureScene(page, 'safety-report-sent');
 
   await pressButtons(page, 'Listo');
   await expect(page.getByRole('button', {name: 'Desbloquear'})).toBeVisible();
-  await captureScene(page, 'safety-profile-blocked', SMALL);
+  await captureScene(page, 'safety-profile-blocked');
 });
 
 test('own listings, blocked users and reports', async ({openApp}) => {
@@ -71,19 +69,19 @@ test('own listings, blocked users and reports', async ({openApp}) => {
   await expect(
     page.getByLabel(/^Denunciar la valoración/).first(),
   ).toBeVisible();
-  await captureScene(page, 'safety-reviews', SMALL);
+  await captureScene(page, 'safety-reviews');
 
   await pressButtons(page, /^Mis anuncios/);
   await expect(page.getByText('Activo', {exact: true}).first()).toBeVisible();
-  await captureScene(page, 'safety-my-listings', SMALL);
+  await captureScene(page, 'safety-my-listings');
 
   await pressButtons(page, 'Volver', 'Ajustes', 'Personas bloqueadas');
   await expect(page.getByText('Desbloquear').first()).toBeVisible();
-  await captureScene(page, 'safety-blocked-users', SMALL);
+  await captureScene(page, 'safety-blocked-users');
 
   await pressButtons(page, 'Volver', 'Mis denuncias');
   await expect(page.getByText('En revisión')).toBeVisible();
-  await captureScene(page, 'safety-history', SMALL);
+  await captureScene(page, 'safety-history');
 });
 
 test('My listings on the free plan', async ({openApp}) => {
@@ -91,12 +89,12 @@ test('My listings on the free plan', async ({openApp}) => {
   const page = await openApp(seller);
   await pressButtons(page, 'Mi perfil', /^Mis anuncios/);
   await expect(page.getByText(/^2 de 10 anuncios/)).toBeVisible();
-  await captureScene(page, 'safety-my-listings-free', SMALL);
+  await captureScene(page, 'safety-my-listings-free');
 
   for (const name of ['Opciones de Blastoise', 'Opciones de Anillo solar']) {
     await pressButtons(page, name, 'Cerrar anuncio', 'Sí, cerrar');
     await expect(page.getByLabel(name)).toBeHidden();
   }
   await expect(page.getByText('No tienes anuncios')).toBeVisible();
-  await captureScene(page, 'safety-my-listings-empty', SMALL);
+  await captureScene(page, 'safety-my-listings-empty');
 });

@@ -23,7 +23,7 @@ test('statistics and missing cards in pesos', async ({openApp}) => {
   await fulfillHistory(page, user, HISTORY_FACTORS);
   await openStats(page);
   await expect(page.getByText(/en 30 días/)).toBeVisible();
-  await captureScene(page, 'stats', {includeSmall: true});
+  await captureScene(page, 'stats');
 
   const releaseChart = await pressChart(page, 0.6);
   await captureScene(page, 'stats-scrub');
@@ -32,7 +32,7 @@ test('statistics and missing cards in pesos', async ({openApp}) => {
   await page
     .getByText(/más valiosas/)
     .evaluate(element => element.scrollIntoView());
-  await captureScene(page, 'stats-top-cards', {includeSmall: true});
+  await captureScene(page, 'stats-top-cards');
 
   await page.getByRole('button', {name: /^Ver las/}).click();
   await captureScene(page, 'stats-sets');
@@ -46,7 +46,7 @@ test('statistics and missing cards in pesos', async ({openApp}) => {
     .getByRole('button', {name: /^Seguir /})
     .first()
     .click();
-  await captureScene(page, 'stats-missing', {includeSmall: true});
+  await captureScene(page, 'stats-missing');
 });
 
 test('first day', async ({openApp}) => {
@@ -79,8 +79,8 @@ test('failed, empty and loading statistics', async ({openApp}) => {
 test('free user', async ({openApp}) => {
   const page = await openApp(await createUser());
   await expect(page.getByText('Añade tu primera carta')).toBeVisible();
-  await captureScene(page, 'stats-entry', {includeSmall: true});
+  await captureScene(page, 'stats-entry');
 
   await openStats(page);
-  await captureScene(page, 'stats-free', {includeSmall: true});
+  await captureScene(page, 'stats-free');
 });

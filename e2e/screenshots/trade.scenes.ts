@@ -18,7 +18,6 @@ import {
 import {createUser, signIn} from '../support/users';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
-const WITH_SMALL = {includeSmall: true};
 
 /** Marta offers three cards and cash for Lucía's Charizard. */
 async function seedNegotiation({
@@ -63,7 +62,7 @@ test('trades tab', async ({openApp}) => {
   const page = await openApp(await signIn('marta@trocarta.test'));
   await openTradesTab(page);
   await page.getByText('Te toca responder').waitFor();
-  await captureScene(page, 'trades', WITH_SMALL);
+  await captureScene(page, 'trades');
 
   await page.getByRole('radio', {name: 'Historial'}).click();
   await captureScene(page, 'trades-history');
@@ -97,10 +96,10 @@ test('answering an offer', async ({openApp}) => {
   const {owner, proposer} = await seedNegotiation();
   const page = await openApp(owner);
   await openTradeRoom(page, proposer);
-  await captureScene(page, 'room-your-turn', WITH_SMALL);
+  await captureScene(page, 'room-your-turn');
 
   await clickButton(page, /^Aceptar$/);
-  await captureScene(page, 'room-accept', WITH_SMALL);
+  await captureScene(page, 'room-accept');
 
   await clickButton(page, /^Cerrar$/);
   await clickButton(page, 'Rechazar propuesta');
@@ -129,10 +128,10 @@ test('awaiting an answer, in English and in pesos', async ({openApp}) => {
   await page.getByRole('tab', {name: /^Trades/}).click();
   await clickButton(page, owner.displayName);
   await page.getByText('Ninguna, siempre').last().waitFor();
-  await captureScene(page, 'room-awaiting', WITH_SMALL);
+  await captureScene(page, 'room-awaiting');
 
   await clickButton(page, 'View the full offer');
-  await captureScene(page, 'room-offer', WITH_SMALL);
+  await captureScene(page, 'room-offer');
 });
 
 test('a counteroffer and the inbox', async ({openApp}) => {
@@ -154,21 +153,21 @@ test('a counteroffer and the inbox', async ({openApp}) => {
 
   await clickButton(page, /^Notificaciones/);
   await page.getByText('Lucía te escribió').waitFor();
-  await captureScene(page, 'inbox', WITH_SMALL);
+  await captureScene(page, 'inbox');
 
   await clickButton(page, /^Lucía te envió una contraoferta/);
   await page.getByRole('textbox', {name: 'Mensaje'}).waitFor();
-  await captureScene(page, 'room-counteroffer', WITH_SMALL);
+  await captureScene(page, 'room-counteroffer');
 
   await clickButton(page, /cambios respecto/);
-  await captureScene(page, 'room-changes', WITH_SMALL);
+  await captureScene(page, 'room-changes');
 
   await clickButton(page, /^Cerrar$/);
   await clickButton(page, 'Más opciones');
   await clickButton(page, 'Bloquear a Lucía');
   await clickButton(page, /^Bloquear$/);
   await page.getByText('El chat está cerrado.').waitFor();
-  await captureScene(page, 'room-blocked', WITH_SMALL);
+  await captureScene(page, 'room-blocked');
 });
 
 test('an empty inbox', async ({openApp}) => {
@@ -191,10 +190,10 @@ test('checking in and rating', async ({openApp}) => {
   await captureScene(page, 'room-location-consent');
 
   await allowLocation(page);
-  await captureScene(page, 'room-accepted', WITH_SMALL);
+  await captureScene(page, 'room-accepted');
 
   await setLocation(page, 'denied');
-  await captureScene(page, 'room-location-denied', WITH_SMALL);
+  await captureScene(page, 'room-location-denied');
 
   await setLocation(page, getLocationNearZone(trade, 40));
   await setConnected(page, false);
@@ -204,16 +203,16 @@ test('checking in and rating', async ({openApp}) => {
   await checkIn(owner, trade);
   await page.getByText('Lucía ya hizo check-in').waitFor();
   await clickButton(page, /^Check-in · estás a/);
-  await captureScene(page, 'room-check-in', WITH_SMALL);
+  await captureScene(page, 'room-check-in');
 
   await clickButton(page, 'Todo correcto, hacer check-in');
   await page.getByText('¡Trato hecho!').waitFor();
-  await captureScene(page, 'trade-completed', WITH_SMALL);
+  await captureScene(page, 'trade-completed');
 
   await clickButton(page, /^Cerrar$/);
   await captureScene(page, 'room-completed');
 
   await clickButton(page, 'Valorar a Lucía');
   await page.getByRole('radio', {name: '4 estrellas'}).click();
-  await captureScene(page, 'rate', WITH_SMALL);
+  await captureScene(page, 'rate');
 });

@@ -24,7 +24,7 @@ test('the watchlist and its listings', async ({openApp}) => {
   const page = await openApp(await seedWatchlist());
   await openWatchlist(page);
   await page.getByText(/coleccionistas cerca/).waitFor();
-  await captureScene(page, 'watchlist', {includeSmall: true});
+  await captureScene(page, 'watchlist');
 
   await page.getByText('2 anuncios cerca').click();
   await getButton(page, /Diego/).waitFor();
@@ -36,7 +36,7 @@ test('matches and their proposal', async ({openApp}) => {
   await openWatchlist(page);
   await getButton(page, /Coincidencias/).click();
   await page.getByText('Interés mutuo').waitFor();
-  await captureScene(page, 'matches', {includeSmall: true});
+  await captureScene(page, 'matches');
 
   await getButton(page, 'Proponer intercambio').first().click();
   await page.getByText('Proponer a Lucía R.').waitFor();
@@ -53,12 +53,12 @@ test('an empty watchlist and its search', async ({openApp}) => {
   await page.getByRole('searchbox').fill('Charizard');
   await getButton(page, 'Seguir Charizard').first().click();
   await getButton(page, 'Dejar de seguir Charizard').first().waitFor();
-  await captureScene(page, 'watchlist-search', {includeSmall: true});
+  await captureScene(page, 'watchlist-search');
 });
 
 test("a free user's watchlist", async ({openApp}) => {
   const page = await openApp(await createUser());
   await openWatchlist(page);
   await getButton(page, 'Conocer Trocarta Pro').waitFor();
-  await captureScene(page, 'watchlist-free', {includeSmall: true});
+  await captureScene(page, 'watchlist-free');
 });

@@ -35,7 +35,8 @@ function Chip({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-selected={isSelected}
+      // VoiceOver and TalkBack have selected buttons; ARIA has none.
+      accessibilityState={{selected: isSelected}}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.target, isDisabled && styles.disabled]}>

@@ -1,9 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import ListingDetailScreen from '../../../src/screens/explore/ListingDetailScreen';
 import {
+  buildCatalogCard,
   buildListing,
   buildPublicUser,
+  buildReferencePrice,
   COUNTERPARTY_ID,
+  getTimeFromNow,
   USER_ID,
 } from '../../support/factories';
 import {buildErrorResponse, setUpFakeApi} from '../../support/fakeApi';
@@ -40,6 +43,29 @@ test.each([
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   },
 );
+
+test('a comparison with a reference over 7 days old says that it is old', async () => {
+  const fetchedAt = getTimeFromNow(-8 * 24 * 60);
+
+  await renderListing({
+    card: buildCatalogCard({prices: [buildReferencePrice({fetchedAt})]}),
+    askPrice: {amount: '8.10', currency: 'EUR'},
+  });
+
+  expect(
+    await screen.findByText('10 % bajo una referencia antigua'),
+  ).toBeOnTheScreen();
+});
+
+test('a photo at full screen is inside a zoomable scroll view', async () => {
+  await renderListing({photoKeys: ['front']});
+
+  fireEvent.press(await screen.findByLabelText('Ver la foto 1'));
+
+  const zoomView = await screen.findByTestId('photo-zoom');
+  expect(zoomView).toHaveProp('maximumZoomScale', 4);
+  expect(zoomView).toContainElement(screen.getByRole('img', {name: 'Foto 1'}));
+});
 
 test('an ask without an exchange rate keeps its currency and is not compared', async () => {
   await renderListing({askPrice: {amount: '200.00', currency: 'MXN'}});

@@ -17,6 +17,8 @@ interface CardLineProps {
   trailing?: ReactNode;
   /** Applies to the thumbnail and the text, so `trailing` can hold its own controls. */
   onPress?: () => void;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
 }
 
 function CardLine({
@@ -26,6 +28,7 @@ function CardLine({
   size = 'sm',
   trailing,
   onPress,
+  children,
 }: CardLineProps) {
   const {sizes} = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -43,6 +46,7 @@ function CardLine({
             {subtitle}
           </AppText>
         )}
+        {children && <View style={styles.details}>{children}</View>}
       </View>
     </>
   );
@@ -71,6 +75,7 @@ const createStyles = ({spacing}: Theme) =>
       gap: spacing.md,
     },
     text: {flex: 1, gap: spacing.xxs},
+    details: {gap: spacing.xs, marginTop: spacing.xxs},
   });
 
 export default CardLine;

@@ -62,7 +62,7 @@ function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
               }
             />
           ) : (
-            <PriceComparison ask={ask} reference={referenceMoney} />
+            <PriceComparison ask={ask} referencePrice={price} />
           )}
         </View>
       )}

@@ -1,12 +1,7 @@
-import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
-import {useTheme} from '../../hooks/useTheme';
-import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {CollectionItem} from '../../services/collection/types';
-import type {Theme} from '../../theme/theme';
 import CardBadges from '../card/CardBadges';
-import CardImage from '../card/CardImage';
-import AppText from '../shared/AppText';
+import CardLine from '../card/CardLine';
 import Panel from '../shared/Panel';
 
 interface ListingCardPanelProps {
@@ -14,31 +9,20 @@ interface ListingCardPanelProps {
 }
 
 function ListingCardPanel({item}: ListingCardPanelProps) {
-  const {sizes} = useTheme();
-  const styles = useThemedStyles(createStyles);
-  const {getCardName, describePrinting} = useCardText();
+  const {describePrinting} = useCardText();
   const {card, condition, finish, language} = item;
 
   return (
-    <Panel style={styles.panel}>
-      <CardImage card={card} finish={finish} width={sizes.card.md} />
-      <View style={styles.text}>
-        <AppText variant="price" numberOfLines={2}>
-          {getCardName(card)}
-        </AppText>
-        <AppText variant="metadata" color="secondary" numberOfLines={2}>
-          {describePrinting(card)}
-        </AppText>
+    <Panel>
+      <CardLine
+        card={card}
+        finish={finish}
+        size="md"
+        subtitle={describePrinting(card)}>
         <CardBadges condition={condition} finish={finish} language={language} />
-      </View>
+      </CardLine>
     </Panel>
   );
 }
-
-const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({
-    panel: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    text: {flex: 1, gap: spacing.xs},
-  });
 
 export default ListingCardPanel;

@@ -22,7 +22,7 @@ function ListingPrices({listing, isOwn}: ListingPricesProps) {
   const styles = useThemedStyles(createStyles);
   const {formatMoney} = useFormatters();
   const {describeAsk, getDisplayedAskPrice} = useListingText();
-  const {money: referenceMoney, reference} = usePricing().getReferencePrice(
+  const referencePrice = usePricing().getReferencePrice(
     listing.card,
     listing.finish,
   );
@@ -34,7 +34,7 @@ function ListingPrices({listing, isOwn}: ListingPricesProps) {
       <Panel style={styles.tile}>
         <SectionLabel label={t(isOwn ? 'detail.ownAsk' : 'detail.ask')} />
         <AppText variant="heading">{describeAsk(listing)}</AppText>
-        <PriceComparison ask={displayedAsk} reference={referenceMoney} />
+        <PriceComparison ask={displayedAsk} referencePrice={referencePrice} />
         {askPrice !== null && askPrice.currency !== displayedAsk?.currency && (
           <AppText variant="metadata" color="secondary">
             {t('detail.originalPrice', {price: formatMoney(askPrice)})}
@@ -48,12 +48,7 @@ function ListingPrices({listing, isOwn}: ListingPricesProps) {
       </Panel>
       <Panel style={styles.tile}>
         <SectionLabel label={t('detail.reference')} />
-        <PriceLabel
-          money={referenceMoney}
-          reference={reference}
-          variant="heading"
-          hasSource
-        />
+        <PriceLabel {...referencePrice} variant="heading" hasSource />
       </Panel>
     </View>
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
-import AppModal from '../shared/AppModal';
+import FullScreenViewer from '../shared/FullScreenViewer';
 import Panel from '../shared/Panel';
 import SectionLabel from '../shared/SectionLabel';
 import Touchable from '../shared/Touchable';
@@ -20,7 +20,6 @@ function PhotoGallery({photoKeys}: PhotoGalleryProps) {
   const styles = useThemedStyles(createStyles);
   const [initialIndex, setInitialIndex] = useState(0);
   const [isPagerVisible, setIsPagerVisible] = useState(false);
-  const closePager = () => setIsPagerVisible(false);
 
   function renderSlot(index: number) {
     const key = photoKeys[index];
@@ -43,13 +42,12 @@ function PhotoGallery({photoKeys}: PhotoGalleryProps) {
     <Panel style={styles.panel}>
       <SectionLabel label={t('gallery.title')} />
       <PhotoSlots renderSlot={renderSlot} />
-      <AppModal isVisible={isPagerVisible} onClose={closePager}>
-        <PhotoPager
-          photoKeys={photoKeys}
-          initialIndex={initialIndex}
-          onClose={closePager}
-        />
-      </AppModal>
+      <FullScreenViewer
+        isVisible={isPagerVisible}
+        title={t('gallery.title')}
+        onClose={() => setIsPagerVisible(false)}>
+        <PhotoPager photoKeys={photoKeys} initialIndex={initialIndex} />
+      </FullScreenViewer>
     </Panel>
   );
 }

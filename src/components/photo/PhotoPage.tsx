@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
@@ -9,12 +9,17 @@ import AppText from '../shared/AppText';
 import Button from '../shared/Button';
 import ApiImage from './ApiImage';
 
+const MAX_ZOOM_SCALE = 4;
+
 interface PhotoPageProps {
   photoKey: string;
+  /** Starts at 1. */
+  number: number;
   width: number;
 }
 
-function PhotoPage({photoKey, width}: PhotoPageProps) {
+/** Pinching zooms the photo on iOS; Android's `ScrollView` has no zoom. */
+function PhotoPage({photoKey, number, width}: PhotoPageProps) {
   const {t} = useTranslation(['photos', 'common']);
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -34,13 +39,29 @@ function PhotoPage({photoKey, width}: PhotoPageProps) {
           />
         </>
       ) : (
-        <ApiImage
-          path={getPhotoPath(photoKey)}
-          resizeMode="contain"
+        <ScrollView
+          testID="photo-zoom"
+          maximumZoomScale={MAX_ZOOM_SCALE}
+          centerContent
+          alwaysBounceVertical={false}
+          showsHorizontalScrollIndicator={false}
+          showsVerticalScrollIndicator={false}
           style={StyleSheet.absoluteFill}
-          onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
-        />
+          contentContainerStyle={styles.fill}>
+          <View
+            accessible
+            role="img"
+            aria-label={t('gallery.photo', {number})}
+            style={styles.fill}>
+            <ApiImage
+              path={getPhotoPath(photoKey)}
+              resizeMode="contain"
+              style={StyleSheet.absoluteFill}
+              onLoad={() => setStatus('loaded')}
+              onError={() => setStatus('failed')}
+            />
+          </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -48,6 +69,7 @@ function PhotoPage({photoKey, width}: PhotoPageProps) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
+    fill: {flex: 1},
     page: {
       height: '100%',
       alignItems: 'center',

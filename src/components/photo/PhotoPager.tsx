@@ -1,7 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
 import AppText from '../shared/AppText';
@@ -13,14 +12,12 @@ const SCROLL_THROTTLE_MS = 16;
 interface PhotoPagerProps {
   photoKeys: string[];
   initialIndex: number;
-  onClose: () => void;
 }
 
-/** Photos at full screen. The arrows are an alternative to swiping. */
-function PhotoPager({photoKeys, initialIndex, onClose}: PhotoPagerProps) {
-  const {t} = useTranslation(['photos', 'common']);
+/** Pages through photos as wide as the window. The arrows are an alternative to swiping. */
+function PhotoPager({photoKeys, initialIndex}: PhotoPagerProps) {
+  const {t} = useTranslation('photos');
   const styles = useThemedStyles(createStyles);
-  const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [index, setIndex] = useState(initialIndex);
@@ -30,20 +27,7 @@ function PhotoPager({photoKeys, initialIndex, onClose}: PhotoPagerProps) {
   }
 
   return (
-    <View
-      onAccessibilityEscape={onClose}
-      style={[
-        styles.pager,
-        {paddingTop: insets.top, paddingBottom: insets.bottom},
-      ]}>
-      <View style={styles.header}>
-        <IconButton
-          icon="close"
-          color="onHero"
-          label={t('common:actions.close')}
-          onPress={onClose}
-        />
-      </View>
+    <>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -54,8 +38,13 @@ function PhotoPager({photoKeys, initialIndex, onClose}: PhotoPagerProps) {
         onScroll={({nativeEvent}) =>
           setIndex(Math.round(nativeEvent.contentOffset.x / width))
         }>
-        {photoKeys.map(key => (
-          <PhotoPage key={key} photoKey={key} width={width} />
+        {photoKeys.map((key, pageIndex) => (
+          <PhotoPage
+            key={key}
+            photoKey={key}
+            number={pageIndex + 1}
+            width={width}
+          />
         ))}
       </ScrollView>
       <View style={styles.footer}>
@@ -77,14 +66,12 @@ function PhotoPager({photoKeys, initialIndex, onClose}: PhotoPagerProps) {
           onPress={() => showPage(index + 1)}
         />
       </View>
-    </View>
+    </>
   );
 }
 
-const createStyles = ({colors, spacing}: Theme) =>
+const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    pager: {flex: 1, backgroundColor: colors.heroStart},
-    header: {alignItems: 'flex-end', padding: spacing.sm},
     footer: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,14 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
-import BenefitRow from '../pro/BenefitRow';
-import ActionBar from '../shared/ActionBar';
+import FeaturePreview from '../pro/FeaturePreview';
 import AppText from '../shared/AppText';
-import Button from '../shared/Button';
 import Panel from '../shared/Panel';
-import ScreenScroll from '../shared/ScreenScroll';
 import ValueChart from './ValueChart';
 
 const FEATURES = [
@@ -27,50 +23,35 @@ const SAMPLE_HISTORY = [3, 4, 3, 6, 5, 7, 6, 9, 10, 9, 12, 14].map(
 /** What a free user sees instead of the statistics. */
 function StatsPreview() {
   const {t} = useTranslation('stats');
-  const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
 
   return (
-    <>
-      <ScreenScroll>
-        <Panel style={styles.panel}>
-          <AppText role="heading" variant="heading">
-            {t('preview.title')}
-          </AppText>
-          <ValueChart
-            history={SAMPLE_HISTORY}
-            accessibilityLabel={t('preview.example')}
-          />
-          <AppText variant="label" color="secondary" aria-hidden>
-            {t('preview.example')}
-          </AppText>
-        </Panel>
-        <Panel style={styles.features}>
-          {FEATURES.map(({key, icon}) => (
-            <BenefitRow
-              key={key}
-              icon={icon}
-              title={t(`preview.${key}.title`)}
-              description={t(`preview.${key}.description`)}
-            />
-          ))}
-        </Panel>
-      </ScreenScroll>
-      <ActionBar>
-        <Button
-          icon="crown"
-          label={t('preview.action')}
-          onPress={() => navigation.navigate('GoPro', {})}
+    <FeaturePreview
+      actionLabel={t('preview.action')}
+      benefits={FEATURES.map(({key, icon}) => ({
+        icon,
+        title: t(`preview.${key}.title`),
+        description: t(`preview.${key}.description`),
+      }))}>
+      <Panel style={styles.panel}>
+        <AppText role="heading" variant="heading">
+          {t('preview.title')}
+        </AppText>
+        <ValueChart
+          history={SAMPLE_HISTORY}
+          accessibilityLabel={t('preview.example')}
         />
-      </ActionBar>
-    </>
+        <AppText variant="label" color="secondary" aria-hidden>
+          {t('preview.example')}
+        </AppText>
+      </Panel>
+    </FeaturePreview>
   );
 }
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     panel: {gap: spacing.sm, padding: spacing.lg},
-    features: {gap: spacing.lg, padding: spacing.lg},
   });
 
 export default StatsPreview;

@@ -13,10 +13,7 @@ import Button from '../shared/Button';
 import HeroGradient from '../shared/HeroGradient';
 import Icon from '../shared/Icon';
 import Panel from '../shared/Panel';
-import Touchable from '../shared/Touchable';
-import Avatar from '../user/Avatar';
-import RatingSummary from '../user/RatingSummary';
-import UserName from '../user/UserName';
+import ProfileLink from '../user/ProfileLink';
 import MatchSide from './MatchSide';
 
 interface MatchPanelProps {
@@ -39,29 +36,19 @@ function MatchPanel({match}: MatchPanelProps) {
 
   return (
     <Panel style={styles.panel}>
-      <Touchable
-        accessibilityHint={t('matches.viewProfile')}
-        onPress={() => navigation.navigate('Profile', {userId: user.id})}
-        style={styles.collector}>
-        <Avatar user={user} size="lg" />
-        <View style={styles.identity}>
-          <UserName user={user} />
-          <View style={styles.details}>
-            <RatingSummary
-              user={user}
-              details={[describeDistance(match, 'approximateDistance')]}
+      <ProfileLink
+        user={user}
+        details={[describeDistance(match, 'approximateDistance')]}
+        badge={
+          isMutual && (
+            <Badge
+              tone="success"
+              icon="swap-horizontal"
+              label={t('matches.mutual')}
             />
-            {isMutual && (
-              <Badge
-                tone="success"
-                icon="swap-horizontal"
-                label={t('matches.mutual')}
-              />
-            )}
-          </View>
-        </View>
-        <Icon name="chevron-right" size="md" color="secondary" />
-      </Touchable>
+          )
+        }
+      />
       <HeroGradient style={styles.sides}>
         <MatchSide
           title={t('matches.theyHave', {count: received.length})}
@@ -109,15 +96,6 @@ function MatchPanel({match}: MatchPanelProps) {
 const createStyles = ({radii, spacing}: Theme) =>
   StyleSheet.create({
     panel: {gap: spacing.md, marginBottom: spacing.xs},
-    collector: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    identity: {flex: 1, gap: spacing.xxs},
-    details: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: spacing.sm,
-      rowGap: spacing.xxs,
-    },
     sides: {
       flexDirection: 'row',
       paddingHorizontal: spacing.xs,

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ListingRow from '../../components/listings/ListingRow';
 import AvatarMenu from '../../components/profile/AvatarMenu';
 import BlockedNotice from '../../components/profile/BlockedNotice';
+import ProfileError from '../../components/profile/ProfileError';
 import ProfileListPlaceholder from '../../components/profile/ProfileListPlaceholder';
 import ProfileSections from '../../components/profile/ProfileSections';
 import ProfileSkeleton from '../../components/profile/ProfileSkeleton';
@@ -13,7 +14,6 @@ import ProfileSummary from '../../components/profile/ProfileSummary';
 import ReviewRow from '../../components/profile/ReviewRow';
 import ActionMenu from '../../components/shared/ActionMenu';
 import ConfirmDialog from '../../components/shared/ConfirmDialog';
-import ErrorState from '../../components/shared/ErrorState';
 import HeroGradient from '../../components/shared/HeroGradient';
 import IconButton from '../../components/shared/IconButton';
 import ListFooter from '../../components/shared/ListFooter';
@@ -144,7 +144,7 @@ function ProfileScreen({navigation, route}: RootScreenProps<'Profile'>) {
           }
         />
       ) : (
-        <ErrorState code={getErrorCode(error)} onRetry={list.refresh} />
+        <ProfileError code={getErrorCode(error)} onRetry={list.refresh} />
       )}
       <ActionMenu
         isVisible={isMenuVisible}

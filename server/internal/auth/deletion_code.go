@@ -7,14 +7,15 @@ import (
 	"trocarta/server/internal/database"
 )
 
-// SendDeletionCode is SendSignInCode with a message that names the deletion. Both share their limits.
+// SendDeletionCode mails a code that only VerifyDeletionCode accepts. It replaces the address's
+// earlier codes of either purpose and shares their limits.
 func (s *Service) SendDeletionCode(ctx context.Context, emailInput, language string) error {
-	return s.sendCode(ctx, emailInput, language, formatDeletionMail)
+	return s.sendCode(ctx, purposeDeletion, emailInput, language, formatDeletionMail)
 }
 
 // VerifyDeletionCode consumes the code and returns the normalized address. It creates no account.
 func (s *Service) VerifyDeletionCode(ctx context.Context, emailInput, code string) (verifiedEmail string, err error) {
-	err = s.consumeCode(ctx, emailInput, code, func(_ *database.Tx, email string) error {
+	err = s.consumeCode(ctx, purposeDeletion, emailInput, code, func(_ *database.Tx, email string) error {
 		verifiedEmail = email
 		return nil
 	})

@@ -25,6 +25,14 @@ const (
 	maxWrongAttemptsPerWindow = 20
 )
 
+// codePurpose is part of a code's hash, so a code verifies only the action that its mail names.
+type codePurpose string
+
+const (
+	purposeSignIn   codePurpose = "sign-in"
+	purposeDeletion codePurpose = "deletion"
+)
+
 type signInCode struct {
 	ID                int64
 	EmailHash         []byte
@@ -41,10 +49,10 @@ func (c signInCode) isValid(now time.Time) bool {
 // SendSignInCode mails a new code, which replaces the address's earlier ones.
 // It never reads the users table, so its result cannot reveal whether an account exists.
 func (s *Service) SendSignInCode(ctx context.Context, emailInput, language string) error {
-	return s.sendCode(ctx, emailInput, language, formatCodeMail)
+	return s.sendCode(ctx, purposeSignIn, emailInput, language, formatCodeMail)
 }
 
-func (s *Service) sendCode(ctx context.Context, emailInput, language string, formatMail func(language, code string) (subject, body string)) error {
+func (s *Service) sendCode(ctx context.Context, purpose codePurpose, emailInput, language string, formatMail func(language, code string) (subject, body string)) error {
 	email, err := NormalizeEmail(emailInput)
 	if err != nil {
 		return err
@@ -54,7 +62,7 @@ func (s *Service) sendCode(ctx context.Context, emailInput, language string, for
 		return err
 	}
 	code := fmt.Sprintf("%06d", number)
-	row := signInCode{EmailHash: s.cipher.HashText(email), CodeHash: s.hashCode(email, code)}
+	row := signInCode{EmailHash: s.cipher.HashText(email), CodeHash: s.hashCode(purpose, email, code)}
 
 	err = database.Transact(ctx, s.db, func(tx *database.Tx) error {
 		recentCodes, err := s.lockRecentCodes(tx, row.EmailHash)
@@ -81,7 +89,7 @@ func (s *Service) sendCode(ctx context.Context, emailInput, language string, for
 
 // VerifySignInCode consumes the code and returns the token of a new session.
 func (s *Service) VerifySignInCode(ctx context.Context, emailInput, code string) (token string, err error) {
-	err = s.consumeCode(ctx, emailInput, code, func(tx *database.Tx, email string) error {
+	err = s.consumeCode(ctx, purposeSignIn, emailInput, code, func(tx *database.Tx, email string) error {
 		token, err = s.CreateSession(tx, email)
 		return err
 	})
@@ -89,7 +97,7 @@ func (s *Service) VerifySignInCode(ctx context.Context, emailInput, code string)
 }
 
 // consumeCode marks a correct code as used and calls onVerified in the same transaction.
-func (s *Service) consumeCode(ctx context.Context, emailInput, code string, onVerified func(tx *database.Tx, email string) error) error {
+func (s *Service) consumeCode(ctx context.Context, purpose codePurpose, emailInput, code string, onVerified func(tx *database.Tx, email string) error) error {
 	email, err := NormalizeEmail(emailInput)
 	if err != nil {
 		return err
@@ -102,7 +110,7 @@ func (s *Service) consumeCode(ctx context.Context, emailInput, code string, onVe
 			return err
 		}
 		latestCode := recentCodes[0]
-		if !hmac.Equal(latestCode.CodeHash, s.hashCode(email, code)) {
+		if !hmac.Equal(latestCode.CodeHash, s.hashCode(purpose, email, code)) {
 			return tx.Model(&latestCode).Update("wrong_attempt_count", latestCode.WrongAttemptCount+1).Error
 		}
 		if err := tx.Model(&latestCode).Update("is_used", true).Error; err != nil {
@@ -117,7 +125,9 @@ func (s *Service) consumeCode(ctx context.Context, emailInput, code string, onVe
 	return err
 }
 
-func (s *Service) hashCode(email, code string) []byte { return s.cipher.HashText(code + " " + email) }
+func (s *Service) hashCode(purpose codePurpose, email, code string) []byte {
+	return s.cipher.HashText(string(purpose) + " " + code + " " + email)
+}
 
 // lockRecentCodes serializes the requests for one address and returns its codes of the last day,
 // newest first. It fails once the address has used up its wrong attempts.

@@ -82,6 +82,29 @@ func TestWrongCodeKeepsAccount(t *testing.T) {
 	user.Get("/me").RequireStatus(http.StatusOK)
 }
 
+func TestSignInCodeDoesNotDeleteAccount(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	user.Server.NewClient("").Post("/auth/email/code", api.SignInCodeRequest{Email: user.Email}).RequireStatus(http.StatusNoContent)
+
+	response := submitCode(user.Server, user.Email, user.Server.Mailer.GetSignInCode(user.Email))
+
+	response.RequireStatus(http.StatusBadRequest)
+	user.Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestDeletionCodeDoesNotSignIn(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	requestCode(user.Server, user.Email).RequireStatus(http.StatusOK)
+	verification := api.SignInCodeVerification{Email: user.Email, Code: user.Server.Mailer.GetSignInCode(user.Email)}
+
+	response := user.Server.NewClient("").Post("/auth/email/verify", verification)
+
+	response.RequireStatus(http.StatusBadRequest)
+	assert.Contains(t, string(response.Body), "invalid_code")
+}
+
 func TestDeletionPagesDoNotRevealWhetherAccountExists(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()

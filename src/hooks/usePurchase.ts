@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {selectUnfinishedPurchase} from '../store/pro/purchaseSlice';
+import {saveUnfinishedPurchase} from '../store/pro/purchaseStorage';
 import {
   finishPurchase,
   type PurchaseOutcome,
@@ -41,5 +42,9 @@ export function usePurchase(product: StoreProduct) {
     startPurchase: () => runOperation(purchasePro(user, product)),
     restorePurchase: () => runOperation(restorePro(user.id)),
     retryActivation: () => runOperation(finishPurchase()),
+    discardPendingPayment() {
+      setOutcome(null);
+      dispatch(saveUnfinishedPurchase(user.id, null));
+    },
   };
 }

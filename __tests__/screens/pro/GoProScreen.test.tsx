@@ -45,6 +45,13 @@ async function payWithoutServer() {
   return view;
 }
 
+async function startPendingPayment() {
+  const view = await renderGoPro({answer: 'pending'});
+  await startTrial();
+  await screen.findByText(/Tu pago está pendiente/);
+  return view;
+}
+
 test.each([
   ['folders', 'Ya usas tus 3 carpetas gratis.'],
   ['regions', 'Ya usas tu región gratis.'],
@@ -121,14 +128,44 @@ test('a failure to load the products can be retried', async () => {
 
 test('a pending payment that completed activates Pro in the foreground', async () => {
   acceptPurchases(api);
-  const {services, store, hasGoneBack} = await renderGoPro({answer: 'pending'});
-  await startTrial();
-  await screen.findByText(/Tu pago está pendiente/);
+  const {services, store, hasGoneBack} = await startPendingPayment();
 
   services.billing.setAnswer('grant');
   await act(async () => store.dispatch(appForegrounded()));
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
+});
+
+test('a pending payment withdraws the offer', async () => {
+  await startPendingPayment();
+
+  expect(screen.queryByRole('button', {name: /Probar/})).toBeNull();
+});
+
+test('checking an unconfirmed payment says that it is still pending', async () => {
+  await startPendingPayment();
+
+  await pressButton('Comprobar el pago');
+
+  expect(await screen.findByText(/aún no ha confirmado/)).toBeOnTheScreen();
+});
+
+test('checking a confirmed payment activates Pro', async () => {
+  acceptPurchases(api);
+  const {services, hasGoneBack} = await startPendingPayment();
+  services.billing.setAnswer('grant');
+
+  await pressButton('Comprobar el pago');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+});
+
+test('discarding a pending payment restores the offer', async () => {
+  await startPendingPayment();
+
+  await pressButton('Cancelé ese pago');
+
+  expect(screen.getByRole('button', {name: /Probar/})).toBeEnabled();
 });
 
 test('an undelivered receipt withdraws the offer', async () => {

@@ -7,6 +7,7 @@ import type {StoreProduct} from '../../types/platformServices';
 import {getTrialDays} from '../../utils/subscription';
 import Banner from '../shared/Banner';
 import Button from '../shared/Button';
+import PendingPaymentActions from './PendingPaymentActions';
 import PlanSummary from './PlanSummary';
 import PurchaseNotice from './PurchaseNotice';
 
@@ -23,6 +24,16 @@ function PurchaseActions({product}: PurchaseActionsProps) {
   const count = getTrialDays(user, product);
 
   // Offering the product again would charge the user twice.
+  if (unfinishedStatus === 'pending') {
+    return (
+      <PendingPaymentActions
+        outcome={outcome}
+        isBusy={isBusy}
+        onCheck={purchase.retryActivation}
+        onDiscard={purchase.discardPendingPayment}
+      />
+    );
+  }
   if (unfinishedStatus === 'paid') {
     return (
       <>
@@ -41,10 +52,7 @@ function PurchaseActions({product}: PurchaseActionsProps) {
 
   return (
     <>
-      <PurchaseNotice
-        outcome={outcome}
-        isPaymentPending={unfinishedStatus === 'pending'}
-      />
+      <PurchaseNotice outcome={outcome} />
       <PlanSummary
         title={t(`price.${product.period}`, {price: product.localizedPrice})}
         detail={count > 0 ? t('terms.trial', {count}) : t('terms.paid')}

@@ -11,22 +11,16 @@ const TONE_BY_STATUS = {
 
 interface PurchaseNoticeProps {
   outcome: PurchaseOutcome | null;
-  isPaymentPending: boolean;
 }
 
-function PurchaseNotice({outcome, isPaymentPending}: PurchaseNoticeProps) {
+function PurchaseNotice({outcome}: PurchaseNoticeProps) {
   const {t} = useTranslation(['pro', 'errors']);
-  const pendingBanner = isPaymentPending ? (
-    <Banner icon="clock-outline" message={t('notice.pending')} />
-  ) : null;
 
-  if (outcome === null) {
-    return pendingBanner;
-  }
-  switch (outcome.status) {
+  switch (outcome?.status) {
+    case undefined:
     case 'activated':
     case 'unfinished':
-      return pendingBanner;
+      return null;
     case 'failed':
       return <Banner tone="error" message={t(`errors:${outcome.code}`)} />;
     default:

@@ -3,6 +3,7 @@ import type {
   CredentialResult,
   PlatformSignInService,
 } from '../../src/types/platformServices';
+import StandInGoogleButton from './StandInGoogleButton';
 
 export const SIGN_IN_PROVIDERS = ['apple', 'google'] as const;
 export const SIGN_IN_ANSWERS = [
@@ -49,6 +50,7 @@ export function createStandInSignIn(provider: SignInProvider): StandInSignIn {
         }
       : {
           provider,
+          Button: StandInGoogleButton,
           requestCredential: async () =>
             createResult({idToken: createToken(createUuid())}),
         };

@@ -4,6 +4,7 @@ import {
   statusCodes,
 } from '@react-native-google-signin/google-signin';
 import type {GoogleSignInService} from '../types/platformServices';
+import GoogleButton from './GoogleButton';
 
 function getFailureStatus(error: unknown) {
   return isErrorWithCode(error) &&
@@ -23,6 +24,7 @@ export function createGoogleSignInService(
 
   return {
     provider: 'google',
+    Button: GoogleButton,
 
     async requestCredential() {
       try {

@@ -207,8 +207,16 @@ export interface AppleSignInService {
   requestCredential(nonce: string): Promise<CredentialResult<AppleCredential>>;
 }
 
+export interface GoogleButtonProps {
+  isDark: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
 export interface GoogleSignInService {
   provider: 'google';
+  /** Google's own button: its branding rules forbid a one-colour logo. */
+  Button: ComponentType<GoogleButtonProps>;
   requestCredential(): Promise<CredentialResult<GoogleCredential>>;
 }
 

@@ -44,3 +44,11 @@ test('a rate limit is explained at the field', async () => {
 
   expect(await screen.findByText(/Demasiados intentos/)).toBeOnTheScreen();
 });
+
+test('the language button translates the screen', async () => {
+  await renderScreen(WelcomeScreen, {api, user: null});
+
+  fireEvent.press(screen.getByRole('button', {name: 'English'}));
+
+  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+});

@@ -36,6 +36,21 @@ test.each(['apple', 'google'])('%s starts a session', async provider => {
   await waitFor(async () => expect(await tokenStorage.getToken()).toBe(token));
 });
 
+test("Google's own button is disabled until the sign-in ends", async () => {
+  const Button = jest.fn(() => null);
+  await renderWelcome({
+    provider: 'google',
+    Button,
+    requestCredential: () => new Promise(() => undefined),
+  });
+
+  await act(async () => {
+    Button.mock.lastCall[0].onPress();
+  });
+
+  expect(Button.mock.lastCall[0].isDisabled).toBe(true);
+});
+
 test("Apple's credential carries the server's nonce", async () => {
   api.handle('POST /auth/apple', () =>
     buildErrorResponse(400, 'invalid_credential'),

@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {usePendingAction} from '../../hooks/usePendingAction';
+import {useTheme} from '../../hooks/useTheme';
 import {signInWithPlatform} from '../../store/session/signInWithPlatform';
 import type {PlatformSignInService} from '../../types/platformServices';
 import AppText from '../shared/AppText';
@@ -14,9 +16,11 @@ interface PlatformSignInProps {
 
 function PlatformSignIn({service}: PlatformSignInProps) {
   const {t} = useTranslation('auth');
+  const {isDark} = useTheme();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const {isPending, runAction} = usePendingAction(signIn);
   const provider = t(`platformSignIn.providers.${service.provider}`);
 
   async function signIn() {
@@ -40,12 +44,21 @@ function PlatformSignIn({service}: PlatformSignInProps) {
       ) : (
         <Banner tone="error" message={errorMessage} />
       )}
-      <Button
-        variant="inverse"
-        icon={service.provider}
-        label={t('platformSignIn.submit', {provider})}
-        onPress={signIn}
-      />
+      {service.provider === 'google' ? (
+        <service.Button
+          isDark={isDark}
+          isDisabled={isPending}
+          onPress={runAction}
+        />
+      ) : (
+        <Button
+          variant="inverse"
+          icon="apple"
+          label={t('platformSignIn.submit', {provider})}
+          isLoading={isPending}
+          onPress={runAction}
+        />
+      )}
     </>
   );
 }

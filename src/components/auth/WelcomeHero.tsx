@@ -9,6 +9,7 @@ import type {Theme} from '../../theme/theme';
 import CardFan from '../card/CardFan';
 import AppText from '../shared/AppText';
 import HeroGradient from '../shared/HeroGradient';
+import LanguageButton from './LanguageButton';
 
 const ILLUSTRATED_GAME_IDS: GameId[] = ['pokemon', 'yugioh', 'lorcana'];
 
@@ -53,6 +54,7 @@ function WelcomeHero() {
       <AppText color="secondary" align="center">
         {t('welcome.tagline')}
       </AppText>
+      <LanguageButton style={[styles.language, {top: insets.top}]} />
     </HeroGradient>
   );
 }
@@ -66,6 +68,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
       paddingHorizontal: spacing.xxl,
       paddingBottom: spacing.xl,
     },
+    language: {position: 'absolute', right: spacing.lg},
     fanArea: {
       flexGrow: 1,
       maxHeight: sizes.card.xl / sizes.cardAspectRatio + spacing.xxxl * 2,

@@ -84,7 +84,6 @@ function RegionListSheet({
 
   return (
     <>
-      {' '}
       <BottomSheet
         layout="rows"
         title={t('regions.title')}

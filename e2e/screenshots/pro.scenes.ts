@@ -1,5 +1,5 @@
 import {captureScene} from '../support/captureScene';
-import {setBillingAnswer} from '../support/device';
+import {setBillingAnswer, setConnected} from '../support/device';
 import {failRoute} from '../support/interception';
 import {getButton} from '../support/offer';
 import {
@@ -17,6 +17,10 @@ test('Go Pro, from the offer to the subscription', async ({openApp}) => {
   await page.getByText('3,99 € al mes').waitFor();
   await captureScene(page, 'pro-offer');
 
+  await setConnected(page, false);
+  await captureScene(page, 'pro-offline');
+  await setConnected(page, true);
+
   await startTrial(page);
   await page.getByText(/rechazó el pago/).waitFor();
   await captureScene(page, 'pro-refused');
@@ -33,8 +37,6 @@ test('Go Pro, from the offer to the subscription', async ({openApp}) => {
   await page.reload();
   await getButton(page, /perfil/i).click();
   await getButton(page, 'Ajustes').click();
-  await captureScene(page, 'pro-settings');
-
   await getButton(page, /^Suscripción/).click();
   await getButton(page, 'Gestionar suscripción').waitFor();
   await captureScene(page, 'pro-active');

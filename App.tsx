@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import AppProviders from './src/components/app/AppProviders';
 import ErrorBoundary from './src/components/app/ErrorBoundary';
 import OfflineBanner from './src/components/app/OfflineBanner';
@@ -20,14 +21,18 @@ function App({platformServices}: AppProps) {
     <AppProviders platformServices={platformServices} store={store}>
       <ErrorBoundary crashReporter={platformServices.crashReporter}>
         <StartupGate>
-          <RootNavigator />
+          <View style={styles.screens}>
+            <RootNavigator />
+            <ToastHost />
+          </View>
           <OfflineBanner />
         </StartupGate>
         <CollectionSyncHost />
-        <ToastHost />
       </ErrorBoundary>
     </AppProviders>
   );
 }
+
+const styles = StyleSheet.create({screens: {flex: 1}});
 
 export default App;

@@ -1,6 +1,5 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {getFolderKey} from '../services/collection/browsing';
 import {getDefaultFields} from '../services/collection/cardForm';
 import type {CatalogCard} from '../services/generatedApi';
@@ -24,14 +23,11 @@ export function useQuickAdd(
     card => {
       const fields = getDefaultFields(card, folderId, i18n.language);
       const ownedCardId = dispatch(addCard(card, fields));
-      // The keyboard would cover the toast.
-      Keyboard.dismiss();
       showToast({
         message: t('quickAdd.added', {
           copy: describeCopy(fields),
           folder: folderName,
         }),
-        position: 'bottom',
         onUndo: () => dispatch(removeCopies(ownedCardId, fields.quantity)),
       });
     },

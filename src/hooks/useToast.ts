@@ -5,8 +5,6 @@ export interface ToastOptions {
   message: string;
   tone?: 'success' | 'error' | 'info';
   onUndo?: () => void;
-  /** `bottom` is for a screen whose search field must stay usable. The default is `top`. */
-  position?: 'top' | 'bottom';
 }
 
 function showToast(options: ToastOptions): void {
@@ -15,7 +13,6 @@ function showToast(options: ToastOptions): void {
   Toast.show({
     type: 'notice',
     props: options,
-    position: options.position ?? 'top',
     visibilityTime: needsMoreTime ? durations.toastWithAction : durations.toast,
   });
 }

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon, {type IconName} from '../components/shared/Icon';
 import {useTheme} from '../hooks/useTheme';
+import {useToastClearance} from '../hooks/useToastClearance';
 import {useUnreadMessageCount} from '../hooks/useUnreadMessageCount';
 import ExploreScreen from '../screens/explore/ExploreScreen';
 import CollectionScreen from '../screens/collection/CollectionScreen';
@@ -36,6 +37,8 @@ function TabNavigator() {
   const {t} = useTranslation('auth');
   const {colors, sizes, spacing, typography} = useTheme();
   const insets = useSafeAreaInsets();
+  const tabBarHeight = sizes.tabBar + insets.bottom;
+  useToastClearance(tabBarHeight);
   const unreadCount = useUnreadMessageCount();
   const unreadOptions = unreadCount > 0 && {
     tabBarBadge: formatBadgeCount(unreadCount),
@@ -57,7 +60,7 @@ function TabNavigator() {
           color: colors.onAccent,
           fontWeight: typography.badge.fontWeight,
         },
-        tabBarStyle: {height: sizes.tabBar + insets.bottom},
+        tabBarStyle: {height: tabBarHeight},
       }}>
       <Tab.Screen
         name="Collection"

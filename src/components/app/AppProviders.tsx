@@ -2,6 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PlatformContext} from '../../context/PlatformContext';
+import ToastClearanceProvider from '../../context/ToastClearanceProvider';
 import {watchDevice} from '../../store/connection/watchDevice';
 import {restoreApp} from '../../store/restoreApp';
 import type {AppStore} from '../../store/store';
@@ -25,7 +26,9 @@ function AppProviders({platformServices, store, children}: AppProvidersProps) {
     <PlatformContext value={platformServices}>
       <Provider store={store}>
         <SettingsProvider>
-          <SafeAreaProvider>{children}</SafeAreaProvider>
+          <SafeAreaProvider>
+            <ToastClearanceProvider>{children}</ToastClearanceProvider>
+          </SafeAreaProvider>
         </SettingsProvider>
       </Provider>
     </PlatformContext>

@@ -9,6 +9,7 @@ import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {useMeasuredToastClearance} from '../../hooks/useToastClearance';
 import {chatActions, selectDraft} from '../../store/chat/chatSlice';
 import {queueDraft, queueMessage} from '../../store/chat/chatThunks';
 import {selectIsSocketReady} from '../../store/connection/connectionSlice';
@@ -35,6 +36,7 @@ function Composer({channelId, quickReplies}: ComposerProps) {
   const {fontScale} = useWindowDimensions();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const measureClearance = useMeasuredToastClearance();
   const dispatch = useAppDispatch();
   const {socket} = useAppServices();
   const isOnline = useIsOnline();
@@ -64,6 +66,7 @@ function Composer({channelId, quickReplies}: ComposerProps) {
 
   return (
     <View
+      onLayout={measureClearance}
       style={[styles.composer, {paddingBottom: insets.bottom + spacing.sm}]}>
       {isSocketReady && !isKeyboardVisible && quickReplies.length > 0 && (
         <ChipRow>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {useMeasuredToastClearance} from '../../hooks/useToastClearance';
 import type {Theme} from '../../theme/theme';
 
 interface ActionBarProps {
@@ -15,9 +16,11 @@ function ActionBar({direction = 'column', children}: ActionBarProps) {
   const {spacing} = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const measureClearance = useMeasuredToastClearance();
 
   return (
     <View
+      onLayout={measureClearance}
       style={[
         styles.bar,
         {flexDirection: direction, paddingBottom: insets.bottom + spacing.md},

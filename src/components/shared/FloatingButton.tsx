@@ -1,6 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {useMeasuredToastClearance} from '../../hooks/useToastClearance';
 import type {Theme} from '../../theme/theme';
 import Button from './Button';
 import type {IconName} from './Icon';
@@ -20,11 +22,16 @@ function FloatingButton({
   onPress,
   hasBottomInset = false,
 }: FloatingButtonProps) {
+  const {sizes, spacing} = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const measureClearance = useMeasuredToastClearance(
+    insets.bottom + (hasBottomInset ? 0 : sizes.tabBar) + spacing.lg,
+  );
 
   return (
     <View
+      onLayout={measureClearance}
       style={[
         styles.container,
         hasBottomInset && {marginBottom: insets.bottom},

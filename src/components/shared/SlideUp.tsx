@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {useTheme} from '../../hooks/useTheme';
+import {useMeasuredToastClearance} from '../../hooks/useToastClearance';
 
 interface SlideUpProps {
   style: StyleProp<ViewStyle>;
@@ -16,6 +17,8 @@ interface SlideUpProps {
 /** Slides into position on mount. `withTiming` skips it under reduced motion. */
 function SlideUp({style, children}: SlideUpProps) {
   const {durations, spacing} = useTheme();
+  // The modal would hide a toast behind the sheet.
+  const measureClearance = useMeasuredToastClearance();
   const offset = useSharedValue(spacing.xxxl);
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
@@ -31,7 +34,9 @@ function SlideUp({style, children}: SlideUpProps) {
   }, [offset, durations]);
 
   return (
-    <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>
+    <Animated.View onLayout={measureClearance} style={[style, animatedStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 

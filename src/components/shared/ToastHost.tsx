@@ -1,5 +1,8 @@
+import {useContext} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {ToastClearanceContext} from '../../context/ToastClearanceContext';
 import {useTheme} from '../../hooks/useTheme';
 import ToastNotice from './ToastNotice';
 
@@ -9,19 +12,48 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible ? <ToastNotice options={props} onHide={hide} /> : null,
 };
 
-/** By default toasts appear below the header, clear of the keyboard and of every main action. */
+/**
+ * Shows toasts at the bottom, above the keyboard and whatever calls `useToastClearance`.
+ * Layout sets the position: the library fixes its offsets when a toast appears, so they
+ * would not follow a navigation, and it avoids the keyboard only on iOS.
+ */
 function ToastHost() {
-  const {sizes} = useTheme();
+  const {sizes, spacing} = useTheme();
   const insets = useSafeAreaInsets();
+  const clearance = useContext(ToastClearanceContext);
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="top"
-      topOffset={insets.top + sizes.header}
-      bottomOffset={insets.bottom + sizes.row}
-    />
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.host}>
+      <View
+        style={[
+          styles.toastArea,
+          {minHeight: insets.top + sizes.floatingClearance},
+        ]}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={spacing.sm}
+          avoidKeyboard={false}
+        />
+      </View>
+      <View
+        style={[styles.clearance, {height: Math.max(clearance, insets.bottom)}]}
+      />
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  host: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  toastArea: {flex: 1, pointerEvents: 'box-none'},
+  clearance: {flexShrink: 1, pointerEvents: 'none'},
+});
 
 export default ToastHost;

@@ -11,10 +11,10 @@ import {pagedApi} from '../services/pagedApi';
 import {useAppDispatch} from './useAppDispatch';
 import {useCardText} from './useCardText';
 import {useErrorMessage} from './useErrorMessage';
-import {type ToastOptions, useToast} from './useToast';
+import {useToast} from './useToast';
 
 /** The watchlist's mutations. Each reports its failure in a toast and never rejects. */
-export function useWatchActions(position?: ToastOptions['position']) {
+export function useWatchActions() {
   const {t} = useTranslation('watchlist');
   const dispatch = useAppDispatch();
   const {showToast} = useToast();
@@ -25,7 +25,7 @@ export function useWatchActions(position?: ToastOptions['position']) {
 
   function showError(error: unknown) {
     if (!isProError(error)) {
-      showToast({message: getErrorMessage(error), tone: 'error', position});
+      showToast({message: getErrorMessage(error), tone: 'error'});
     }
   }
 
@@ -41,7 +41,7 @@ export function useWatchActions(position?: ToastOptions['position']) {
   async function watchCard(card: CatalogCard) {
     if (await saveOptions(card, {alertsOn: true})) {
       const message = t('toggle.added', {name: getCardName(card)});
-      showToast({message, position});
+      showToast({message});
     }
   }
 
@@ -69,7 +69,6 @@ export function useWatchActions(position?: ToastOptions['position']) {
     }
     showToast({
       message: t('toggle.removed', {name: getCardName(card)}),
-      position,
       onUndo: () => saveOptions(card, {alertsOn, isPrintingPinned}),
     });
   }

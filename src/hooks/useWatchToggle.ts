@@ -8,23 +8,21 @@ import {useAppDispatch} from './useAppDispatch';
 import {useCurrentUser} from './useCurrentUser';
 import {usePendingAction} from './usePendingAction';
 import {useProAction} from './useProAction';
-import type {ToastOptions} from './useToast';
 import {useWatchActions} from './useWatchActions';
 
 export interface WatchToggleOptions {
   /** For a row of a list: its `getWatchBatchIds`. */
   batchIds?: string;
-  toastPosition?: ToastOptions['position'];
 }
 
 /** For a free user it sends no request, and `toggleWatch` opens Go Pro, then resumes after a purchase. */
 export function useWatchToggle(
   card: CatalogCard,
-  {batchIds = card.id, toastPosition}: WatchToggleOptions = {},
+  {batchIds = card.id}: WatchToggleOptions = {},
 ) {
   const dispatch = useAppDispatch();
   const {isPro} = useCurrentUser();
-  const {watchCard, removeItem} = useWatchActions(toastPosition);
+  const {watchCard, removeItem} = useWatchActions();
   const {runWithPro} = useProAction(watchUnlessWatched);
   const {currentData, isFetching} = useListWatchedPrintingsQuery(
     isPro ? {ids: batchIds} : skipToken,

@@ -38,11 +38,7 @@ function CatalogResultRow({
         isDisabled={!isCollectionReady}
         onPress={() => onQuickAdd(card)}
       />
-      <WatchButton
-        card={card}
-        batchIds={watchBatchIds}
-        toastPosition="bottom"
-      />
+      <WatchButton card={card} batchIds={watchBatchIds} />
     </CatalogCardPanel>
   );
 }

@@ -16,8 +16,10 @@ interface PurchaseNoticeProps {
 function PurchaseNotice({outcome}: PurchaseNoticeProps) {
   const {t} = useTranslation(['pro', 'errors']);
 
-  switch (outcome?.status) {
-    case undefined:
+  if (outcome === null) {
+    return null;
+  }
+  switch (outcome.status) {
     case 'activated':
     case 'unfinished':
       return null;

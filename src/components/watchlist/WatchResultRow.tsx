@@ -13,7 +13,6 @@ interface WatchResultRowProps {
 function WatchResultRow({card, watchBatchIds}: WatchResultRowProps) {
   const toggleOptions = {
     batchIds: watchBatchIds,
-    toastPosition: 'bottom',
   } as const;
   const {toggleWatch} = useWatchToggle(card, toggleOptions);
 

@@ -165,6 +165,28 @@ func TestCommitCreatesEveryFolderOfAProUser(t *testing.T) {
 	assert.ElementsMatch(t, []string{"A", "B", "C", "Empty"}, listFolderNames(user))
 }
 
+func TestCommitMergesFolderNamesThatDifferInCase(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+
+	user.ImportContent(buildImportFile(charizardRow{quantity: 1, folder: "Rojas"}, charizardRow{quantity: 2, folder: "rojas"}))
+
+	assert.Equal(t, []string{"Rojas"}, listFolderNames(user))
+	assert.Equal(t, []int{3}, listCardQuantities(user))
+}
+
+func TestCommitJoinsAnExistingFolderIgnoringCaseAndAccents(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	user.AddFolder("Pokémon")
+
+	user.ImportContent(buildImportFile(charizardRow{quantity: 1, folder: "POKEMON"}))
+
+	actual := user.GetCollection()
+	assert.Len(t, actual.Folders, 1)
+	assert.Equal(t, &actual.Folders[0].ID, actual.Cards[0].FolderID)
+}
+
 func TestShortenedFolderNamesStayDistinctAcrossImports(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()

@@ -17,7 +17,7 @@ type collectionMerge struct {
 	userID  uuid.UUID
 	now     time.Time
 	changes *collection.Changeset
-	// folderIDs is keyed by source name. An absent name means Unfiled.
+	// folderIDs is keyed by the folder key of the source name. An absent key means Unfiled.
 	folderIDs        map[string]*uuid.UUID
 	createdFolderIDs []uuid.UUID
 	// openCards holds the rows below MaxQuantity by merge key, oldest first.
@@ -52,7 +52,7 @@ func buildMergeKey(card *collection.OwnedCard) string {
 }
 
 func (m *collectionMerge) addFolders(plans []FolderPlan, existingFolders []*collection.Folder) {
-	existingByName := indexFoldersByName(existingFolders)
+	existingByKey := indexFoldersByKey(existingFolders)
 	sortOrder := 0
 	if lastFolder, hasFolders := lo.Last(existingFolders); hasFolders {
 		sortOrder = max(len(existingFolders), lastFolder.SortOrder)
@@ -60,11 +60,11 @@ func (m *collectionMerge) addFolders(plans []FolderPlan, existingFolders []*coll
 	for _, plan := range plans {
 		switch plan.Destination {
 		case DestinationExisting:
-			m.folderIDs[plan.SourceName] = &existingByName[plan.Name].ID
+			m.folderIDs[buildFolderKey(plan.SourceName)] = &existingByKey[buildFolderKey(plan.Name)].ID
 		case DestinationCreated:
 			folder := &collection.Folder{ID: uuid.New(), UserID: m.userID, Name: plan.Name, SortOrder: sortOrder}
 			m.changes.PutFolder(folder)
-			m.folderIDs[plan.SourceName] = &folder.ID
+			m.folderIDs[buildFolderKey(plan.SourceName)] = &folder.ID
 			m.createdFolderIDs = append(m.createdFolderIDs, folder.ID)
 			sortOrder++
 		case DestinationUnfiled:
@@ -74,7 +74,8 @@ func (m *collectionMerge) addFolders(plans []FolderPlan, existingFolders []*coll
 
 // addRow fills the identical cards up to MaxQuantity, and creates cards for the remaining copies.
 func (m *collectionMerge) addRow(row *Row, variant collection.Variant) error {
-	template := collection.OwnedCard{UserID: m.userID, FolderID: m.folderIDs[row.FolderName], Variant: variant, EstPrice: row.Price, CreatedAt: m.now}
+	folderID := m.folderIDs[buildFolderKey(row.FolderName)]
+	template := collection.OwnedCard{UserID: m.userID, FolderID: folderID, Variant: variant, EstPrice: row.Price, CreatedAt: m.now}
 	key := buildMergeKey(&template)
 	for remainingQuantity := row.Quantity; remainingQuantity > 0; {
 		card, err := m.getOrCreateOpenCard(key, template)

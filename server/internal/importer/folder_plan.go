@@ -4,10 +4,14 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"slices"
+	"strings"
 	"time"
+	"unicode"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"golang.org/x/text/runes"
+	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 
 	"trocarta/server/internal/account"
@@ -35,7 +39,8 @@ type FolderPlan struct {
 }
 
 // listSourceFolders returns the folders of the matched rows and emptyFolders, in the file's order.
-// It leaves Name and Destination to planFolders.
+// Names with the same folder key are one folder, under the first spelling. It leaves Name and Destination
+// to planFolders.
 func listSourceFolders(db *gorm.DB, importID uuid.UUID, emptyFolders []parser.EmptyFolder) ([]FolderPlan, error) {
 	type sourceFolder struct {
 		Line     int
@@ -49,22 +54,22 @@ func listSourceFolders(db *gorm.DB, importID uuid.UUID, emptyFolders []parser.Em
 	for _, folder := range emptyFolders {
 		folders = append(folders, sourceFolder{Line: folder.Line, Name: folder.Name})
 	}
-	folders = lo.UniqBy(folders, func(folder sourceFolder) string { return folder.Name })
 	slices.SortFunc(folders, func(first, second sourceFolder) int { return first.Line - second.Line })
-	return lo.Map(folders, func(folder sourceFolder, _ int) FolderPlan {
-		return FolderPlan{SourceName: folder.Name, Quantity: folder.Quantity}
+	groups := lo.PartitionBy(folders, func(folder sourceFolder) string { return buildFolderKey(folder.Name) })
+	return lo.Map(groups, func(group []sourceFolder, _ int) FolderPlan {
+		return FolderPlan{SourceName: group[0].Name, Quantity: lo.SumBy(group, func(folder sourceFolder) int { return folder.Quantity })}
 	}), err
 }
 
 // planFolders sets the Name and Destination of each plan. Earlier plans take the free user's remaining folders.
 func planFolders(plans []FolderPlan, user *account.User, existingFolders []*collection.Folder, now time.Time) {
-	existingByName := indexFoldersByName(existingFolders)
+	existingByKey := indexFoldersByKey(existingFolders)
 	folderCount := len(existingFolders)
 	for index := range plans {
 		plan := &plans[index]
 		plan.Name = shortenFolderName(plan.SourceName)
 		switch {
-		case existingByName[plan.Name] != nil:
+		case existingByKey[buildFolderKey(plan.Name)] != nil:
 			plan.Destination = DestinationExisting
 		case user.CheckLimit(account.FolderLimit, folderCount, now) == nil:
 			plan.Destination = DestinationCreated
@@ -75,10 +80,15 @@ func planFolders(plans []FolderPlan, user *account.User, existingFolders []*coll
 	}
 }
 
-// indexFoldersByName keeps the first of several folders with one name.
-func indexFoldersByName(folders []*collection.Folder) map[string]*collection.Folder {
-	getName := func(folder *collection.Folder) string { return folder.Name }
-	return lo.KeyBy(lo.UniqBy(folders, getName), getName)
+// buildFolderKey ignores case and accents, as the app does when it refuses a duplicate name.
+func buildFolderKey(name string) string {
+	return strings.ToLower(string(runes.Remove(runes.In(unicode.M)).Bytes(norm.NFD.Bytes([]byte(name)))))
+}
+
+// indexFoldersByKey keeps the first of several folders with one key.
+func indexFoldersByKey(folders []*collection.Folder) map[string]*collection.Folder {
+	getKey := func(folder *collection.Folder) string { return buildFolderKey(folder.Name) }
+	return lo.KeyBy(lo.UniqBy(folders, getKey), getKey)
 }
 
 // shortenFolderName ends a truncated name with a hash of the whole. Names with a common prefix then stay

@@ -2,7 +2,6 @@
 package texttable
 
 import (
-	"bytes"
 	"cmp"
 	"encoding/csv"
 	"errors"
@@ -12,7 +11,9 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"github.com/kpym/utf8reader"
+	"golang.org/x/text/encoding/charmap"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
 )
 
 const (
@@ -45,12 +46,12 @@ type Record struct {
 	endOffset   int
 }
 
-// DecodeText returns content as UTF-8 with LF line endings.
+// DecodeText returns content as UTF-8 with LF line endings. Content that is not UTF-8 and has no byte
+// order mark is read as Windows-1252, which Excel writes in Spanish and English locales.
 func DecodeText(content []byte) (string, error) {
 	var err error
-	// utf8reader would return valid UTF-8 unchanged, after copying it repeatedly.
 	if !utf8.Valid(content) {
-		content, err = io.ReadAll(utf8reader.New(bytes.NewReader(content), utf8reader.WithPeekSize(len(content)+1)))
+		content, _, err = transform.Bytes(unicode.BOMOverride(charmap.Windows1252.NewDecoder()), content)
 	}
 	text := strings.ToValidUTF8(strings.TrimPrefix(string(content), byteOrderMark), "\uFFFD")
 	// Excel's Macintosh CSV has bare CRs, which encoding/csv reads as text.

@@ -16,6 +16,9 @@ const decklistSampleSize = 200
 var (
 	// cardLine captures the quantity and the rest of "4 Name", "4x Name" or "4xOP01-001".
 	cardLine = regexp.MustCompile(`^(?:SB:\s*)?(\d+)(?:\s*[xX×]\s+|[xX×]|\s+)([\pL\d"'“¡¿_+][^\t;]*)$`)
+	// trailingQuantityLine captures the rest and the quantity of "Name x4", "Name x 4" or "Name (x4)".
+	// A capital X needs adjacent digits, since it ends names such as "Mega Charizard X".
+	trailingQuantityLine = regexp.MustCompile(`^([\pL\d"'“¡¿_+][^\t;]*?)\s+\(?(?:[x×]\s*|X)(\d+)\)?$`)
 	// headingLine matches a comment, a section name, or a label with a count such as "Trainer: 12".
 	headingLine = regexp.MustCompile(`(?i)^(//|#|name\s|sep=)|^\D*(:\s*\d*|\(\d+\)|\s-\s\d+)$|^[^\pL\d]*$|^\[?(about|deck|main ?(deck|board)?|` +
 		`side ?(deck|board)?|extra ?(deck)?|maybeboard|commander|companion|leader|cards|cartas|mazo|banquillo|comandante|` +
@@ -69,19 +72,30 @@ func readDecklistRows(text string) iter.Seq[Row] {
 
 // parseDecklistLine returns no row for a heading or a quantity of 0.
 func parseDecklistLine(line int, lineText string) []Row {
-	match := cardLine.FindStringSubmatch(lineText)
-	if match == nil {
+	quantity, cardText, isCardLine := splitQuantity(lineText)
+	if !isCardLine {
 		if lineText == "" || headingLine.MatchString(lineText) {
 			return nil
 		}
 		return []Row{{Line: line, Name: lineText, Cause: CauseUnreadableLine}}
 	}
-	description := lineTags.ReplaceAllString(foilMarker.ReplaceAllString(match[2], ""), "")
+	description := lineTags.ReplaceAllString(foilMarker.ReplaceAllString(cardText, ""), "")
 	row := parseCardDescription(description)
-	if row.Line = line; foilMarker.MatchString(match[2]) {
+	if row.Line = line; foilMarker.MatchString(cardText) {
 		row.Finish = finishFoil
 	}
-	return appendCopies(nil, row, match[1])
+	return appendCopies(nil, row, quantity)
+}
+
+// splitQuantity prefers a trailing quantity, since a name can start with a number: "7 Colored Fish x3".
+func splitQuantity(lineText string) (quantity, cardText string, isCardLine bool) {
+	if match := trailingQuantityLine.FindStringSubmatch(lineText); match != nil {
+		return match[2], match[1], true
+	}
+	if match := cardLine.FindStringSubmatch(lineText); match != nil {
+		return match[1], match[2], true
+	}
+	return "", "", false
 }
 
 func parseCardDescription(description string) Row {

@@ -57,6 +57,14 @@ func TestFirstAccentFarIntoTheFileIsDecoded(t *testing.T) {
 	}
 }
 
+func TestMostlyEnglishWindows1252FileKeepsItsSpanishLetters(t *testing.T) {
+	text := "Quantity,Name,Folder\n" + strings.Repeat("1,Lightning Bolt,Deck\n", 50) + "1,Zombie Master,Año del cañón €\n"
+
+	actual := parseLines(t, lo.Must(charmap.Windows1252.NewEncoder().String(text)))
+
+	assert.Equal(t, "Año del cañón €", actual.Rows[50].Folder)
+}
+
 func TestUnusableFileNamesItsCause(t *testing.T) {
 	cases := map[string]struct {
 		content, expectedCode string

@@ -1889,13 +1889,14 @@ components:
         amount: {$ref: '#/components/schemas/Amount'}
     SetCompletion:
       type: object
-      required: [gameId, setCode, setName, ownedCount, cardCount]
+      required: [gameId, setCode, setName, ownedCount, cardCount, isPartial]
       properties:
         gameId: {$ref: '#/components/schemas/GameId'}
         setCode: {type: string}
         setName: {type: string}
         ownedCount: {type: integer, description: Distinct numbers.}
         cardCount: {type: integer, description: Distinct numbers.}
+        isPartial: {type: boolean, description: 'The catalog has only a sample of the set, so `cardCount` is too low.'}
     TopCard:
       type: object
       required: [ownedCardId, card, finish, quantity, value]

@@ -1865,6 +1865,8 @@ export type SetCompletion = {
   ownedCount: number;
   /** Distinct numbers. */
   cardCount: number;
+  /** The catalog has only a sample of the set, so `cardCount` is too low. */
+  isPartial: boolean;
 };
 export type TopCard = {
   ownedCardId: string;

@@ -14,7 +14,7 @@ const watchItem = {
   nearbyListingCount: 0,
 };
 
-function renderMissingCards(cards) {
+function renderMissingCards(cards, isPartial = false) {
   api.respond('GET /stats/missing-cards', buildPage(cards));
   api.respondByDefault('GET /watched-printings', {items: []});
   const set = {
@@ -23,6 +23,7 @@ function renderMissingCards(cards) {
     setName: 'Fossil',
     ownedCount: 1,
     cardCount: 1 + cards.length,
+    isPartial,
   };
   return renderScreen(MissingCardsScreen, {
     api,
@@ -59,6 +60,13 @@ test('a set without missing cards is complete', async () => {
   await renderMissingCards([]);
 
   expect(await screen.findByText('¡Edición completa!')).toBeOnTheScreen();
+});
+
+test('a partial set without missing cards is not complete', async () => {
+  await renderMissingCards([], true);
+
+  await screen.findByText(/^Tienes todas las cartas de Fossil/);
+  expect(screen.queryByText(/¡Edición completa!|100/)).toBeNull();
 });
 
 test('a failed watchlist request is reported', async () => {

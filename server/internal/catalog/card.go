@@ -84,4 +84,6 @@ type Set struct {
 	Name string
 	// CardCount counts distinct numbers, since several printings can share one.
 	CardCount int
+	// IsPartial is true while the catalog has only the starter sample of the set, so CardCount is too low.
+	IsPartial bool
 }

@@ -2,9 +2,11 @@ package catalog_test
 
 import (
 	"slices"
+	"strconv"
 	"strings"
 	"testing"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"trocarta/server/internal/catalog"
@@ -20,4 +22,18 @@ func TestNumberSortKeyOrdersDigitsByValue(t *testing.T) {
 	})
 
 	assert.Equal(t, expected, actual)
+}
+
+func TestListSetsOrdersNamesNaturally(t *testing.T) {
+	t.Parallel()
+	service, _ := openService(t)
+	saveRecords(t, service, lo.Map([]string{"Series 10", "Éxodo", "series 2"}, func(setName string, index int) catalog.Record {
+		record := buildRecord("card-"+strconv.Itoa(index), "1", "Ampharos")
+		record.SetCode, record.SetName = strconv.Itoa(index), setName
+		return record
+	})...)
+
+	actual := lo.Map(service.ListSets(catalog.GamePokemon), func(set catalog.Set, _ int) string { return set.Name })
+
+	assert.Equal(t, []string{"Éxodo", "series 2", "Series 10"}, actual)
 }

@@ -29,6 +29,14 @@ var getStarterIDs = sync.OnceValue(func() map[string]bool {
 	return ids
 })
 
+// completeStarterSetCodes has, by game, the set of which the starter catalog holds every card.
+var completeStarterSetCodes = map[string]string{GamePokemon: "BS", GameOnePiece: "ST-01"}
+
+// isStarterSample reports whether card is bundled without the rest of its set.
+func isStarterSample(card *Card) bool {
+	return getStarterIDs()[card.ID] && card.SetCode != completeStarterSetCodes[card.GameID]
+}
+
 // EnsureStarterCatalog adds the bundled cards that the database lacks, and refreshes the index.
 // It never overwrites what an import or a provider wrote, so it is safe on every start.
 func (service *Service) EnsureStarterCatalog(ctx context.Context) error {

@@ -42,7 +42,10 @@ func encodeDailyValue(value stats.DailyValue) api.ValueSnapshot {
 }
 
 func encodeSetCompletion(set stats.SetCompletion) api.SetCompletion {
-	return api.SetCompletion{GameID: api.GameID(set.GameID), SetCode: set.Code, SetName: set.Name, OwnedCount: set.OwnedCount, CardCount: set.CardCount}
+	return api.SetCompletion{
+		GameID: api.GameID(set.GameID), SetCode: set.Code, SetName: set.Name,
+		OwnedCount: set.OwnedCount, CardCount: set.CardCount, IsPartial: set.IsPartial,
+	}
 }
 
 func encodeTopCard(card stats.TopCard) api.TopCard {

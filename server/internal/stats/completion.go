@@ -20,7 +20,7 @@ type SetCompletion struct {
 	OwnedCount int
 }
 
-// listSetCompletions returns the sets of holdings, most complete first.
+// listSetCompletions returns the sets of holdings, most complete first and partial sets last.
 func (s *Service) listSetCompletions(holdings []*Holding) []SetCompletion {
 	var completions []SetCompletion
 	for gameID, gameHoldings := range lo.GroupBy(holdings, func(holding *Holding) string { return holding.Card.GameID }) {
@@ -41,12 +41,17 @@ func (s *Service) listSetCompletions(holdings []*Holding) []SetCompletion {
 func compareCompletions(left, right SetCompletion) int {
 	return cmp.Or(
 		// Cross-multiplying compares the two fractions exactly.
-		cmp.Compare(right.OwnedCount*left.CardCount, left.OwnedCount*right.CardCount),
+		cmp.Compare(getNumerator(right)*left.CardCount, getNumerator(left)*right.CardCount),
 		cmp.Compare(right.OwnedCount, left.OwnedCount),
 		strings.Compare(left.Name, right.Name),
 		strings.Compare(left.GameID, right.GameID),
 		strings.Compare(left.Code, right.Code),
 	)
+}
+
+// getNumerator returns 0 for a partial set, whose fraction is unknown.
+func getNumerator(completion SetCompletion) int {
+	return lo.Ternary(completion.IsPartial, 0, completion.OwnedCount)
 }
 
 // ListMissingCards returns one printing for each number of a set that the user lacks. The cursor is a

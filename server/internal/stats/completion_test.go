@@ -12,6 +12,9 @@ import (
 	"trocarta/server/internal/apitest"
 )
 
+// onlyStarterCardOfSetID is the one card of Obsidian Flames (OBF) in the starter catalog.
+const onlyStarterCardOfSetID = "pokemon-obf-125"
+
 func listMissingCards(user *apitest.User, setCode string, cursor *string) api.CatalogCardPage {
 	query := url.Values{"game": {"pokemon"}, "set": {setCode}}
 	if cursor != nil {
@@ -50,6 +53,27 @@ func TestSetsAreOrderedByFractionOwned(t *testing.T) {
 	actual := lo.Map(getStats(user).Sets, func(set api.SetCompletion, _ int) string { return set.SetCode })
 
 	assert.Equal(t, []string{"two", "ten"}, actual)
+}
+
+func TestStarterSampleOfASetIsPartialAndListedLast(t *testing.T) {
+	t.Parallel()
+	user := startServer(t).CreateProUser()
+	user.AddCard(onlyStarterCardOfSetID, 1)
+	user.AddCard(apitest.CharizardID, 1)
+
+	actual := lo.Map(getStats(user).Sets, func(set api.SetCompletion, _ int) bool { return set.IsPartial })
+
+	assert.Equal(t, []bool{false, true}, actual)
+}
+
+func TestSetIsNotPartialOnceAProviderAddsToIt(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	saveRecords(t, server, buildRecord("OBF", 1))
+	user := server.CreateProUser()
+	user.AddCard(onlyStarterCardOfSetID, 1)
+
+	assert.False(t, getStats(user).Sets[0].IsPartial)
 }
 
 func TestDeletedCardDoesNotCompleteSet(t *testing.T) {

@@ -19,7 +19,7 @@ function SetProgress({set, onPress}: SetProgressProps) {
   const styles = useThemedStyles(createStyles);
   const percent = getCompletionPercent(set);
   const color = percent === 100 ? 'success' : 'accent';
-  const label = t('sets.progress', {
+  const label = t(set.isPartial ? 'sets.partialProgress' : 'sets.progress', {
     ...set,
     game: t(`card:games.${set.gameId}`),
   });
@@ -31,14 +31,24 @@ function SetProgress({set, onPress}: SetProgressProps) {
           {set.setName}
         </AppText>
         <AppText variant="metadata" color="secondary">
-          {`${set.ownedCount}/${set.cardCount}`}
+          {set.isPartial
+            ? t('card:count', {count: set.ownedCount})
+            : `${set.ownedCount}/${set.cardCount}`}
         </AppText>
-        <AppText variant="secondaryStrong" color={color}>
-          {t('percent', {value: percent})}
-        </AppText>
+        {!set.isPartial && (
+          <AppText variant="secondaryStrong" color={color}>
+            {t('percent', {value: percent})}
+          </AppText>
+        )}
         {onPress && <Icon name="chevron-right" size="sm" color="secondary" />}
       </View>
-      <ProgressBar label={label} progress={percent / 100} color={color} />
+      {set.isPartial ? (
+        <AppText variant="metadata" color="secondary">
+          {t('sets.partial')}
+        </AppText>
+      ) : (
+        <ProgressBar label={label} progress={percent / 100} color={color} />
+      )}
     </>
   );
 

@@ -61,12 +61,20 @@ function MissingCardsScreen({route}: RootScreenProps<'MissingCards'>) {
           />
         )}
         emptyState={
-          <EmptyState
-            icon="trophy-outline"
-            tone="success"
-            title={t('missing.completeTitle')}
-            message={t('missing.completeMessage', {setName: set.setName})}
-          />
+          set.isPartial ? (
+            <EmptyState
+              icon="progress-download"
+              title={t('sets.partial')}
+              message={t('missing.completeMessage', {setName: set.setName})}
+            />
+          ) : (
+            <EmptyState
+              icon="trophy-outline"
+              tone="success"
+              title={t('missing.completeTitle')}
+              message={t('missing.completeMessage', {setName: set.setName})}
+            />
+          )
         }
       />
     </Screen>

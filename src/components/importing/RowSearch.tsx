@@ -1,26 +1,14 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useCatalogQuery} from '../../hooks/useCatalogQuery';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
-import type {
-  CatalogCard,
-  CatalogSet,
-  GameId,
-  ImportRow,
-} from '../../services/generatedApi';
+import type {CatalogCard, ImportRow} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
-import {GAME_IDS} from '../../utils/cardAttributes';
 import CardLine from '../card/CardLine';
-import GameChips from '../card/GameChips';
+import CatalogQueryFields from '../catalog/CatalogQueryFields';
 import CatalogResults from '../catalog/CatalogResults';
-import SetFilter from '../catalog/SetFilter';
 import EmptyState from '../shared/EmptyState';
-import SearchField from '../shared/SearchField';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface RowSearchProps {
   row: ImportRow;
@@ -29,51 +17,22 @@ interface RowSearchProps {
 
 /** A catalog search that starts from the name and game of `row`. */
 function RowSearch({row, onSelect}: RowSearchProps) {
-  const {t} = useTranslation(['importing', 'catalog']);
+  const {t} = useTranslation('importing');
   const styles = useThemedStyles(createStyles);
   const {describePrinting} = useCardText();
-  const userGameIds = useCurrentUser().gameIds;
-  const [gameId, setGameId] = useState<GameId>(
-    row.card?.gameId ?? row.gameId ?? userGameIds[0] ?? GAME_IDS[0],
+  const catalogQuery = useCatalogQuery(
+    row.card?.name ?? row.name,
+    row.card?.gameId ?? row.gameId,
   );
-  const [catalogSet, setCatalogSet] = useState<CatalogSet | null>(null);
-  const [text, setText] = useState(
-    (row.card?.name ?? row.name).slice(0, MAX_QUERY_LENGTH),
-  );
-  const query = useDebouncedValue(text.trim());
-
-  function changeGame(nextGameId: GameId | null) {
-    if (nextGameId !== null && nextGameId !== gameId) {
-      setGameId(nextGameId);
-      setCatalogSet(null);
-    }
-  }
 
   return (
     <>
-      <View>
-        <SearchField
-          placeholder={t('catalog:placeholder')}
-          maxLength={MAX_QUERY_LENGTH}
-          value={text}
-          onChangeText={setText}
-          style={styles.search}
-        />
-        <GameChips value={gameId} onChange={changeGame} />
-        <SetFilter
-          gameId={gameId}
-          value={catalogSet}
-          onChange={setCatalogSet}
-        />
-      </View>
-      {query === '' ? (
+      <CatalogQueryFields catalogQuery={catalogQuery} />
+      {catalogQuery.resultsProps.query === '' ? (
         <EmptyState icon="magnify" title={t('rows.searchHint')} />
       ) : (
         <CatalogResults
-          gameId={gameId}
-          query={query}
-          set={catalogSet}
-          onClearSet={() => setCatalogSet(null)}
+          {...catalogQuery.resultsProps}
           renderRow={card => (
             <View style={styles.result}>
               <CardLine
@@ -91,7 +50,6 @@ function RowSearch({row, onSelect}: RowSearchProps) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    search: {marginHorizontal: spacing.lg, marginBottom: spacing.xs},
     result: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
   });
 

@@ -1,31 +1,19 @@
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
-import GameChips from '../../components/card/GameChips';
+import {Keyboard} from 'react-native';
+import CatalogQueryFields from '../../components/catalog/CatalogQueryFields';
 import CatalogResultRow from '../../components/catalog/CatalogResultRow';
 import CatalogResults from '../../components/catalog/CatalogResults';
 import OfflineResults from '../../components/catalog/OfflineResults';
 import SearchIntro from '../../components/catalog/SearchIntro';
-import SetFilter from '../../components/catalog/SetFilter';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
-import SearchField from '../../components/shared/SearchField';
 import WatchResultRow from '../../components/watchlist/WatchResultRow';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useCatalogQuery} from '../../hooks/useCatalogQuery';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useQuickAdd} from '../../hooks/useQuickAdd';
-import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {RootScreenProps} from '../../navigation/routes';
-import type {
-  CatalogCard,
-  CatalogSet,
-  GameId,
-} from '../../services/generatedApi';
-import type {Theme} from '../../theme/theme';
-import {GAME_IDS} from '../../utils/cardAttributes';
-
-const MAX_QUERY_LENGTH = 200;
+import type {CatalogCard} from '../../services/generatedApi';
 
 function CatalogSearchScreen({
   navigation,
@@ -33,21 +21,9 @@ function CatalogSearchScreen({
 }: RootScreenProps<'CatalogSearch'>) {
   const {folderId, isForWatchlist = false} = route.params;
   const {t} = useTranslation(['catalog', 'watchlist']);
-  const styles = useThemedStyles(createStyles);
-  const userGameIds = useCurrentUser().gameIds;
-  const [gameId, setGameId] = useState<GameId>(userGameIds[0] ?? GAME_IDS[0]);
-  const [catalogSet, setCatalogSet] = useState<CatalogSet | null>(null);
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
+  const catalogQuery = useCatalogQuery();
   const isOnline = useIsOnline();
   const addOneCopy = useQuickAdd(folderId);
-
-  function changeGame(nextGameId: GameId | null) {
-    if (nextGameId !== null && nextGameId !== gameId) {
-      setGameId(nextGameId);
-      setCatalogSet(null);
-    }
-  }
 
   const openCard = useCallback(
     (card: CatalogCard) => {
@@ -71,18 +47,13 @@ function CatalogSearchScreen({
   }
 
   function renderContent() {
-    const resultsProps = {
-      gameId,
-      query,
-      set: catalogSet,
-      renderRow,
-      onClearSet: () => setCatalogSet(null),
-    };
+    const resultsProps = {...catalogQuery.resultsProps, renderRow};
+    const {gameId, query} = resultsProps;
     if (!isOnline && !isForWatchlist) {
       return <OfflineResults {...resultsProps} />;
     }
     return query === '' ? (
-      <SearchIntro gameId={gameId} onSelectExample={setText} />
+      <SearchIntro gameId={gameId} onSelectExample={catalogQuery.setText} />
     ) : (
       <CatalogResults {...resultsProps} />
     );
@@ -92,33 +63,11 @@ function CatalogSearchScreen({
     <Screen>
       <ScreenHeader
         title={t(isForWatchlist ? 'watchlist:search.title' : 'title')}>
-        <SearchField
-          placeholder={t('placeholder')}
-          autoFocus
-          maxLength={MAX_QUERY_LENGTH}
-          value={text}
-          onChangeText={setText}
-          style={styles.search}
-        />
-        <GameChips
-          gameIds={[...new Set([...userGameIds, ...GAME_IDS])]}
-          value={gameId}
-          onChange={changeGame}
-        />
-        <SetFilter
-          gameId={gameId}
-          value={catalogSet}
-          onChange={setCatalogSet}
-        />
+        <CatalogQueryFields catalogQuery={catalogQuery} autoFocus />
       </ScreenHeader>
       {renderContent()}
     </Screen>
   );
 }
-
-const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({
-    search: {marginHorizontal: spacing.lg, marginBottom: spacing.xs},
-  });
 
 export default CatalogSearchScreen;

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 import CollectionGate from '../../components/collection/CollectionGate';
 import CollectionHero from '../../components/collection/CollectionHero';
-import FolderNameSheet from '../../components/collection/FolderNameSheet';
 import FolderOrganizerRow from '../../components/collection/FolderOrganizerRow';
 import FolderRow from '../../components/collection/FolderRow';
+import FolderSectionHeader from '../../components/collection/FolderSectionHeader';
 import SyncBanner from '../../components/collection/SyncBanner';
 import Button from '../../components/shared/Button';
 import EmptyState from '../../components/shared/EmptyState';
@@ -14,45 +14,30 @@ import FloatingButton from '../../components/shared/FloatingButton';
 import IconButton from '../../components/shared/IconButton';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
-import SectionLabel from '../../components/shared/SectionLabel';
 import Touchable from '../../components/shared/Touchable';
 import Avatar from '../../components/user/Avatar';
-import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCollectionRefresh} from '../../hooks/useCollectionRefresh';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useProAction} from '../../hooks/useProAction';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {ALL_CARDS_KEY, UNFILED_KEY} from '../../services/collection/browsing';
-import {createFolder} from '../../store/collection/editThunks';
-import {
-  selectFolders,
-  selectIsFolderLimitReached,
-  selectItems,
-} from '../../store/collection/selectors';
+import {selectFolders, selectItems} from '../../store/collection/selectors';
 import type {Theme} from '../../theme/theme';
 
 /** The rows that fit below the hero on a tall phone. Each further one delays the start. */
 const INITIAL_ROW_COUNT = 6;
 
 function CollectionScreen() {
-  const {t} = useTranslation(['collection', 'folders', 'stats', 'watchlist']);
+  const {t} = useTranslation(['collection', 'stats', 'watchlist']);
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const user = useCurrentUser();
   const refreshProps = useCollectionRefresh();
   const folderIds = useAppSelector(selectFolders).map(({id}) => id);
   const hasCards = useAppSelector(state => selectItems(state).length > 0);
-  const isFolderLimitReached = useAppSelector(selectIsFolderLimitReached);
-  const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
   const [isOrganizing, setIsOrganizing] = useState(false);
-  const {openGoPro} = useProAction(
-    () => setIsNameSheetVisible(true),
-    'folders',
-  );
   if (isOrganizing && folderIds.length === 0) {
     setIsOrganizing(false);
   }
@@ -62,14 +47,6 @@ function CollectionScreen() {
     icon: 'plus',
     onPress: () => navigation.navigate('CatalogSearch', {folderId: null}),
   } as const;
-
-  function startNewFolder() {
-    if (isFolderLimitReached) {
-      openGoPro();
-    } else {
-      setIsNameSheetVisible(true);
-    }
-  }
 
   const listHeader = (
     <>
@@ -90,38 +67,11 @@ function CollectionScreen() {
             />
           </EmptyState>
         )}
-        <View style={styles.section}>
-          <View style={styles.sectionLabel}>
-            <SectionLabel
-              label={t('folders.title')}
-              action={
-                isOrganizing
-                  ? undefined
-                  : {
-                      label: t('folders.new'),
-                      icon: 'folder-plus-outline',
-                      onPress: startNewFolder,
-                    }
-              }
-            />
-          </View>
-          {isOrganizing && (
-            <Button
-              label={t('folders:done')}
-              icon="check"
-              variant="text"
-              size="compact"
-              onPress={() => setIsOrganizing(false)}
-            />
-          )}
-          {!isOrganizing && folderIds.length > 0 && (
-            <IconButton
-              icon="playlist-edit"
-              label={t('folders:organize')}
-              onPress={() => setIsOrganizing(true)}
-            />
-          )}
-        </View>
+        <FolderSectionHeader
+          hasFolders={folderIds.length > 0}
+          isOrganizing={isOrganizing}
+          onOrganizingChange={setIsOrganizing}
+        />
       </CollectionGate>
     </>
   );
@@ -178,16 +128,11 @@ function CollectionScreen() {
         contentContainerStyle={styles.list}
       />
       {hasCards && !isOrganizing && <FloatingButton {...addAction} />}
-      <FolderNameSheet
-        isVisible={isNameSheetVisible}
-        onSave={name => dispatch(createFolder(name))}
-        onClose={() => setIsNameSheetVisible(false)}
-      />
     </Screen>
   );
 }
 
-const createStyles = ({colors, sizes, spacing}: Theme) =>
+const createStyles = ({colors, sizes}: Theme) =>
   StyleSheet.create({
     // Shows behind the header, and above the hero while the list is pulled down.
     backdrop: {
@@ -205,13 +150,6 @@ const createStyles = ({colors, sizes, spacing}: Theme) =>
       flexGrow: 1,
       paddingBottom: sizes.floatingClearance,
       backgroundColor: colors.page,
-    },
-    sectionLabel: {flex: 1},
-    section: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.xxs,
     },
   });
 

@@ -1,4 +1,5 @@
 const NON_ASCII_PATTERN = /[^ -~]/;
+const PADDED_DIGIT_COUNT = 8;
 
 /** Removes case and accents, so that `relampago` matches `Relámpago`. */
 export function normalizeSearchText(text: string): string {
@@ -7,6 +8,13 @@ export function normalizeSearchText(text: string): string {
     ? text.normalize('NFD').replace(/\p{M}/gu, '')
     : text;
   return unaccentedText.toLowerCase().trim();
+}
+
+/** Normalizes `text` and pads its runs of digits, so that plain string comparison puts `9` before `10a`. */
+export function getNaturalSortKey(text: string): string {
+  return normalizeSearchText(text).replace(/\d+/g, digits =>
+    digits.padStart(PADDED_DIGIT_COUNT, '0'),
+  );
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

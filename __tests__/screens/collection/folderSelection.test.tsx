@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import FolderScreen from '../../../src/screens/collection/FolderScreen';
+import {moveCards} from '../../../src/store/collection/bulkEditThunks';
 import {selectItems} from '../../../src/store/collection/selectors';
 import {answerEdits, serveCollection} from '../../support/collectionApi';
 import {
@@ -77,6 +78,49 @@ test('a selection survives a search', async () => {
 
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
   expect(screen.getByText('3 seleccionadas')).toBeOnTheScreen();
+});
+
+test('selecting all keeps the selected cards that a search hides', async () => {
+  await renderAllSelected();
+  fireEvent.press(screen.getByLabelText(/^Pikachu/));
+  fireEvent.changeText(screen.getByLabelText('Buscar en mis cartas'), 'pika');
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
+
+  await pressButton('Todas');
+
+  expect(screen.getByText('3 seleccionadas')).toBeOnTheScreen();
+});
+
+test('the move toast omits the cards already in the destination', async () => {
+  const {store, services} = await renderAllSelected();
+  await act(async () => services.connectivity.setConnected(false));
+  await act(async () => store.dispatch(moveCards([pricedCard.id], folder.id)));
+
+  await pressButton('Mover');
+  await pressButton('Mazos');
+
+  expect(
+    await screen.findByText('2 cartas movidas a «Mazos»'),
+  ).toBeOnTheScreen();
+});
+
+test('moving cards to their own folder says that they are already there', async () => {
+  await renderAllSelected();
+
+  await pressButton('Mover');
+  await pressButton('Sin carpeta');
+
+  expect(
+    await screen.findByText('Ya están en «Sin carpeta»'),
+  ).toBeOnTheScreen();
+});
+
+test('the delete confirmation says that undo does not reopen listings', async () => {
+  await renderAllSelected();
+
+  await pressButton('Eliminar');
+
+  expect(await screen.findByText(/volver a publicarlos/)).toBeOnTheScreen();
 });
 
 test('moving files every selected card', async () => {

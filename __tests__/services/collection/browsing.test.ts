@@ -30,6 +30,16 @@ test('collector numbers sort numerically within their set', () => {
   expect(actual).toEqual(expected);
 });
 
+test('set names sort naturally in the number order', () => {
+  const expected = ['Éxodo', 'series 2', 'Series 10'].map(setName =>
+    buildItem({}, {setName}),
+  );
+
+  const actual = sortItems([...expected].reverse(), 'number', options);
+
+  expect(actual).toEqual(expected);
+});
+
 test('an unpriced card stays last in reversed price order', () => {
   const expected = [
     buildItem({estPrice: {amount: '2.00', currency: 'USD'}}),

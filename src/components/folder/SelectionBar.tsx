@@ -47,12 +47,15 @@ function SelectionBar({selection}: SelectionBarProps) {
 
   function handleMove(folderId: string | null) {
     const placements = dispatch(moveCards(ids, folderId));
+    const folder = getFolderName(getFolderKey(folderId));
+    if (placements.length === 0) {
+      const message = t('selection.alreadyThere', {count: ids.length, folder});
+      toast.showToast({message, tone: 'info'});
+      return;
+    }
     endSelection();
     toast.showToast({
-      message: t('selection.moved', {
-        count: ids.length,
-        folder: getFolderName(getFolderKey(folderId)),
-      }),
+      message: t('selection.moved', {count: placements.length, folder}),
       onUndo: () => dispatch(placeCards(placements)),
     });
   }

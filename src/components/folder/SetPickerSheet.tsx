@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {compareSetNames} from '../../services/collection/browsing';
 import {getFirstCardsBySet, getSetKey} from '../../services/collection/filters';
 import type {CollectionItem} from '../../services/collection/types';
 import {joinDetails} from '../../utils/text';
@@ -24,7 +25,7 @@ function SetPickerSheet({
 }: SetPickerSheetProps) {
   const {t} = useTranslation(['collection', 'card']);
   const options = (sheetProps.isVisible ? getFirstCardsBySet(items) : [])
-    .sort((first, second) => (first.setName < second.setName ? -1 : 1))
+    .sort(compareSetNames)
     .map(card => ({
       value: getSetKey(card),
       label: card.setName,

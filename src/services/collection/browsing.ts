@@ -2,7 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {getCardName} from '../../utils/cardAttributes';
 import {memoizeByIdentity} from '../../utils/memoize';
 import type {Pricing} from '../../utils/pricing';
-import {normalizeSearchText} from '../../utils/text';
+import {getNaturalSortKey, normalizeSearchText} from '../../utils/text';
 import type {CatalogCard} from '../generatedApi';
 import type {CollectionItem} from './types';
 
@@ -21,8 +21,6 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 
 export const FOLDER_VIEWS = ['grid', 'list', 'binder'] as const;
 export type FolderView = (typeof FOLDER_VIEWS)[number];
-
-const PADDED_DIGIT_COUNT = 8;
 
 export function getFolderKey(folderId: string | null): string {
   return folderId ?? UNFILED_KEY;
@@ -62,18 +60,20 @@ const getSortNameReader = weakMapMemoize((language: string) =>
   ),
 );
 
-/** Pads each run of digits, so that plain string comparison puts `9` before `10a`. */
+/** Memoized by text, since a collection has far fewer sets than printings. */
+const getSetNameKey = weakMapMemoize(getNaturalSortKey);
+
 const getPrintingKey = memoizeByIdentity(
   ({gameId, setName, setCode, number}: CatalogCard) =>
-    [
-      gameId,
-      setName.toLowerCase(),
-      setCode,
-      number.replace(/\d+/g, digits =>
-        digits.padStart(PADDED_DIGIT_COUNT, '0'),
-      ),
-    ].join('\t'),
+    [gameId, getSetNameKey(setName), setCode, getNaturalSortKey(number)].join(
+      '\t',
+    ),
 );
+
+/** Orders cards by the name of their set, as the `number` order does within a game. */
+export function compareSetNames(first: CatalogCard, second: CatalogCard) {
+  return getSetNameKey(first.setName) < getSetNameKey(second.setName) ? -1 : 1;
+}
 
 export interface SortOptions {
   pricing: Pricing;

@@ -16,6 +16,7 @@ const NATIVE_LIBRARIES = [
   'react-native-keychain',
   'react-native-localize',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
 ];
 

@@ -29,6 +29,7 @@ export function createPreviewServices(): PlatformServices {
     billing.setAnswer(state.billingAnswer);
     standIns.connectivity.setConnected(state.isConnected);
     standIns.location.setLocation(state.location);
+    standIns.photoPicker.setCameraAllowed(state.isCameraAllowed);
     if (state.pendingPush !== null) {
       updateDeviceState({pendingPush: null});
       push.deliverMessage(state.pendingPush);

@@ -15,6 +15,7 @@ export interface DeviceState {
   storageName: string;
   token: string | null;
   isConnected: boolean;
+  isCameraAllowed: boolean;
   location: SimulatedLocation;
   locale: DeviceLocale;
   signInProvider: SignInProvider;
@@ -50,6 +51,7 @@ function readDeviceState(): DeviceState {
     storageName: createStorageName(),
     token: null,
     isConnected: true,
+    isCameraAllowed: true,
     location: MADRID_CENTER,
     locale: {languageCode: 'es', countryCode: 'ES'},
     signInProvider: 'apple',

@@ -8,6 +8,7 @@ import samplePhotos from './samplePhotos.json';
 export interface StandInPhotoPicker extends PhotoPickerService {
   /** Sets the result of later calls. `null` restores the sample photos. */
   setResult(result: PhotoPickerResult | null): void;
+  setCameraAllowed(isAllowed: boolean): void;
   getOpenSettingsCount(): number;
 }
 
@@ -21,6 +22,7 @@ export async function loadSamplePhoto(index: number): Promise<PickedFile> {
 /** Each call picks the next sample photo, without showing a picker. */
 export function createStandInPhotoPicker(): StandInPhotoPicker {
   let fixedResult: PhotoPickerResult | null = null;
+  let isCameraAllowed = true;
   let pickCount = 0;
   let openSettingsCount = 0;
 
@@ -28,12 +30,21 @@ export function createStandInPhotoPicker(): StandInPhotoPicker {
     setResult(result) {
       fixedResult = result;
     },
+    setCameraAllowed(isAllowed) {
+      isCameraAllowed = isAllowed;
+    },
     getOpenSettingsCount: () => openSettingsCount,
-    pickPhotos: async () =>
-      fixedResult ?? {
-        status: 'picked',
-        files: [await loadSamplePhoto(pickCount++)],
-      },
+    async pickPhotos(source) {
+      if (source === 'camera' && !isCameraAllowed) {
+        return {status: 'denied'};
+      }
+      return (
+        fixedResult ?? {
+          status: 'picked',
+          files: [await loadSamplePhoto(pickCount++)],
+        }
+      );
+    },
     async openSettings() {
       openSettingsCount += 1;
     },

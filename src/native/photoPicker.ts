@@ -1,4 +1,4 @@
-import {Linking, PermissionsAndroid, Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -6,6 +6,7 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import type {
   PhotoPickerResult,
   PhotoPickerService,
@@ -43,13 +44,17 @@ function convertResponse({
   return {status: 'picked', files: assets.flatMap(convertAsset)};
 }
 
-/** iOS prompts by itself when the camera opens. */
-async function requestCameraPermission(): Promise<boolean> {
-  return (
-    Platform.OS === 'ios' ||
-    (await PermissionsAndroid.request('android.permission.CAMERA')) ===
-      'granted'
+/** On iOS, `launchCamera` ignores a denied permission and opens a black preview. */
+async function takePhoto(): Promise<PhotoPickerResult> {
+  const permission = await request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
   );
+  if (permission === RESULTS.GRANTED) {
+    return convertResponse(await launchCamera(PICKER_OPTIONS));
+  }
+  return {
+    status: permission === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied',
+  };
 }
 
 export const photoPickerService: PhotoPickerService = {
@@ -59,9 +64,7 @@ export const photoPickerService: PhotoPickerService = {
         await launchImageLibrary({...PICKER_OPTIONS, selectionLimit: maxCount}),
       );
     }
-    return (await requestCameraPermission())
-      ? convertResponse(await launchCamera(PICKER_OPTIONS))
-      : {status: 'denied'};
+    return takePhoto();
   },
   openSettings: () => Linking.openSettings(),
 };

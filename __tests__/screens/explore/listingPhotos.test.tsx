@@ -112,9 +112,9 @@ test('files beyond the fourth are not uploaded', async () => {
   expect(api.getRequests('POST /photos')).toHaveLength(1);
 });
 
-test('a denied permission offers the settings', async () => {
+test('a denied camera permission offers the settings', async () => {
   const {services} = await renderForm();
-  services.photoPicker.setResult({status: 'denied'});
+  services.photoPicker.setCameraAllowed(false);
 
   await pressButtons('Añadir foto', 'Tomar una foto', 'Abrir ajustes');
 

@@ -15,7 +15,7 @@ function formatLocale({languageCode, countryCode}: DeviceLocale): string {
 }
 
 const DeviceSection = () => {
-  const {isConnected, locale} = useDeviceState();
+  const {isConnected, isCameraAllowed, locale} = useDeviceState();
 
   return (
     <PanelSection title="Device">
@@ -28,6 +28,16 @@ const DeviceSection = () => {
           }
         />
         Connected
+      </label>
+      <label className="row">
+        <input
+          type="checkbox"
+          checked={isCameraAllowed}
+          onChange={event =>
+            updateDeviceState({isCameraAllowed: event.target.checked})
+          }
+        />
+        Camera permission
       </label>
       <label className="row">
         Locale

@@ -1,5 +1,6 @@
 import {captureScene} from '../support/captureScene';
-import {failRoute, fulfillEmptyPage} from '../support/interception';
+import {setConnected} from '../support/device';
+import {failRoute, fulfillEmptyPage, stallRoute} from '../support/interception';
 import {dragMapDown, openExploreMap} from '../support/map';
 import {expect, test} from '../support/test';
 import {createUser} from '../support/users';
@@ -20,7 +21,7 @@ test('the map and a pin preview', async ({openApp}) => {
   await captureScene(page, 'map-preview');
 });
 
-test('the map without listings, and after a failure', async ({openApp}) => {
+test('the map without content', async ({openApp}) => {
   const page = await openApp(await createUser());
   await fulfillEmptyPage(page, 'GET /explore/map');
   await openExploreMap(page);
@@ -31,6 +32,15 @@ test('the map without listings, and after a failure', async ({openApp}) => {
   await page.getByRole('button', {name: 'Alejar'}).click();
   await expect(page.getByText('Reintentar')).toBeVisible();
   await captureScene(page, 'map-error');
+
+  await stallRoute(page, 'GET /explore/map');
+  await page.getByText('Reintentar').click();
+  await expect(page.getByText('Buscando anuncios…')).toBeVisible();
+  await captureScene(page, 'map-loading');
+
+  await setConnected(page, false);
+  await expect(page.getByText('Reintentar')).toBeVisible();
+  await captureScene(page, 'map-offline');
 });
 
 test('the region switcher and the map picker', async ({openApp}) => {

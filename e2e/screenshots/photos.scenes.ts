@@ -31,9 +31,15 @@ test('photos, boost and the Pro filters', async ({openApp}) => {
   await captureScene(page, 'photos-pager');
 });
 
-test('a failed upload', async ({openApp}) => {
-  const page = await openApp((await seedProListing()).seller);
+test('a denied camera and a failed upload', async ({openApp}) => {
+  const {seller} = await seedProListing();
+  const page = await openApp(seller, {isCameraAllowed: false});
   await openListingForm(page);
+  await pressButtons(page, 'Añadir foto', 'Tomar una foto');
+  await expect(page.getByText('Sin acceso a la cámara')).toBeVisible();
+  await captureScene(page, 'photos-denied');
+
+  await pressButtons(page, 'Cancelar');
   await page.getByLabel('Añadir foto').scrollIntoViewIfNeeded();
   await setConnected(page, false);
   await addPhotos(page, 1);

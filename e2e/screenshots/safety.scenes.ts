@@ -1,8 +1,14 @@
+import {captureRequestStates} from '../support/captureRequestStates';
 import {captureScene} from '../support/captureScene';
-import {fulfillRoute} from '../support/interception';
+import {
+  failRoute,
+  fulfillEmptyPage,
+  fulfillRoute,
+} from '../support/interception';
+import {LONG_DISPLAY_NAME} from '../support/longListing';
 import {pressButtons, seedMarket} from '../support/market';
 import {expect, test} from '../support/test';
-import {signIn} from '../support/users';
+import {createUser, signIn} from '../support/users';
 
 test("a collector's profile, a report and a block", async ({
   openApp,
@@ -14,9 +20,6 @@ test("a collector's profile, a report and a block", async ({
   const page = await openApp(buyer);
   await page.getByLabel('Explorar', {exact: true}).click();
   await pressButtons(page, /^Blastoise/);
-  await page.getByText('Ver su otro anuncio').scrollIntoViewIfNeeded();
-  await captureScene(page, 'safety-listing');
-
   await pressButtons(page, 'Ver su otro anuncio');
   await expect(
     page.getByRole('button', {name: /^Blastoise.*×2/}),
@@ -28,6 +31,10 @@ test("a collector's profile, a report and a block", async ({
   await captureScene(page, 'safety-block');
 
   await pressButtons(page, 'Cancelar', 'Más opciones', 'Denunciar a Diego');
+  await pressButtons(page, 'Enviar denuncia');
+  await expect(page.getByText('Elige un motivo.')).toBeVisible();
+  await captureScene(page, 'safety-report-invalid');
+
   await page.getByRole('radio', {name: 'Carta falsa'}).click();
   await captureScene(page, 'safety-report');
 
@@ -41,10 +48,10 @@ test("a collector's profile, a report and a block", async ({
   await captureScene(page, 'safety-profile-blocked');
 });
 
-test('own listings, blocked users and reports', async ({openApp}) => {
+test('reviews, blocked users and reports', async ({openApp}) => {
   const {seller, buyer} = await seedMarket();
   const page = await openApp(await signIn('lucia@trocarta.test'));
-  const longNameUser = {...buyer, displayName: 'María Fernanda Rodríguez'};
+  const longNameUser = {...buyer, displayName: LONG_DISPLAY_NAME};
   const reports = [
     {
       state: 'open',
@@ -71,11 +78,7 @@ test('own listings, blocked users and reports', async ({openApp}) => {
   ).toBeVisible();
   await captureScene(page, 'safety-reviews');
 
-  await pressButtons(page, /^Mis anuncios/);
-  await expect(page.getByText('Activo', {exact: true}).first()).toBeVisible();
-  await captureScene(page, 'safety-my-listings');
-
-  await pressButtons(page, 'Volver', 'Ajustes', 'Personas bloqueadas');
+  await pressButtons(page, 'Ajustes', 'Personas bloqueadas');
   await expect(page.getByText('Desbloquear').first()).toBeVisible();
   await captureScene(page, 'safety-blocked-users');
 
@@ -98,3 +101,62 @@ test('My listings on the free plan', async ({openApp}) => {
   await expect(page.getByText('No tienes anuncios')).toBeVisible();
   await captureScene(page, 'safety-my-listings-empty');
 });
+
+test('My listings at the free limit', async ({openApp}) => {
+  const {seller} = await seedMarket();
+  const account = await seller.api.get('/me');
+  const usage = {...account.usage, listings: account.limits.listings};
+  const page = await openApp(seller, {
+    beforeLoad: newPage =>
+      fulfillRoute(newPage, 'GET /me', {...account, usage}),
+  });
+  await pressButtons(page, 'Mi perfil', /^Mis anuncios/);
+  await expect(page.getByText('Ver Pro')).toBeVisible();
+  await captureScene(page, 'safety-my-listings-limit');
+});
+
+test('a profile without content', async ({openApp}) => {
+  const page = await openApp((await seedMarket()).buyer);
+  await page.getByLabel('Explorar', {exact: true}).click();
+  await captureRequestStates(page, {
+    name: 'safety-profile',
+    route: 'GET /users/:id',
+    openScreen: () => pressButtons(page, /^Blastoise/, 'Ver su otro anuncio'),
+  });
+
+  await failRoute(page, 'GET /users/:id', 404, 'not_found');
+  await pressButtons(page, 'Reintentar');
+  await expect(
+    page.getByText('Este perfil ya no está disponible'),
+  ).toBeVisible();
+  await captureScene(page, 'safety-profile-missing');
+});
+
+for (const {name, route, link, emptyTitle} of [
+  {
+    name: 'safety-blocked-users',
+    route: 'GET /blocks',
+    link: 'Personas bloqueadas',
+    emptyTitle: 'No has bloqueado a nadie',
+  },
+  {
+    name: 'safety-history',
+    route: 'GET /reports',
+    link: 'Mis denuncias',
+    emptyTitle: 'No has enviado denuncias',
+  },
+]) {
+  test(`${name} without content`, async ({openApp}) => {
+    const page = await openApp(await createUser());
+    await captureRequestStates(page, {
+      name,
+      route,
+      openScreen: () => pressButtons(page, 'Mi perfil', 'Ajustes', link),
+    });
+
+    await fulfillEmptyPage(page, route);
+    await pressButtons(page, 'Reintentar');
+    await expect(page.getByText(emptyTitle)).toBeVisible();
+    await captureScene(page, `${name}-empty`);
+  });
+}

@@ -1,5 +1,7 @@
+import {fulfillRoute} from './support/interception';
 import {pressButtons, seedMarket} from './support/market';
 import {expect, test} from './support/test';
+import {SMALL_PHONE_VIEWPORT} from './support/viewports';
 
 test('an edited price shows in My listings', async ({openApp}) => {
   const {seller} = await seedMarket();
@@ -91,4 +93,32 @@ test('a report appears in the history', async ({openApp}) => {
 
   await expect(page.getByText('En revisión')).toBeVisible();
   await expect(page.getByText('El holograma no coincide')).toBeVisible();
+});
+
+test('My listings shows the card number after a long set name on a small phone', async ({
+  openApp,
+}) => {
+  const {seller} = await seedMarket();
+  const [listing] = (await seller.api.get('/listings')).items;
+  const card = {
+    ...listing.card,
+    setName: 'Legend of Blue Eyes White Dragon',
+    number: 'LOB-EN005',
+  };
+  const page = await openApp(seller);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await fulfillRoute(page, 'GET /listings', {
+    items: [{...listing, card}],
+    nextCursor: null,
+  });
+
+  await pressButtons(page, 'Mi perfil', /^Mis anuncios/);
+
+  const overflow = await page
+    .getByText(/Dragon · LOB-EN005$/)
+    .evaluate(element => ({
+      width: element.scrollWidth - element.clientWidth,
+      height: element.scrollHeight - element.clientHeight,
+    }));
+  expect(overflow).toEqual({width: 0, height: 0});
 });

@@ -54,6 +54,15 @@ test('picking a card opens its form', async () => {
   ]);
 });
 
+test('publishing triggers the success haptic', async () => {
+  const {services} = await renderPublish();
+
+  await pressButton('Publicar anuncio');
+
+  await screen.findByText('Anuncio publicado');
+  expect(services.haptics.feedbackTypes).toEqual(['success']);
+});
+
 test('publishing sends the entered terms', async () => {
   await renderPublish();
   await fillField('Cantidad', '2');

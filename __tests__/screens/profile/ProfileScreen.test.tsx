@@ -86,6 +86,18 @@ test('a failure to load reviews offers a retry', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a missing profile links to Explore', async () => {
+  api.handle('GET /users/:id', () => buildErrorResponse(404, 'not_found'));
+  const {navigationRequests} = await renderProfile();
+  await screen.findByText('Este perfil ya no está disponible');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Explorar cartas'}));
+
+  expect(navigationRequests).toMatchObject([
+    {name: 'Tabs', params: {screen: 'Explore'}},
+  ]);
+});
+
 test('the own profile links to Settings while offline', async () => {
   api.handle('GET /users/:id', () => NETWORK_ERROR);
   const {navigationRequests} = await renderProfile(USER_ID);

@@ -1,6 +1,7 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {usePlatform} from '../../hooks/usePlatform';
 import {useToast} from '../../hooks/useToast';
 import {getErrorCode} from '../../services/apiError';
 import {
@@ -24,6 +25,7 @@ interface ListingEditorProps {
 function ListingEditor({ownedCardId}: ListingEditorProps) {
   const {t} = useTranslation(['market', 'common', 'errors']);
   const navigation = useNavigation();
+  const {haptics} = usePlatform();
   const {showToast} = useToast();
   const item = useAppSelector(state => selectItem(state, ownedCardId));
   const {
@@ -35,6 +37,7 @@ function ListingEditor({ownedCardId}: ListingEditorProps) {
   const listing = page?.items[0];
 
   function showListing({id}: Listing) {
+    haptics.triggerFeedback('success');
     showToast({message: t(listing ? 'publish.saved' : 'publish.published')});
     navigation.dispatch(state => {
       const earlierRoutes = state.routes.filter(
@@ -56,6 +59,10 @@ function ListingEditor({ownedCardId}: ListingEditorProps) {
           tone="warning"
           title={t('errors:insufficient_quantity')}
           message={t('publish.unavailableMessage')}
+          action={{
+            label: t('common:actions.back'),
+            onPress: () => navigation.goBack(),
+          }}
         />
       );
     }

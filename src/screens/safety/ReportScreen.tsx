@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import ProfileError from '../../components/profile/ProfileError';
 import ReportConfirmation from '../../components/safety/ReportConfirmation';
 import ReportForm from '../../components/safety/ReportForm';
-import ErrorState from '../../components/shared/ErrorState';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import SkeletonList from '../../components/shared/SkeletonList';
@@ -48,7 +48,7 @@ function ReportScreen({route}: RootScreenProps<'Report'>) {
       return error === undefined || isFetching ? (
         <SkeletonList />
       ) : (
-        <ErrorState code={getErrorCode(error)} onRetry={refetch} />
+        <ProfileError code={getErrorCode(error)} onRetry={refetch} />
       );
     }
     return isSent ? (

@@ -41,7 +41,7 @@ type Option func(*app.Config, *app.Dependencies)
 // StartServer starts a server that stops when the test ends. By default it calls no provider.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	return StartServerOnDatabase(t, databasetest.CreateDatabase(t), &standin.Clock{}, options...)
+	return StartServerOnDatabase(t, databasetest.CreateDatabase(t, buildStarterCatalogSeed()), &standin.Clock{}, options...)
 }
 
 // StartReplica starts another server on the same database, photo directory and clock.

@@ -21,7 +21,7 @@ func ReadStarterRecords() iter.Seq2[Record, error] {
 var getStarterIDs = sync.OnceValue(func() map[string]bool {
 	ids := map[string]bool{}
 	for record, err := range ReadStarterRecords() {
-		// EnsureStarterCatalog reports an invalid line.
+		// The first EnsureStarterCatalog on a database reports an invalid line.
 		if err == nil {
 			ids[record.ID] = true
 		}
@@ -40,8 +40,24 @@ func isStarterSample(card *Card) bool {
 // EnsureStarterCatalog adds the bundled cards that the database lacks, and refreshes the index.
 // It never overwrites what an import or a provider wrote, so it is safe on every start.
 func (service *Service) EnsureStarterCatalog(ctx context.Context) error {
+	if err := service.Refresh(ctx); err != nil {
+		return err
+	}
+	// A write would change nothing, and would wait for the lock of a running catalog sync.
+	if service.hasIndexedStarterCards() {
+		return nil
+	}
 	if _, err := service.SaveRecords(ctx, ReadStarterRecords(), WriteOptions{KeepsStoredCards: true}); err != nil {
 		return fmt.Errorf("load starter catalog: %w", err)
 	}
 	return nil
+}
+
+func (service *Service) hasIndexedStarterCards() bool {
+	for id := range getStarterIDs() {
+		if service.FindIndexedCard(id) == nil {
+			return false
+		}
+	}
+	return true
 }

@@ -1,7 +1,9 @@
 package catalog_test
 
 import (
+	"context"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -78,4 +80,17 @@ func TestDeckExclusiveMachampAdoptsBaseSetCard(t *testing.T) {
 	actual := getCard(t, service, "pokemon-bs-8")
 	assert.NotEmpty(t, actual.Prices)
 	assert.Equal(t, "BS", actual.SetCode)
+}
+
+func TestEnsureStarterCatalogDoesNotWaitForWriterWhenComplete(t *testing.T) {
+	t.Parallel()
+	service, db := openService(t)
+	require.NoError(t, service.EnsureStarterCatalog(t.Context()))
+	writer := db.Begin()
+	defer writer.Rollback()
+	require.NoError(t, writer.Exec("LOCK TABLE catalog_versions IN EXCLUSIVE MODE").Error)
+	ctx, cancel := context.WithTimeout(t.Context(), 30*time.Second)
+	defer cancel()
+
+	assert.NoError(t, catalog.NewService(db, getToday).EnsureStarterCatalog(ctx))
 }

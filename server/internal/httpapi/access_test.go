@@ -74,7 +74,7 @@ func TestPrivateResourceAnswersLikeMissingOne(t *testing.T) {
 }
 
 func listRoutes(t *testing.T) []routers.Route {
-	spec, err := api.GetSpec()
+	spec, err := api.GetSharedSpec()
 	require.NoError(t, err)
 	var routes []routers.Route
 	for _, path := range spec.Paths.InMatchingOrder() {

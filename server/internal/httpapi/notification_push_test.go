@@ -35,7 +35,7 @@ func TestMessagePushHoldsTargetAndNoChatText(t *testing.T) {
 
 func TestEveryNotificationKindHasPushTextInEveryLanguage(t *testing.T) {
 	t.Parallel()
-	spec, err := api.GetSpec()
+	spec, err := api.GetSharedSpec()
 	require.NoError(t, err)
 	user := apitest.StartServer(t).CreateUser()
 

@@ -19,18 +19,19 @@ type routeKey struct {
 type operationTable map[routeKey]*routers.Route
 
 func loadOperations() (operationTable, error) {
-	spec, err := api.GetSpec()
+	sharedSpec, err := api.GetSharedSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}
 	// requireSession enforces the default requirement. The validator's own check would buffer every body.
+	spec := *sharedSpec
 	spec.Security = nil
 	toEchoPath := strings.NewReplacer("{", ":", "}", "")
 	operations := operationTable{}
 	for path, pathItem := range spec.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			key := routeKey{method: method, echoPath: toEchoPath.Replace(path)}
-			operations[key] = &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation}
+			operations[key] = &routers.Route{Spec: &spec, Path: path, PathItem: pathItem, Method: method, Operation: operation}
 		}
 	}
 	return operations, nil

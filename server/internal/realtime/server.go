@@ -73,7 +73,7 @@ type Server struct {
 }
 
 func NewServer(config Config) (*Server, error) {
-	spec, err := api.GetSpec()
+	spec, err := api.GetSharedSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}

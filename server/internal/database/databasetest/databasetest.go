@@ -5,8 +5,10 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"io/fs"
+	"net"
 	"os"
 	"testing"
 
@@ -21,15 +23,23 @@ import (
 )
 
 const (
-	defaultServerURL = "postgres://localhost:5432/postgres"
+	defaultServerURL         = "postgres://localhost:5432/postgres"
+	asynchronousCommitOption = "options=-csynchronous_commit%3Doff"
 	// Parallel tests share PostgreSQL's default of 100 connections.
 	MaxConnectionCount = 4
 )
 
-type gooseMigrator struct{}
+// Seed adds rows to the template that new databases are copied from.
+type Seed struct {
+	// SourceDirectory holds the code and data that Insert uses. A change to them builds a new template.
+	SourceDirectory string
+	Insert          func(context.Context, *gorm.DB) error
+}
+
+type templateMigrator struct{ seeds []Seed }
 
 // Hash includes the file names, which hold the versions. HashDirs reads only the contents.
-func (gooseMigrator) Hash() (string, error) {
+func (m templateMigrator) Hash() (string, error) {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	if err != nil {
 		return "", err
@@ -38,16 +48,31 @@ func (gooseMigrator) Hash() (string, error) {
 	if err := hash.AddDirs(migrations.Files, "*.sql", "."); err != nil {
 		return "", err
 	}
+	for _, seed := range m.seeds {
+		if err := hash.AddDirs(os.DirFS(seed.SourceDirectory), "*.*", "."); err != nil {
+			return "", err
+		}
+	}
 	return hash.String(), nil
 }
 
-func (gooseMigrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	return database.Migrate(ctx, pool)
+func (m templateMigrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config) (err error) {
+	db, err := database.OpenMigrated(ctx, template.URL(), MaxConnectionCount, database.GetSystemTime)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, database.Close(db)) }()
+	for _, seed := range m.seeds {
+		if err := seed.Insert(ctx, db); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // CreateDatabase returns the URL of a new database on the server that DATABASE_URL names.
 // The database is dropped when the test passes.
-func CreateDatabase(t testing.TB) string {
+func CreateDatabase(t testing.TB, seeds ...Seed) string {
 	t.Helper()
 	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
 	require.NoError(t, err)
@@ -65,8 +90,21 @@ func CreateDatabase(t testing.TB) string {
 		User:                      server.User,
 		Password:                  server.Password,
 		Database:                  server.Database,
+		Options:                   getConnectionOptions(t, server.Host),
 		ForceTerminateConnections: true,
-	}, gooseMigrator{}).URL()
+	}, templateMigrator{seeds: seeds}).URL()
+}
+
+// getConnectionOptions spares a test the wait for the disk at each commit, and the TLS handshakes with
+// a local host. A benchmark keeps both, as production does.
+func getConnectionOptions(t testing.TB, host string) string {
+	if _, isBenchmark := t.(*testing.B); isBenchmark {
+		return ""
+	}
+	if host == "localhost" || net.ParseIP(host).IsLoopback() {
+		return asynchronousCommitOption + "&sslmode=disable"
+	}
+	return asynchronousCommitOption
 }
 
 // Open returns a connection pool to a new database.

@@ -34,17 +34,26 @@ export interface CursorPage<Item> {
 type Cursor = string | null;
 type Filters<Arg> = Omit<Arg, 'cursor'>;
 
-const infiniteQueryOptions = {
-  initialPageParam: null,
-  getNextPageParam: (page: CursorPage<unknown>) => page.nextCursor,
-};
+interface PageQueryArg {
+  queryArg: object & {id?: string};
+  pageParam: Cursor;
+}
 
-function buildPageRequest(
-  url: string,
-  filters: object,
-  cursor: Cursor,
-): HttpRequest {
-  return {url, params: {...filters, cursor: cursor ?? undefined}};
+/** `path` is the operation's path in openapi.yaml. The `id` argument fills its `{id}`. */
+function definePages(path: string) {
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: (page: CursorPage<unknown>) => page.nextCursor,
+    },
+    query: ({
+      queryArg: {id = '', ...filters},
+      pageParam,
+    }: PageQueryArg): HttpRequest => ({
+      url: path.replace('{id}', encodeURIComponent(id)),
+      params: {...filters, cursor: pageParam ?? undefined},
+    }),
+  };
 }
 
 /** The cursor lists as infinite queries. Pass a hook's result to `usePagedList`. */
@@ -54,160 +63,72 @@ export const pagedApi = generatedApi.injectEndpoints({
       CatalogCardPage,
       Filters<SearchCatalogApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/catalog/search', queryArg, pageParam),
-    }),
+    >(definePages('/catalog/search')),
     cardPrintingPages: build.infiniteQuery<
       CatalogCardPage,
       Filters<ListCardPrintingsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg: {id, ...filters}, pageParam}) =>
-        buildPageRequest(
-          `/catalog/cards/${encodeURIComponent(id)}/printings`,
-          filters,
-          pageParam,
-        ),
-    }),
+    >(definePages('/catalog/cards/{id}/printings')),
     explorePages: build.infiniteQuery<
       ListingPage,
       Filters<ExploreListingsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/explore', queryArg, pageParam),
-      providesTags: ['Explore'],
-    }),
+    >({...definePages('/explore'), providesTags: ['Explore']}),
     myListingPages: build.infiniteQuery<
       ListingPage,
       Filters<ListMyListingsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/listings', queryArg, pageParam),
-      providesTags: ['Listings'],
-    }),
+    >({...definePages('/listings'), providesTags: ['Listings']}),
     userListingPages: build.infiniteQuery<
       ListingPage,
       Filters<ListUserListingsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg: {id, ...filters}, pageParam}) =>
-        buildPageRequest(
-          `/users/${encodeURIComponent(id)}/listings`,
-          filters,
-          pageParam,
-        ),
-      providesTags: ['Listings'],
-    }),
+    >({...definePages('/users/{id}/listings'), providesTags: ['Listings']}),
     userRatingPages: build.infiniteQuery<
       RatingPage,
       Filters<ListUserRatingsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg: {id, ...filters}, pageParam}) =>
-        buildPageRequest(
-          `/users/${encodeURIComponent(id)}/ratings`,
-          filters,
-          pageParam,
-        ),
-      providesTags: ['Profiles'],
-    }),
+    >({...definePages('/users/{id}/ratings'), providesTags: ['Profiles']}),
     tradePages: build.infiniteQuery<
       TradePage,
       Filters<ListTradesApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/trades', queryArg, pageParam),
-      providesTags: ['Trades'],
-    }),
+    >({...definePages('/trades'), providesTags: ['Trades']}),
     notificationPages: build.infiniteQuery<
       NotificationPage,
       Filters<ListNotificationsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/notifications', queryArg, pageParam),
-      providesTags: ['Notifications'],
-    }),
+    >({...definePages('/notifications'), providesTags: ['Notifications']}),
     blockedUserPages: build.infiniteQuery<
       PublicUserPage,
       Filters<ListBlockedUsersApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/blocks', queryArg, pageParam),
-      providesTags: ['Blocks'],
-    }),
+    >({...definePages('/blocks'), providesTags: ['Blocks']}),
     reportPages: build.infiniteQuery<
       ReportPage,
       Filters<ListReportsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/reports', queryArg, pageParam),
-      providesTags: ['Reports'],
-    }),
+    >({...definePages('/reports'), providesTags: ['Reports']}),
     watchItemPages: build.infiniteQuery<
       WatchItemPage,
       Filters<ListWatchItemsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/watchlist', queryArg, pageParam),
-      providesTags: ['Watchlist'],
-    }),
+    >({...definePages('/watchlist'), providesTags: ['Watchlist']}),
     watchItemListingPages: build.infiniteQuery<
       ListingPage,
       Filters<ListWatchItemListingsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg: {id, ...filters}, pageParam}) =>
-        buildPageRequest(
-          `/watchlist/${encodeURIComponent(id)}/listings`,
-          filters,
-          pageParam,
-        ),
-      providesTags: ['Explore'],
-    }),
+    >({...definePages('/watchlist/{id}/listings'), providesTags: ['Explore']}),
     missingCardPages: build.infiniteQuery<
       CatalogCardPage,
       Filters<ListMissingCardsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) =>
-        buildPageRequest('/stats/missing-cards', queryArg, pageParam),
-      providesTags: ['Stats'],
-    }),
+    >({...definePages('/stats/missing-cards'), providesTags: ['Stats']}),
     importRowPages: build.infiniteQuery<
       ImportRowPage,
       Filters<ListImportRowsApiArg>,
       Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({queryArg: {id, ...filters}, pageParam}) =>
-        buildPageRequest(
-          `/imports/${encodeURIComponent(id)}/rows`,
-          filters,
-          pageParam,
-        ),
-      providesTags: ['Imports'],
-    }),
+    >({...definePages('/imports/{id}/rows'), providesTags: ['Imports']}),
   }),
 });
 

@@ -30,14 +30,17 @@ const NATIVE_IMPORTS = {
   message: 'Reach native code through PlatformServices.',
 };
 
-/** A directory of src/ imports only from its own layer and from later ones. */
+/**
+ * A directory of src/ imports only from its own layer and from later ones.
+ * Every directory that is not listed belongs to a last layer.
+ */
 const LAYERS = [
+  ['navigation'],
   ['screens'],
   ['components'],
   ['hooks', 'context'],
   ['store'],
   ['services'],
-  ['utils', 'theme', 'i18n', 'types'],
 ];
 
 const MISSING_ON_HERMES = 'Hermes does not implement this API.';
@@ -66,17 +69,18 @@ function restrictImports(files, patterns) {
   };
 }
 
-function restrictLayer(directories, layerIndex) {
+function restrictLayer(files, layerIndex) {
   const higherDirectories = LAYERS.slice(0, layerIndex).flat();
   const upwardImports = higherDirectories.map(directory => ({
     regex: `^(\\.\\./)+${directory}/`,
     allowTypeImports: true,
     message: `src/${directory} is a higher layer; see docs/development.md.`,
   }));
-  return restrictImports(
-    directories.map(directory => `src/${directory}/**/*.{ts,tsx}`),
-    [DEV_IMPORTS, NATIVE_IMPORTS, ...upwardImports],
-  );
+  return restrictImports(files, [
+    DEV_IMPORTS,
+    NATIVE_IMPORTS,
+    ...upwardImports,
+  ]);
 }
 
 module.exports = [
@@ -139,11 +143,14 @@ module.exports = [
       ],
     },
   },
-  restrictImports(
-    ['App.tsx', 'src/**/*.{ts,tsx}'],
-    [DEV_IMPORTS, NATIVE_IMPORTS],
+  restrictLayer(['App.tsx'], 0),
+  restrictLayer(['src/**/*.{ts,tsx}'], LAYERS.length),
+  ...LAYERS.map((directories, layerIndex) =>
+    restrictLayer(
+      directories.map(directory => `src/${directory}/**/*.{ts,tsx}`),
+      layerIndex,
+    ),
   ),
-  ...LAYERS.map(restrictLayer),
   restrictImports(['src/native/**/*.{ts,tsx}'], [DEV_IMPORTS]),
   {
     files: ['__tests__/**/*.{ts,tsx}'],

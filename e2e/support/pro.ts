@@ -4,7 +4,7 @@ import {getButton} from './offer';
 import {proposeTrade} from './trades';
 import {createUser, type TestUser} from './users';
 
-export const FOLDER_NAMES = ['Mazos', 'Favoritas', 'Repetidas'];
+const FOLDER_NAMES = ['Mazos', 'Favoritas', 'Repetidas'];
 
 export async function createUserAtFolderLimit(): Promise<TestUser> {
   const user = await createUser();

@@ -28,7 +28,6 @@ import {registerSettingsListeners} from './settings/settingsStorage';
 import {registerTradeListeners} from './trade/tradeListeners';
 import type {AppDispatch, AppThunkDispatch, RootState} from './types';
 
-export type {AppDispatch, RootState};
 export type AppStore = {dispatch: AppDispatch} & Store<RootState>;
 
 export function createStore(platformServices: PlatformServices): AppStore {

@@ -10,7 +10,7 @@ import {noticeChanged, resultsReceived} from './collectionSlice';
 import {selectFoldersById, selectItem, selectUnsentEdits} from './selectors';
 import {requestForUser} from './requestForUser';
 
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 
 function getRowName(state: RootState, edit: CollectionEdit): string | null {
   if (edit.folder !== undefined) {

@@ -7,9 +7,12 @@ export function useNotificationText({kind, actor, card}: Notification) {
   const {t} = useTranslation('notifications');
   const getUserName = useUserName();
   const {getCardName} = useCardText();
-  const name = actor === null ? t('unknownActor') : getUserName(actor);
   return {
-    title: t(`kinds.${kind}`, {name}),
+    title:
+      // Only a cancellation by the server has no actor.
+      actor === null
+        ? t('automaticCancellation')
+        : t(`kinds.${kind}`, {name: getUserName(actor)}),
     cardName: card && getCardName(card),
   };
 }

@@ -66,6 +66,17 @@ test.each([
   );
 });
 
+test('a cancellation without an actor is described as automatic', async () => {
+  api.respond(
+    'GET /notifications',
+    buildPage([{...notification, kind: 'trade_cancelled', actor: null}]),
+  );
+
+  await renderScreen(InboxScreen, {api});
+
+  expect(await findButton(/se canceló automáticamente/)).toBeOnTheScreen();
+});
+
 test('marking all as read stops at the newest notification on screen', async () => {
   await renderScreen(InboxScreen, {api});
 

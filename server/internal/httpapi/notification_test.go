@@ -93,6 +93,19 @@ func TestBlockLeavesOnlyCancellationInBlockedPartysInbox(t *testing.T) {
 	assertNotificationKinds(t, fixture.Owner)
 }
 
+func TestCancellationForUnavailableCardNamesOtherParty(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	fixture.CreateProposedTrade()
+
+	fixture.Owner.Post("/listings/"+fixture.Listing.ID.String()+"/close", nil).RequireStatus(http.StatusOK)
+
+	actual := fixture.Proposer.ListNotifications()
+	require.Len(t, actual, 1)
+	require.NotNil(t, actual[0].Actor)
+	assert.Equal(t, fixture.Owner.ID, actual[0].Actor.ID)
+}
+
 func TestRollbackStoresNoNotification(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)

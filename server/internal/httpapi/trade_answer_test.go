@@ -151,6 +151,28 @@ func TestCancellingProposalKeepsAnotherTradesReservation(t *testing.T) {
 	assert.Equal(t, []int{1, 1, 1}, getReservedQuantities(fixture))
 }
 
+func TestRetriedCancellationReleasesNoOtherReservation(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	trade := fixture.Proposer.CancelTrade(fixture.CreateAcceptedTrade())
+	fixture.CreateAcceptedTrade()
+
+	actual := fixture.Proposer.CancelTrade(trade)
+
+	assert.Equal(t, trade.LastMessage, actual.LastMessage)
+	assert.Equal(t, []int{1, 1, 1}, getReservedQuantities(fixture))
+}
+
+func TestRetriedDeclineReturnsUnchangedTrade(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	expected := apitest.DecodeBody[api.Trade](fixture.Owner.PostTradeAction(fixture.CreateProposedTrade(), "decline", nil))
+
+	actual := apitest.DecodeBody[api.Trade](fixture.Owner.PostTradeAction(expected, "decline", nil))
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestCompletedTradeCannotBeCancelled(t *testing.T) {
 	t.Parallel()
 	fixture := apitest.NewTradeFixture(t)

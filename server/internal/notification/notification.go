@@ -30,7 +30,7 @@ const (
 // Content is what a notification is about. It holds only references, and no user's text.
 type Content struct {
 	Kind Kind
-	// ActorID is the other user. It is nil when the server cancelled a trade.
+	// ActorID is the other user. It is nil when a block or a disabled account cancelled a trade.
 	ActorID       *uuid.UUID
 	TradeID       *uuid.UUID
 	ListingID     *uuid.UUID

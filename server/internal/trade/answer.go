@@ -45,20 +45,28 @@ func (s *Service) AcceptTrade(ctx context.Context, userID, tradeID uuid.UUID, re
 }
 
 // DeclineTrade is the owner's refusal of a trade under negotiation. The proposer cancels instead.
+// Repeating it changes nothing.
 func (s *Service) DeclineTrade(ctx context.Context, userID, tradeID uuid.UUID) (*View, error) {
 	return s.changeTrade(ctx, userID, tradeID, func(tx *database.Tx, trade *Trade, _ Parties) error {
+		if userID != trade.OwnerID {
+			return apperror.Conflict("invalid_trade_state", "only the user with ownerId can decline")
+		}
+		if trade.State == StateDeclined {
+			return nil
+		}
 		if err := trade.RequireState(negotiatingStates...); err != nil {
 			return err
-		}
-		if userID != trade.OwnerID {
-			return apperror.Conflict("invalid_trade_state", "only the listing's owner can decline")
 		}
 		return s.closeTrade(tx, trade, StateDeclined, chat.KindDeclined, &userID)
 	})
 }
 
+// CancelTrade ends an open trade. Cancelling a cancelled trade changes nothing.
 func (s *Service) CancelTrade(ctx context.Context, userID, tradeID uuid.UUID) (*View, error) {
 	return s.changeTrade(ctx, userID, tradeID, func(tx *database.Tx, trade *Trade, _ Parties) error {
+		if trade.State == StateCancelled {
+			return nil
+		}
 		if err := trade.RequireState(openStates...); err != nil {
 			return err
 		}

@@ -30,7 +30,7 @@ func (s *Service) notifyOfEvent(tx *database.Tx, trade *Trade, eventKind chat.Ki
 	case actorID != nil:
 		return s.notifyCounterparty(tx, trade, kind, *actorID)
 	case kind == notification.KindTradeCancelled:
-		return s.notifyOfAutomaticCancellation(tx, trade)
+		return s.notifyOfAutomaticCancellation(tx, trade, eventKind)
 	default:
 		return s.notifyBothParties(tx, trade, kind)
 	}
@@ -49,13 +49,16 @@ func (s *Service) notifyBothParties(tx *database.Tx, trade *Trade, kind notifica
 	return s.notifyCounterparty(tx, trade, kind, trade.OwnerID)
 }
 
-// notifyOfAutomaticCancellation names no actor, so a blocked party still learns that the meeting is
-// cancelled. A party whose block caused it is not notified.
-func (s *Service) notifyOfAutomaticCancellation(tx *database.Tx, trade *Trade) error {
+// notifyOfAutomaticCancellation names the other party when a card became unavailable. After a block, a
+// suspension or a deletion it names no actor, so that it is still delivered. A blocker is not notified.
+func (s *Service) notifyOfAutomaticCancellation(tx *database.Tx, trade *Trade, eventKind chat.Kind) error {
 	partyIDs := []uuid.UUID{trade.ProposerID, trade.OwnerID}
 	var blockerIDs []uuid.UUID
 	if err := tx.Model(&account.Block{}).Where("blocker_id IN ? AND blocked_id IN ?", partyIDs, partyIDs).Pluck("blocker_id", &blockerIDs).Error; err != nil {
 		return err
+	}
+	if eventKind == chat.KindUnfulfillable && len(blockerIDs) == 0 {
+		return s.notifyBothParties(tx, trade, notification.KindTradeCancelled)
 	}
 	content := notification.Content{Kind: notification.KindTradeCancelled, TradeID: &trade.ID}
 	return s.notifications.NotifyUsers(tx, content, lo.Without(partyIDs, blockerIDs...)...)

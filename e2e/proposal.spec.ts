@@ -55,6 +55,24 @@ test('proposing a cancelled trade again creates a trade with the same terms', as
   expect(actualTrades[0].meetAt).not.toBe(trade.meetAt);
 });
 
+test('a seller proposes again to a buyer without a listing', async ({
+  openApp,
+}) => {
+  const {owner, proposer, trade} = await seedTrade('accepted');
+  const page = await openApp(owner);
+  await openProposeAgain(page, proposer, () =>
+    proposer.api.post(`/trades/${trade.id}/cancel`),
+  );
+
+  await getButton(page, 'Enviar propuesta').click();
+
+  await expect(page.getByLabel('Paso 1 de 4: Propuesta')).toBeVisible();
+  const {items: actualTrades} = await proposer.api.get('/trades?scope=open');
+  expect(actualTrades).toMatchObject([
+    {proposerId: owner.id, items: expect.arrayContaining(trade.items)},
+  ]);
+});
+
 test('the refusal of a listing that closed meanwhile names its card', async ({
   openApp,
   allowedConsoleMessages,

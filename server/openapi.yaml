@@ -1614,7 +1614,7 @@ components:
     TradeLine:
       description: |
         Names a listing or an owned card, and moves from its owner to the other party. An owned card is
-        the author's own, or one that the current offer already holds.
+        the author's own, or one that the current offer, or the last offer of previousTradeId, holds.
       type: object
       required: [quantity]
       properties:
@@ -1634,10 +1634,11 @@ components:
       allOf:
         - {$ref: '#/components/schemas/TradeTerms'}
         - type: object
-          required: [id, listingId]
+          required: [id]
           properties:
             id: {type: string, format: uuid}
-            listingId: {type: string, format: uuid}
+            listingId: {type: string, format: uuid, description: A listing of the other party. Excludes previousTradeId.}
+            previousTradeId: {type: string, format: uuid, description: 'A cancelled, declined or expired trade with the other party.'}
     Counteroffer:
       allOf:
         - {$ref: '#/components/schemas/TradeTerms'}

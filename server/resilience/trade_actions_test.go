@@ -49,7 +49,7 @@ func (a *actor) proposeTrade(ctx context.Context) error {
 		return err
 	}
 	proposal := api.NewTrade{
-		ID: uuid.New(), ListingID: listing.ID, Cash: a.newUniqueCash(),
+		ID: uuid.New(), ListingID: &listing.ID, Cash: a.newUniqueCash(),
 		RequestedItems: []api.TradeLine{apitest.NewListingLine(listing.ID, 1+a.random.IntN(listing.Quantity))},
 		OfferedItems:   []api.TradeLine{apitest.NewCardLine(card.ID, 1)},
 		SafeZoneID:     a.workload.safeZoneID, MeetAt: a.workload.Clock.Now().Add(apitest.MeetingDelay),

@@ -1783,7 +1783,10 @@ export type TradeTerms = {
 };
 export type NewTrade = TradeTerms & {
   id: string;
-  listingId: string;
+  /** A listing of the other party. Excludes previousTradeId. */
+  listingId?: string;
+  /** A cancelled, declined or expired trade with the other party. */
+  previousTradeId?: string;
 };
 export type Acceptance = {
   /** The revision that the user is answering. */

@@ -72,6 +72,11 @@ export function buildOwnedItem(
   };
 }
 
+/** An item of a stored offer, of which only the offered copies are known to exist. */
+export function buildOfferedItem(item: TradeItem): DraftItem {
+  return {...item, availableQuantity: item.quantity, listingMode: null};
+}
+
 export function hasSalePrice(
   listing: Listing,
 ): listing is Listing & {askPrice: Money} {
@@ -99,11 +104,7 @@ export function buildProposalDraft(
 
 export function buildCounterofferDraft(offer: Offer): OfferDraft {
   return {
-    items: offer.items.map(item => ({
-      ...item,
-      availableQuantity: item.quantity,
-      listingMode: null,
-    })),
+    items: offer.items.map(buildOfferedItem),
     cash: offer.cash,
     isCashSuggested: false,
     safeZone: offer.safeZone,

@@ -4,6 +4,7 @@ import type {Listing, Money, Offer, TradeItem} from '../services/generatedApi';
 import {getDefaultMeetingTime} from './meetingSlots';
 import {
   buildListedItem,
+  buildOfferedItem,
   buildOwnedItem,
   type DraftItem,
   type OfferDraft,
@@ -13,14 +14,13 @@ export interface RepeatedOfferContext {
   userId: string;
   /** The user's collection by owned card id. */
   ownedCards: ReadonlyMap<string, CollectionItem>;
-  partnerListings: Listing[];
+  /** The active listings of either party that hold a card of the offer. */
+  listings: Listing[];
   serverTime: number;
 }
 
 export interface RepeatedOffer {
   draft: OfferDraft;
-  /** The first listing that `draft` requests. Null when it requests none, so it cannot be proposed. */
-  listingId: string | null;
   /** The original lines that have no available copy. */
   droppedItems: TradeItem[];
   /** The lines of `draft` with fewer copies, another grading or another asking price. */
@@ -28,17 +28,27 @@ export interface RepeatedOffer {
 }
 
 function findCurrentItem(
-  {fromUserId, ownedCardId}: TradeItem,
-  {userId, ownedCards, partnerListings}: RepeatedOfferContext,
+  original: TradeItem,
+  {userId, ownedCards, listings}: RepeatedOfferContext,
 ): DraftItem | undefined {
-  if (fromUserId === userId) {
-    const ownedCard = ownedCards.get(ownedCardId);
-    return ownedCard && buildOwnedItem(ownedCard, userId);
-  }
-  const listing = partnerListings.find(
-    candidate => candidate.ownedCardId === ownedCardId,
+  const listing = listings.find(
+    candidate => candidate.ownedCardId === original.ownedCardId,
   );
-  return listing && buildListedItem(listing);
+  if (original.fromUserId !== userId) {
+    if (listing !== undefined) {
+      return buildListedItem(listing);
+    }
+    // The partner's collection is private, so only the server can check an unlisted card.
+    return original.listingId === null ? buildOfferedItem(original) : undefined;
+  }
+  if (
+    listing?.id === original.listingId &&
+    listing.availableQty >= original.quantity
+  ) {
+    return buildListedItem(listing);
+  }
+  const ownedCard = ownedCards.get(original.ownedCardId);
+  return ownedCard && buildOwnedItem(ownedCard, userId);
 }
 
 function serializePrice(price: Money | null) {
@@ -47,7 +57,6 @@ function serializePrice(price: Money | null) {
 
 function hasItemChanged(original: TradeItem, current: DraftItem): boolean {
   const hasPriceChanged =
-    current.listingId !== null &&
     serializePrice(current.askPrice) !== serializePrice(original.askPrice);
   return (
     hasPriceChanged ||
@@ -58,7 +67,7 @@ function hasItemChanged(original: TradeItem, current: DraftItem): boolean {
   );
 }
 
-/** The terms of `offer` as a new proposal, which can request only cards that the partner lists. */
+/** The terms of `offer` as a new proposal, adjusted to the cards that are available now. */
 export function buildRepeatedOffer(
   offer: Offer,
   context: RepeatedOfferContext,
@@ -89,7 +98,6 @@ export function buildRepeatedOffer(
       safeZone: offer.safeZone,
       meetAt: getDefaultMeetingTime(context.serverTime),
     },
-    listingId: items.find(item => item.listingId !== null)?.listingId ?? null,
     droppedItems,
     changedItems,
   };

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import ProposeAgainScreen from '../../../src/screens/offer/ProposeAgainScreen';
 import {
   buildCatalogCard,
@@ -63,7 +63,7 @@ test('the cards, cash and zone of the closed trade are proposed', async () => {
   const actual = await sendProposal();
 
   expect(actual).toMatchObject({
-    listingId: listing.id,
+    previousTradeId: trade.id,
     requestedItems: [{listingId: listing.id, quantity: 1}],
     offeredItems: [{ownedCardId: OWNED_CARD.id, quantity: 2}],
     cash: trade.cash,
@@ -91,10 +91,7 @@ test("the former owner requests the proposer's card through its listing", async 
 
   const actual = await sendProposal();
 
-  expect(actual).toMatchObject({
-    listingId: listing.id,
-    requestedItems: [{listingId: listing.id, quantity: 1}],
-  });
+  expect(actual.requestedItems).toEqual([{listingId: listing.id, quantity: 1}]);
 });
 
 test('a listing on a later page is found', async () => {
@@ -107,7 +104,7 @@ test('a listing on a later page is found', async () => {
 
   const actual = await sendProposal();
 
-  expect(actual.listingId).toBe(listing.id);
+  expect(actual.requestedItems).toEqual([{listingId: listing.id, quantity: 1}]);
 });
 
 test.each([
@@ -115,7 +112,10 @@ test.each([
   ["the user's", USER_ID],
 ])('%s unavailable card is dropped and named', async (_, fromUserId) => {
   await renderProposeAgain({
-    items: [listedItem, buildTradeItem({card: mewtwo, fromUserId})],
+    items: [
+      listedItem,
+      buildTradeItem({card: mewtwo, fromUserId, listingId: 'closed'}),
+    ],
   });
 
   expect(await screen.findByText(/^Quitamos «Mewtwo»/)).toBeVisible();
@@ -143,17 +143,42 @@ test.each([
   expect(await screen.findByText(/^Revisa «Charizard»/)).toBeVisible();
 });
 
-test("without a listing, the partner's profile is offered", async () => {
+test("the partner's unlisted card is requested by its id", async () => {
   api.respond('GET /users/:id/listings', buildPage([]));
-  const {navigationRequests} = await renderProposeAgain();
+  await renderProposeAgain({
+    items: [ownItem, {...listedItem, listingId: null}],
+  });
 
-  await pressButton('Ver su perfil');
+  const actual = await sendProposal();
 
-  await waitFor(() =>
-    expect(navigationRequests).toEqual([
-      {name: 'Profile', params: {userId: COUNTERPARTY_ID}},
-    ]),
-  );
+  expect(actual.requestedItems).toEqual([
+    {ownedCardId: listedItem.ownedCardId, quantity: 1},
+  ]);
+});
+
+test('a seller proposes again to a buyer who offered only cash', async () => {
+  const cash = {amount: '20.00', currency: 'EUR', payerId: COUNTERPARTY_ID};
+  await renderProposeAgain({items: [ownItem], cash});
+
+  const actual = await sendProposal();
+
+  expect(actual).toMatchObject({requestedItems: [], cash});
+});
+
+test("the user's listed card counts at its asking price", async () => {
+  const ownListing = buildListing({
+    userId: USER_ID,
+    ownedCardId: OWNED_CARD.id,
+    askPrice: {amount: '75.00', currency: 'EUR'},
+  });
+  api.respond('GET /users/:id/listings', buildPage([ownListing]));
+
+  await renderProposeAgain({
+    items: [{...ownItem, quantity: 1, listingId: ownListing.id}],
+    cash: null,
+  });
+
+  expect(await screen.findByText('Das 75,00 €')).toBeVisible();
 });
 
 test('listings that failed to load can be retried', async () => {

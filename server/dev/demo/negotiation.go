@@ -47,7 +47,7 @@ func (s *seeder) proposeTrade(ctx context.Context, input proposal) *negotiation 
 		MeetAt:         input.meetAt,
 	}
 	n.trade, n.err = postJSON[api.Trade](ctx, n.proposer.client, "/trades", api.NewTrade{
-		ID: uuid.New(), ListingID: listing.ID, RequestedItems: n.terms.RequestedItems, OfferedItems: n.terms.OfferedItems,
+		ID: uuid.New(), ListingID: &listing.ID, RequestedItems: n.terms.RequestedItems, OfferedItems: n.terms.OfferedItems,
 		Cash: n.terms.Cash, SafeZoneID: n.terms.SafeZoneID, MeetAt: n.terms.MeetAt,
 	})
 	return n

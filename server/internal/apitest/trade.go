@@ -43,7 +43,7 @@ func NewCash(payerID uuid.UUID, amount string) *api.Cash {
 func (u *User) NewProposal(listingID uuid.UUID, offeredItems ...api.TradeLine) api.NewTrade {
 	proposal := api.NewTrade{
 		ID:             uuid.New(),
-		ListingID:      listingID,
+		ListingID:      &listingID,
 		RequestedItems: []api.TradeLine{NewListingLine(listingID, 1)},
 		OfferedItems:   append([]api.TradeLine{}, offeredItems...),
 		SafeZoneID:     u.Server.SaveSafeZone("Tienda Sol", ZonePosition),
@@ -69,6 +69,15 @@ func (u *User) NewCounteroffer(trade api.Trade) api.Counteroffer {
 		}
 	}
 	return counteroffer
+}
+
+// NewRepeatedProposal repeats the terms of a closed trade.
+func (u *User) NewRepeatedProposal(trade api.Trade) api.NewTrade {
+	terms := u.NewCounteroffer(trade)
+	return api.NewTrade{
+		ID: uuid.New(), PreviousTradeID: &trade.ID, RequestedItems: terms.RequestedItems, OfferedItems: terms.OfferedItems,
+		Cash: terms.Cash, SafeZoneID: terms.SafeZoneID, MeetAt: terms.MeetAt,
+	}
 }
 
 func (u *User) ProposeTrade(proposal api.NewTrade) api.Trade {

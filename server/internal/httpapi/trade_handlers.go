@@ -44,7 +44,8 @@ func (h TradeHandlers) ProposeTrade(ctx context.Context, request api.ProposeTrad
 	terms := decodeTerms(api.TradeTerms{
 		RequestedItems: body.RequestedItems, OfferedItems: body.OfferedItems, Cash: body.Cash, SafeZoneID: body.SafeZoneID, MeetAt: body.MeetAt,
 	})
-	view, err := h.Trades.ProposeTrade(ctx, getUserID(ctx), trade.Proposal{ID: body.ID, ListingID: body.ListingID, Terms: terms})
+	proposal := trade.Proposal{ID: body.ID, ListingID: body.ListingID, PreviousTradeID: body.PreviousTradeID, Terms: terms}
+	view, err := h.Trades.ProposeTrade(ctx, getUserID(ctx), proposal)
 	return buildTradeResponse[api.ProposeTrade200JSONResponse](ctx, h, view, err)
 }
 

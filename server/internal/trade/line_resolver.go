@@ -75,10 +75,13 @@ func (r *lineResolver) resolveLine(line Line) (Item, error) {
 	return buildCardItem(card, line.Quantity)
 }
 
-// resolveOwnCard keeps a card on the listing through which it entered the trade, while that has the copies.
+// resolveOwnCard keeps a card on the listing through which it entered the trade, while that is open
+// and has the copies.
 func (r *lineResolver) resolveOwnCard(card *collection.OwnedCard, quantity int) (Item, error) {
-	if listingID := r.currentItems[card.ID].ListingID; listingID != nil && quantity <= r.listings[*listingID].AvailableQty {
-		return r.resolveListing(*listingID, quantity)
+	if listingID := r.currentItems[card.ID].ListingID; listingID != nil {
+		if source := r.listings[*listingID]; source.RequireOpen() == nil && quantity <= source.AvailableQty {
+			return r.resolveListing(*listingID, quantity)
+		}
 	}
 	return buildCardItem(card, quantity)
 }

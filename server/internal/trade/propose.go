@@ -8,14 +8,14 @@ import (
 	"trocarta/server/internal/apperror"
 	"trocarta/server/internal/chat"
 	"trocarta/server/internal/database"
-	"trocarta/server/internal/listing"
 )
 
 type Proposal struct {
 	// ID comes from the client. Repeating it returns the trade that it created.
 	ID uuid.UUID
-	// ListingID determines the other party.
-	ListingID uuid.UUID
+	// Exactly one of ListingID and PreviousTradeID is set. It determines the other party.
+	ListingID       *uuid.UUID
+	PreviousTradeID *uuid.UUID
 	Terms
 }
 
@@ -24,7 +24,7 @@ func (s *Service) ProposeTrade(ctx context.Context, userID uuid.UUID, proposal P
 		return nil, err
 	}
 	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		parties, err := lockListingParties(tx, userID, proposal.ListingID)
+		origin, err := lockOrigin(tx, userID, proposal)
 		if err != nil {
 			return err
 		}
@@ -33,7 +33,7 @@ func (s *Service) ProposeTrade(ctx context.Context, userID uuid.UUID, proposal P
 			return err
 		}
 		if len(duplicates) == 0 {
-			return s.createTrade(tx, parties, proposal)
+			return s.createTrade(tx, origin, proposal)
 		}
 		if duplicates[0].ProposerID != userID {
 			return apperror.NotFound("trade")
@@ -68,22 +68,8 @@ func (s *Service) CounterTrade(ctx context.Context, userID, tradeID uuid.UUID, r
 	})
 }
 
-func lockListingParties(tx *database.Tx, proposerID, listingID uuid.UUID) (Parties, error) {
-	listings, err := listing.GetListings(tx.DB, []uuid.UUID{listingID})
-	if err != nil {
-		return Parties{}, err
-	}
-	source := listings[listingID]
-	if source == nil {
-		return Parties{}, apperror.NotFound("listing")
-	}
-	if source.UserID == proposerID {
-		return Parties{}, apperror.Conflict("own_listing", "listing %s belongs to the proposer", listingID)
-	}
-	return lockParties(tx, proposerID, source.UserID)
-}
-
-func (s *Service) createTrade(tx *database.Tx, parties Parties, proposal Proposal) error {
+func (s *Service) createTrade(tx *database.Tx, origin proposalOrigin, proposal Proposal) error {
+	parties := origin.parties
 	if err := parties.Actor.RequireOnboarded(); err != nil {
 		return err
 	}
@@ -92,12 +78,12 @@ func (s *Service) createTrade(tx *database.Tx, parties Parties, proposal Proposa
 	}
 	trade := &Trade{
 		ID:         proposal.ID,
-		ListingID:  &proposal.ListingID,
+		ListingID:  origin.listingID,
 		ProposerID: parties.Actor.ID,
 		OwnerID:    parties.Counterparty.ID,
 		CreatedAt:  s.clock(),
 	}
-	offer, err := buildOffer(tx.DB, trade, trade.ProposerID, proposal.Terms, nil, s.clock())
+	offer, err := buildOffer(tx.DB, trade, trade.ProposerID, proposal.Terms, origin.previousItems, s.clock())
 	if err != nil {
 		return err
 	}

@@ -39,7 +39,7 @@ type Terms struct {
 }
 
 // buildOffer validates terms and returns the trade's next revision. currentItems are the items of the
-// offer that it replaces. Both parties must be locked.
+// offer that it replaces or repeats. Both parties must be locked.
 func buildOffer(db *gorm.DB, trade *Trade, authorID uuid.UUID, terms Terms, currentItems []Item, now time.Time) (*Offer, error) {
 	if err := validateMeeting(db, terms, now); err != nil {
 		return nil, err

@@ -36,8 +36,9 @@ var (
 type Trade struct {
 	ID uuid.UUID
 	// ListingID is the listing that the proposal started from. It is nil once its owner is deleted.
-	ListingID     *uuid.UUID
-	ProposerID    uuid.UUID
+	ListingID  *uuid.UUID
+	ProposerID uuid.UUID
+	// OwnerID received the proposal. When a listing's owner proposes again, the parties swap roles.
 	OwnerID       uuid.UUID
 	ChatChannelID uuid.UUID
 	State         State

@@ -13,8 +13,8 @@ import {hasSameTerms, type OfferDraft} from '../../utils/offerDraft';
 import OfferEditor from './OfferEditor';
 
 interface ProposalEditorProps {
-  /** A listing of `partner`, through which the server identifies them. */
-  listingId: string;
+  /** The listing or closed trade through which the server identifies `partner`. */
+  origin: {listingId: string} | {previousTradeId: string};
   partner: PublicUser;
   buildInitialDraft: (serverTime: number) => OfferDraft;
   header?: ReactNode;
@@ -22,7 +22,7 @@ interface ProposalEditorProps {
 }
 
 function ProposalEditor({
-  listingId,
+  origin,
   partner,
   buildInitialDraft,
   header,
@@ -37,7 +37,7 @@ function ProposalEditor({
 
   const sendProposal: OfferSender = async terms => {
     const result = await proposeTrade({
-      newTrade: {...terms, id: tradeId, listingId},
+      newTrade: {...terms, ...origin, id: tradeId},
     });
     const trade = result.data;
     // An attempt whose response was lost created the trade, and the user has edited the terms since.

@@ -4,26 +4,19 @@ import {useRepeatedOffer} from '../../hooks/useRepeatedOffer';
 import {getErrorCode} from '../../services/apiError';
 import type {Trade, TradeItem} from '../../services/generatedApi';
 import Banner from '../shared/Banner';
-import EmptyState from '../shared/EmptyState';
 import ErrorState from '../shared/ErrorState';
 import SkeletonList from '../shared/SkeletonList';
 import ProposalEditor from './ProposalEditor';
 
 interface RepeatedOfferEditorProps {
   trade: Trade;
-  onOpenProfile: () => void;
   onSent: (trade: Trade) => void;
 }
 
-function RepeatedOfferEditor({
-  trade,
-  onOpenProfile,
-  onSent,
-}: RepeatedOfferEditorProps) {
+function RepeatedOfferEditor({trade, onSent}: RepeatedOfferEditorProps) {
   const {t} = useTranslation('offer');
   const {getCardName} = useCardText();
   const {result, reload} = useRepeatedOffer(trade);
-  const partner = trade.counterparty;
 
   if (result === null) {
     return <SkeletonList />;
@@ -32,17 +25,7 @@ function RepeatedOfferEditor({
     return <ErrorState code={getErrorCode(result.error)} onRetry={reload} />;
   }
 
-  const {draft, listingId, droppedItems, changedItems} = result.data;
-  if (listingId === null) {
-    return (
-      <EmptyState
-        icon="tag-off-outline"
-        title={t('again.noListingTitle')}
-        message={t('again.noListingMessage', {name: partner.displayName})}
-        action={{label: t('again.openProfile'), onPress: onOpenProfile}}
-      />
-    );
-  }
+  const {draft, droppedItems, changedItems} = result.data;
 
   function renderNotice(kind: 'dropped' | 'changed', items: TradeItem[]) {
     const names = items
@@ -57,8 +40,8 @@ function RepeatedOfferEditor({
 
   return (
     <ProposalEditor
-      listingId={listingId}
-      partner={partner}
+      origin={{previousTradeId: trade.id}}
+      partner={trade.counterparty}
       buildInitialDraft={() => draft}
       header={
         <>

@@ -18,9 +18,6 @@ function ProposeAgainScreen({
         {trade => (
           <RepeatedOfferEditor
             trade={trade}
-            onOpenProfile={() =>
-              navigation.replace('Profile', {userId: trade.counterparty.id})
-            }
             onSent={({id}) => navigation.replace('TradeRoom', {tradeId: id})}
           />
         )}

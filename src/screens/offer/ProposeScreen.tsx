@@ -38,7 +38,7 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
     if (match && collectionStatus !== 'loading') {
       return (
         <ProposalEditor
-          listingId={listingId}
+          origin={{listingId}}
           partner={match.user}
           buildInitialDraft={serverTime =>
             buildMatchDraft(match, {
@@ -55,7 +55,7 @@ function ProposeScreen({navigation, route}: RootScreenProps<'Propose'>) {
     if (listing) {
       return (
         <ProposalEditor
-          listingId={listing.id}
+          origin={{listingId: listing.id}}
           partner={listing.owner}
           buildInitialDraft={serverTime =>
             buildProposalDraft(listing, userId, serverTime)

@@ -2,6 +2,7 @@ import {
   generatedApi,
   type Listing,
   type Trade,
+  type TradeItem,
 } from '../../services/generatedApi';
 import {
   buildRepeatedOffer,
@@ -18,13 +19,17 @@ export interface LoadResult<Data> {
   error?: unknown;
 }
 
-/** Pages through the listings of `ownerId` until each of `ownedCardIds` is found or the list ends. */
+/** Pages through the listings of `ownerId` until each of `items` is found or the list ends. */
 const findListings =
   (
     ownerId: string,
-    ownedCardIds: Set<string>,
+    items: TradeItem[],
   ): AppThunk<Promise<LoadResult<Listing[]>>> =>
   async dispatch => {
+    if (items.length === 0) {
+      return {data: []};
+    }
+    const ownedCardIds = new Set(items.map(item => item.ownedCardId));
     const listings = new Map<string, Listing>();
     let cursor: string | undefined;
     do {
@@ -51,21 +56,22 @@ export const loadRepeatedOffer =
     userId: string,
   ): AppThunk<Promise<LoadResult<RepeatedOffer>>> =>
   async (dispatch, getState, {serverClock}) => {
-    const {received} = getOfferSides(trade, userId);
-    const ownedCardIds = new Set(received.items.map(item => item.ownedCardId));
-    const [listings, sync] = await Promise.all([
-      dispatch(findListings(trade.counterparty.id, ownedCardIds)),
+    const {given, received} = getOfferSides(trade, userId);
+    const ownListedItems = given.items.filter(item => item.listingId !== null);
+    const [partnerListings, ownListings, sync] = await Promise.all([
+      dispatch(findListings(trade.counterparty.id, received.items)),
+      dispatch(findListings(userId, ownListedItems)),
       // The cached collection can still hold the reservations of `trade`.
       dispatch(syncCollection()),
     ]);
-    if (listings.data === undefined || sync.error !== null) {
-      return {error: listings.error ?? sync.error};
+    if (!partnerListings.data || !ownListings.data || sync.error !== null) {
+      return {error: partnerListings.error ?? ownListings.error ?? sync.error};
     }
     return {
       data: buildRepeatedOffer(trade, {
         userId,
         ownedCards: selectItemsById(getState()),
-        partnerListings: listings.data,
+        listings: [...partnerListings.data, ...ownListings.data],
         serverTime: serverClock.getTime(),
       }),
     };

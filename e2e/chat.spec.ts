@@ -2,6 +2,7 @@ import {setConnected} from './support/device';
 import {expect, test} from './support/test';
 import {openTradeRoom, submitMessage} from './support/tradeRoom';
 import {seedTrade, sendMessage} from './support/trades';
+import {SMALL_PHONE_VIEWPORT} from './support/viewports';
 
 const MESSAGE_PAGE_SIZE = 50;
 
@@ -81,4 +82,27 @@ test('scrolling back reaches the start of a long thread', async ({openApp}) => {
       timeout: 500,
     });
   }).toPass({timeout: 30_000});
+});
+
+test('a small phone shows four messages below a counteroffer', async ({
+  openApp,
+}) => {
+  const {owner, proposer, trade, listing, offeredCard} = await seedTrade();
+  await proposer.api.post(`/trades/${trade.id}/counter`, {
+    revision: trade.revision,
+    requestedItems: [{listingId: listing.id, quantity: 1}],
+    offeredItems: [{ownedCardId: offeredCard.id, quantity: 1}],
+    cash: {amount: '40.00', currency: 'EUR', payerId: proposer.id},
+    safeZoneId: trade.safeZoneId,
+    meetAt: trade.meetAt,
+  });
+  for (const text of ['Uno', 'Dos', 'Tres', 'Cuatro']) {
+    await sendMessage(proposer, trade, text);
+  }
+  const page = await openApp(owner);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+
+  await openTradeRoom(page, proposer);
+
+  await expect(page.getByLabel(/\d: Uno$/)).toBeInViewport({ratio: 0.9});
 });

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import {getOfferValue} from '../../src/utils/offerValue';
 import {COUNTERPARTY_ID, USER_ID, buildTradeItem} from '../support/factories';
 
+const ONE_MONTH_MS = 30 * 24 * 60 * 60 * 1000;
 const EUROS_PER_UNIT = {EUR: '1', USD: '0.9'};
 
 function convertToEuros({amount, currency}) {
@@ -10,8 +11,8 @@ function convertToEuros({amount, currency}) {
     : null;
 }
 
-function getValue(items, cash = null) {
-  return getOfferValue({items, cash}, USER_ID, convertToEuros);
+function getValue(items, cash = null, serverTime = Date.now()) {
+  return getOfferValue({items, cash}, USER_ID, convertToEuros, serverTime);
 }
 
 test('values a listed card at its asking price', () => {
@@ -39,6 +40,17 @@ test('counts copies without a price for their finish separately', () => {
 
   expect(actual.received.total.toString()).toBe('9');
   expect(actual.received.unpricedCount).toBe(2);
+});
+
+test('counts only copies valued at a stale reference price as stale', () => {
+  const items = [
+    buildTradeItem({quantity: 2}),
+    buildTradeItem({askPrice: {amount: '5.00', currency: 'EUR'}}),
+  ];
+
+  const actual = getValue(items, null, Date.now() + ONE_MONTH_MS);
+
+  expect(actual.received.staleCount).toBe(2);
 });
 
 test.each([

@@ -1,6 +1,8 @@
 import {captureScene} from '../support/captureScene';
 import {addCard, publishCard} from '../support/cards';
-import {fulfillEmptyPage} from '../support/interception';
+import {setConnected} from '../support/device';
+import {failRoute, fulfillEmptyPage, stallRoute} from '../support/interception';
+import {interceptCardName} from '../support/longCardName';
 import {
   confirmZonePosition,
   getButton,
@@ -10,7 +12,7 @@ import {
 } from '../support/offer';
 import {expect, test} from '../support/test';
 import {openTradeRoom} from '../support/tradeRoom';
-import {seedTrade} from '../support/trades';
+import {proposeTrade, seedTrade} from '../support/trades';
 import {createUser} from '../support/users';
 
 async function seedMarket(displayName: string, terms, proposerOptions = {}) {
@@ -152,12 +154,41 @@ test('proposing again without an unavailable card', async ({openApp}) => {
   await captureScene(page, 'propose-again');
 });
 
-test('proposing again without a listing', async ({openApp}) => {
-  const {owner, proposer, trade} = await seedTrade();
-  const page = await openApp(owner);
+test('a seller proposes again, with long texts', async ({openApp}) => {
+  const [owner, proposer] = await Promise.all([
+    createUser({currency: 'COP'}),
+    createUser({displayName: 'María Fernanda Rodríguez'}),
+  ]);
+  const listing = await publishCard(owner, await addCard(owner), {
+    askPrice: {amount: '12500000', currency: 'COP'},
+  });
+  const trade = await proposeTrade(proposer, listing, {
+    cash: {amount: '11250000', currency: 'COP', payerId: proposer.id},
+  });
+  const page = await openApp(owner, {
+    beforeLoad: newPage => interceptCardName(newPage, /^\/(trades|users)/),
+  });
+  await failRoute(page, 'GET /users/:id/listings');
   await openProposeAgain(page, proposer, () =>
     proposer.api.post(`/trades/${trade.id}/cancel`),
   );
-  await expect(getButton(page, 'Ver su perfil')).toBeVisible();
-  await captureScene(page, 'propose-again-no-listing');
+  await getButton(page, 'Reintentar').waitFor();
+  await captureScene(page, 'propose-again-error');
+
+  await page.unrouteAll();
+  await interceptCardName(page, /^\/(trades|users)/);
+  await getButton(page, 'Reintentar').click();
+  await getButton(page, /Cambiar$/).waitFor();
+  await captureScene(page, 'propose-again-long-texts');
+
+  await setConnected(page, false);
+  await captureScene(page, 'propose-offline');
+});
+
+test('a proposal while it loads', async ({openApp}) => {
+  const {owner, proposer} = await seedMarket('Irene S.', {askPrice});
+  const page = await openApp(proposer);
+  await stallRoute(page, 'GET /safe-zones');
+  await openProposal(page, 'Charizard', owner);
+  await captureScene(page, 'propose-loading');
 });

@@ -2,12 +2,14 @@ import {captureScene} from '../support/captureScene';
 import {addCard, publishCard} from '../support/cards';
 import {setConnected, setLocation} from '../support/device';
 import {failRoute, stallRoute} from '../support/interception';
+import {interceptCardName} from '../support/longCardName';
 import {test} from '../support/test';
 import {
   allowLocation,
   getLocationNearZone,
   openTradeRoom,
   openTradesTab,
+  submitCheckIn,
 } from '../support/tradeRoom';
 import {
   acceptTrade,
@@ -66,6 +68,9 @@ test('trades tab', async ({openApp}) => {
 
   await page.getByRole('radio', {name: 'Historial'}).click();
   await captureScene(page, 'trades-history');
+
+  await setConnected(page, false);
+  await captureScene(page, 'trades-offline');
 });
 
 test('trades tab without trades', async ({openApp}) => {
@@ -176,6 +181,70 @@ test('an empty inbox', async ({openApp}) => {
   await clickButton(page, 'Notificaciones');
   await page.getByText('Estás al día').waitFor();
   await captureScene(page, 'inbox-empty');
+});
+
+test('the inbox while loading and after a failure', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await openTradesTab(page);
+  await failRoute(page, 'GET /notifications');
+  await clickButton(page, 'Notificaciones');
+  await page.getByRole('button', {name: 'Reintentar'}).waitFor();
+  await captureScene(page, 'inbox-error');
+
+  await stallRoute(page, 'GET /notifications');
+  await clickButton(page, 'Reintentar');
+  await captureScene(page, 'inbox-loading');
+});
+
+test('the room while loading and after a failure', async ({openApp}) => {
+  const {owner} = await seedNegotiation();
+  const page = await openApp(owner);
+  await openTradesTab(page);
+  await failRoute(page, 'GET /trades/:id');
+  await clickButton(page, /^Marta ·/);
+  await page.getByRole('button', {name: 'Reintentar'}).waitFor();
+  await captureScene(page, 'room-error');
+
+  await stallRoute(page, 'GET /trades/:id');
+  await clickButton(page, 'Reintentar');
+  await captureScene(page, 'room-loading');
+});
+
+test('a handover with long texts and a full collection', async ({openApp}) => {
+  const {owner, proposer, trade} = await seedNegotiation({
+    currency: 'COP',
+    amount: '12500000',
+    ownerName: 'María Fernanda Rodríguez',
+  });
+  await acceptTrade(owner, trade);
+  await checkIn(owner, trade);
+  const page = await openApp(proposer, {
+    location: getLocationNearZone(trade, 40),
+    beforeLoad: newPage => interceptCardName(newPage, /^\/trades/),
+  });
+  await openTradesTab(page);
+  await page.getByText('Próximos encuentros').waitFor();
+  await captureScene(page, 'trades-long-texts');
+
+  await openTradeRoom(page, owner);
+  await failRoute(
+    page,
+    'POST /trades/:id/check-in',
+    409,
+    'trade_collection_full',
+  );
+  await submitCheckIn(page);
+  await page.getByText('Una de las dos colecciones está llena').waitFor();
+  await captureScene(page, 'room-collection-full');
+
+  await checkIn(proposer, trade);
+  await page.getByText('¡Trato hecho!').waitFor();
+  await captureScene(page, 'trade-completed-long-texts');
+
+  await clickButton(page, /^Valorar a/);
+  await clickButton(page, 'Enviar valoración');
+  await page.getByText('Elige de 1 a 5 estrellas.').waitFor();
+  await captureScene(page, 'rate-invalid');
 });
 
 test('checking in and rating', async ({openApp}) => {

@@ -7,6 +7,7 @@ import {
   type MoneyConverter,
   type PricedItem,
 } from '../utils/offerValue';
+import {useAppServices} from './useAppServices';
 import {useCurrentUser} from './useCurrentUser';
 import {useFormatters} from './useFormatters';
 import {usePricing} from './usePricing';
@@ -16,6 +17,7 @@ export function useOfferPricing() {
   const {currency, exchangeRates} = usePricing();
   const {formatMoney} = useFormatters();
   const {id: userId} = useCurrentUser();
+  const {serverClock} = useAppServices();
 
   const convertToAmount: MoneyConverter = money => {
     const converted = convertMoney(money, currency, exchangeRates);
@@ -24,7 +26,7 @@ export function useOfferPricing() {
 
   return {
     getOfferValue: (offer: {items: PricedItem[]; cash: Cash | null}) =>
-      getOfferValue(offer, userId, convertToAmount),
+      getOfferValue(offer, userId, convertToAmount, serverClock.getTime()),
     getItemValue: (item: PricedItem) => getItemValue(item, convertToAmount),
     /** Formats an unknown `amount` as a dash. */
     formatAmount: (amount: Big | null) =>

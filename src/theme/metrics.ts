@@ -48,6 +48,8 @@ export const sizes = {
   cardAspectRatio: 63 / 88,
   /** Windows narrower than this use compact layouts. */
   compactWidth: 360,
+  /** Windows shorter than this omit secondary content from fixed panels. */
+  compactHeight: 700,
 };
 
 export const opacity = {pressed: 0.6, disabled: 0.45};

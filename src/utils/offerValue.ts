@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type {Cash, Money, TradeItem} from '../services/generatedApi';
-import {findReferencePrice} from './cardAttributes';
+import {findReferencePrice, isPriceStale} from './cardAttributes';
 import {countCopies, getOfferSides, type OfferSide} from './tradeRules';
 
 export type PricedItem = Pick<
@@ -15,6 +15,8 @@ export interface SideValue {
   total: Big;
   /** Copies without a price, which `total` omits. */
   unpricedCount: number;
+  /** Copies that `total` counts at a stale reference price. */
+  staleCount: number;
   /** The side's cash has no exchange rate, so `total` omits it. */
   hasUnconvertedCash: boolean;
 }
@@ -38,9 +40,19 @@ export function getItemValue(
   return (unitPrice && convertMoney(unitPrice)?.times(item.quantity)) ?? null;
 }
 
+function hasStalePrice(item: PricedItem, serverTime: number): boolean {
+  const reference = findReferencePrice(item.card, item.finish);
+  return (
+    item.askPrice === null &&
+    reference !== null &&
+    isPriceStale(reference, serverTime)
+  );
+}
+
 function getSideValue(
   {items, cash}: OfferSide<PricedItem>,
   convertMoney: MoneyConverter,
+  serverTime: number,
 ): SideValue {
   const itemValues = items.map(item => getItemValue(item, convertMoney));
   const cashValue = cash ? convertMoney(cash) : new Big(0);
@@ -52,6 +64,12 @@ function getSideValue(
     unpricedCount: countCopies(
       items.filter((_, index) => itemValues[index] === null),
     ),
+    staleCount: countCopies(
+      items.filter(
+        (item, index) =>
+          itemValues[index] !== null && hasStalePrice(item, serverTime),
+      ),
+    ),
     hasUnconvertedCash: cashValue === null,
   };
 }
@@ -60,10 +78,11 @@ export function getOfferValue(
   offer: {items: PricedItem[]; cash: Cash | null},
   userId: string,
   convertMoney: MoneyConverter,
+  serverTime: number,
 ): OfferValue {
   const sides = getOfferSides(offer, userId);
-  const given = getSideValue(sides.given, convertMoney);
-  const received = getSideValue(sides.received, convertMoney);
+  const given = getSideValue(sides.given, convertMoney, serverTime);
+  const received = getSideValue(sides.received, convertMoney, serverTime);
   return {given, received, difference: received.total.minus(given.total)};
 }
 

@@ -51,6 +51,17 @@ test('shows a dash and no difference for a side without prices', async () => {
   expect(screen.getByText('Das —')).toBeOnTheScreen();
 });
 
+test('the totals flag a stale reference price', async () => {
+  const item = buildTradeItem({fromUserId: USER_ID});
+  item.card.prices[0].fetchedAt = '2020-01-01T00:00:00Z';
+
+  await renderTradeRoom(api, buildIncomingTrade({items: [item]}));
+
+  expect(
+    await screen.findByText(/1 carta con precio antiguo/),
+  ).toBeOnTheScreen();
+});
+
 test('accepting sends the revision on screen', async () => {
   const trade = buildIncomingTrade({revision: 3});
   handleTradeAction(api, ACCEPT_ROUTE, {...trade, state: 'accepted'});

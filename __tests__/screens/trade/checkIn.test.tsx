@@ -150,19 +150,21 @@ test('leaving the zone disables the open sheet', async () => {
   expect(await findButton(CONFIRM_LABEL)).toBeDisabled();
 });
 
-test('a refused check-in shows its cause', async () => {
-  api.handle(CHECK_IN_ROUTE, () =>
-    buildErrorResponse(409, 'inaccurate_location'),
-  );
-  await renderAtLocation(MADRID_CENTER);
+test.each([
+  ['inaccurate_location', /Tu ubicación es poco precisa/],
+  ['trade_collection_full', /Una de las dos colecciones está llena/],
+] as const)(
+  'a check-in refused with %s shows its cause',
+  async (code, expected) => {
+    api.handle(CHECK_IN_ROUTE, () => buildErrorResponse(409, code));
+    await renderAtLocation(MADRID_CENTER);
 
-  await pressButton(/Check-in · estás a/);
-  await pressButton(CONFIRM_LABEL);
+    await pressButton(/Check-in · estás a/);
+    await pressButton(CONFIRM_LABEL);
 
-  expect(
-    await screen.findByText(/Tu ubicación es poco precisa/),
-  ).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
 
 test('a lapsed check-in can be repeated', async () => {
   await renderAtLocation(

@@ -53,10 +53,6 @@ function OfferEditor({
   const {balancingCash, draft, safeZones} = form;
   const isZoneLoading =
     draft.safeZone === null && !safeZones.zones && safeZones.errorCode === null;
-  const balanceAction =
-    balancingCash === undefined || isSending
-      ? undefined
-      : {label: t('cash.balance'), onPress: () => form.setCash(balancingCash)};
 
   return (
     <>
@@ -70,7 +66,16 @@ function OfferEditor({
           (errorMessage !== null && (
             <Banner tone="error" message={errorMessage} />
           ))}
-        <OfferBalance value={form.value} action={balanceAction} />
+        <OfferBalance value={form.value}>
+          {balancingCash !== undefined && !isSending && (
+            <Button
+              variant="text"
+              size="compact"
+              label={t('cash.balance')}
+              onPress={() => form.setCash(balancingCash)}
+            />
+          )}
+        </OfferBalance>
         <Button
           label={submitLabel}
           isDisabled={

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useOfferPricing} from '../../hooks/useOfferPricing';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useUserName} from '../../hooks/useUserName';
 import type {Trade} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
+import {getOfferChanges} from '../../utils/offerChanges';
 import {
   getTradeActions,
   hasMeetingTimePassed,
@@ -13,6 +15,7 @@ import {
   type TradeAction,
 } from '../../utils/tradeRules';
 import AppText from '../shared/AppText';
+import Badge from '../shared/Badge';
 import Button from '../shared/Button';
 import Icon from '../shared/Icon';
 import IconButton from '../shared/IconButton';
@@ -36,6 +39,8 @@ function NegotiationControls({
   const styles = useThemedStyles(createStyles);
   const {id: userId} = useCurrentUser();
   const getUserName = useUserName();
+  const isShortScreen = useIsShortScreen();
+  const changeCount = getOfferChanges(trade.previousOffer, trade).length;
   const value = useOfferPricing().getOfferValue(trade);
   const actions = getTradeActions(trade, userId, serverTime);
   const closingAction = actions.includes('decline') ? 'decline' : 'cancel';
@@ -48,8 +53,18 @@ function NegotiationControls({
 
   return (
     <>
-      <OfferChangeSummary trade={trade} onPress={onOpenOffer} />
-      <OfferBalance value={value} />
+      {changeCount > 0 && !isShortScreen && (
+        <OfferChangeSummary changeCount={changeCount} onPress={onOpenOffer} />
+      )}
+      <OfferBalance value={value}>
+        {changeCount > 0 && isShortScreen && (
+          <Badge
+            tone="warning"
+            icon="pencil-outline"
+            label={t('changes.shortCount', {count: changeCount})}
+          />
+        )}
+      </OfferBalance>
       {actions.includes('accept') ? (
         <View style={styles.buttons}>
           <IconButton

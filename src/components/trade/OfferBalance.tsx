@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useOfferPricing} from '../../hooks/useOfferPricing';
@@ -10,14 +11,14 @@ import {
 } from '../../utils/offerValue';
 import {joinDetails} from '../../utils/text';
 import AppText from '../shared/AppText';
-import Button from '../shared/Button';
 
 interface OfferBalanceProps {
   value: OfferValue;
-  action?: {label: string; onPress: () => void};
+  /** Shown beside the difference. */
+  children?: ReactNode;
 }
 
-function OfferBalance({value, action}: OfferBalanceProps) {
+function OfferBalance({value, children}: OfferBalanceProps) {
   const {t} = useTranslation('trade');
   const styles = useThemedStyles(createStyles);
   const {formatAmount} = useOfferPricing();
@@ -25,6 +26,7 @@ function OfferBalance({value, action}: OfferBalanceProps) {
   const sum = given.total.plus(received.total);
   const givenShare = sum.eq(0) ? 0.5 : given.total.div(sum).toNumber();
   const unpricedCount = given.unpricedCount + received.unpricedCount;
+  const staleCount = given.staleCount + received.staleCount;
   const hasUnconvertedCash =
     given.hasUnconvertedCash || received.hasUnconvertedCash;
   const isComparable = hasKnownValue(given) && hasKnownValue(received);
@@ -59,10 +61,11 @@ function OfferBalance({value, action}: OfferBalanceProps) {
           {joinDetails([
             isComparable && differenceText,
             unpricedCount > 0 && t('balance.unpriced', {count: unpricedCount}),
+            staleCount > 0 && t('balance.stale', {count: staleCount}),
             hasUnconvertedCash && t('balance.unconvertedCash'),
           ])}
         </AppText>
-        {action && <Button variant="text" size="compact" {...action} />}
+        {children}
       </View>
     </View>
   );

@@ -2,26 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
-import type {Trade} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
-import {getOfferChanges} from '../../utils/offerChanges';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
 
 interface OfferChangeSummaryProps {
-  trade: Trade;
+  changeCount: number;
   onPress: () => void;
 }
 
-function OfferChangeSummary({trade, onPress}: OfferChangeSummaryProps) {
+function OfferChangeSummary({changeCount, onPress}: OfferChangeSummaryProps) {
   const {t} = useTranslation('trade');
   const {spacing} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const count = getOfferChanges(trade.previousOffer, trade).length;
-  if (count === 0) {
-    return null;
-  }
   return (
     <Touchable onPress={onPress} hitSlop={spacing.sm} style={styles.summary}>
       <Icon name="pencil-outline" size="sm" color="onWarningTint" />
@@ -29,7 +23,7 @@ function OfferChangeSummary({trade, onPress}: OfferChangeSummaryProps) {
         variant="metadataStrong"
         color="onWarningTint"
         style={styles.text}>
-        {t('changes.count', {count})}
+        {t('changes.count', {count: changeCount})}
       </AppText>
       <Icon name="chevron-right" size="sm" color="onWarningTint" />
     </Touchable>

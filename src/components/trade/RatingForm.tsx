@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import * as v from 'valibot';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -27,7 +28,6 @@ import Avatar from '../user/Avatar';
 import ProBadge from '../user/ProBadge';
 import OfferPreview from './OfferPreview';
 import StarPicker, {type StarCount} from './StarPicker';
-import * as v from 'valibot';
 
 const MAX_COMMENT_LENGTH = 200;
 

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useTradeText} from '../../hooks/useTradeText';
 import type {Trade} from '../../services/generatedApi';
@@ -23,7 +24,7 @@ interface TradePanelProps {
   children: ReactNode;
 }
 
-/** Collapses to one line while the keyboard is open, to leave room for the chat. */
+/** To leave room for the chat, it omits the steps on a short screen, and is one line while the keyboard is open. */
 function TradePanel({
   trade,
   serverTime,
@@ -34,6 +35,7 @@ function TradePanel({
   const styles = useThemedStyles(createStyles);
   const {describeOffer} = useTradeText();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortScreen = useIsShortScreen();
   const step = getCurrentStep(trade.state);
   const summaryProps = {
     'aria-label': joinDetails([t('room.viewOffer'), describeOffer(trade)]),
@@ -53,11 +55,15 @@ function TradePanel({
     <ScrollView
       alwaysBounceVertical={false}
       style={styles.panel}
-      contentContainerStyle={styles.content}>
-      {step !== null && <TradeSteps currentStep={step} />}
+      contentContainerStyle={[styles.content, isShortScreen && styles.compact]}>
+      {step !== null && !isShortScreen && <TradeSteps currentStep={step} />}
       <Touchable {...summaryProps} style={styles.summary}>
         <OfferPreview offer={trade}>
-          <MeetupSummary offer={trade} serverTime={serverTime} />
+          <MeetupSummary
+            offer={trade}
+            serverTime={serverTime}
+            isCollapsed={isShortScreen}
+          />
           <Icon name="chevron-right" size="sm" color="secondary" />
         </OfferPreview>
       </Touchable>
@@ -87,6 +93,7 @@ const createStyles = ({colors, sizes, spacing}: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
     },
+    compact: {gap: spacing.xs, paddingVertical: spacing.sm},
     summary: {minHeight: sizes.touchTarget, justifyContent: 'center'},
   });
 

@@ -114,6 +114,18 @@ func LockUser(tx *database.Tx, userID uuid.UUID) (*User, error) {
 	return users[userID], nil
 }
 
+// LockOnboardedUser is LockUser for a write that requires a completed onboarding.
+func LockOnboardedUser(tx *database.Tx, userID uuid.UUID) (*User, error) {
+	user, err := LockUser(tx, userID)
+	if err != nil {
+		return nil, err
+	}
+	if err := user.RequireOnboarded(); err != nil {
+		return nil, err
+	}
+	return user, nil
+}
+
 // AddRating counts stars towards the locked user's average.
 func AddRating(tx *database.Tx, userID uuid.UUID, stars int) error {
 	return tx.Exec("UPDATE users SET rating_sum = rating_sum + ?, rating_count = rating_count + 1 WHERE id = ?", stars, userID).Error

@@ -13,11 +13,8 @@ import (
 // SaveRegion creates or replaces a region. The user's listings follow the home region.
 func (s *Service) SaveRegion(ctx context.Context, userID, regionID uuid.UUID, input account.RegionInput) error {
 	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		user, err := account.LockUser(tx, userID)
+		user, err := account.LockOnboardedUser(tx, userID)
 		if err != nil {
-			return err
-		}
-		if err := user.RequireOnboarded(); err != nil {
 			return err
 		}
 		region, err := account.SaveRegion(tx, user, regionID, input, s.clock())

@@ -41,11 +41,8 @@ func (s *Service) CreateListing(ctx context.Context, userID, listingID, ownedCar
 		return nil, err
 	}
 	err := database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		user, err := account.LockUser(tx, userID)
+		user, err := account.LockOnboardedUser(tx, userID)
 		if err != nil {
-			return err
-		}
-		if err := user.RequireOnboarded(); err != nil {
 			return err
 		}
 		existingListings, err := GetListings(tx.DB, []uuid.UUID{listingID})

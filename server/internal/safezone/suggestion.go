@@ -44,11 +44,7 @@ func (s *Service) SuggestZone(ctx context.Context, userID uuid.UUID, suggestion 
 		return err
 	}
 	return database.Transact(ctx, s.db, func(tx *database.Tx) error {
-		user, err := account.LockUser(tx, userID)
-		if err != nil {
-			return err
-		}
-		if err := user.RequireOnboarded(); err != nil {
+		if _, err := account.LockOnboardedUser(tx, userID); err != nil {
 			return err
 		}
 		var zones []Zone

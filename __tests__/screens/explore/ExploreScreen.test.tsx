@@ -150,3 +150,21 @@ test('a button opens the listings of the user', async () => {
 
   expect(navigationRequests).toEqual([{name: 'MyListings'}]);
 });
+
+test('the empty state has the only Publish button', async () => {
+  const {navigationRequests} = await renderExplore([]);
+  await screen.findByText('Aún no hay anuncios cerca');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Publicar'}));
+
+  expect(navigationRequests).toEqual([{name: 'PublishListing', params: {}}]);
+});
+
+test('no floating button covers the error state', async () => {
+  api.handle('GET /explore', () => NETWORK_ERROR);
+
+  await renderScreen(ExploreScreen, {api});
+
+  await screen.findByRole('button', {name: 'Reintentar'});
+  expect(screen.queryByRole('button', {name: 'Publicar'})).toBeNull();
+});

@@ -9,12 +9,14 @@ interface ExploreEmptyStateProps {
   region: Region;
   hasFilters: boolean;
   onClearFilters: () => void;
+  onPublish: () => void;
 }
 
 function ExploreEmptyState({
   region,
   hasFilters,
   onClearFilters,
+  onPublish,
 }: ExploreEmptyStateProps) {
   const {t} = useTranslation('market');
   const widening = useRadiusWidening(region);
@@ -28,11 +30,18 @@ function ExploreEmptyState({
         {radiusKm: region.radiusKm, region: region.name},
       )}>
       {widening && <Button {...widening} icon="arrow-expand-all" />}
-      {hasFilters && (
+      {hasFilters ? (
         <Button
           label={t('explore.clearFilters')}
           variant="text"
           onPress={onClearFilters}
+        />
+      ) : (
+        <Button
+          label={t('explore.publish')}
+          variant="text"
+          icon="plus"
+          onPress={onPublish}
         />
       )}
     </EmptyState>

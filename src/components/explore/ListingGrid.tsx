@@ -46,10 +46,7 @@ function ListingGrid({list, isNextPageError, emptyState}: ListingGridProps) {
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.fill,
-          {paddingBottom: sizes.floatingClearance},
-        ]}>
+        contentContainerStyle={styles.fill}>
         {errorCode === null ? (
           emptyState
         ) : (

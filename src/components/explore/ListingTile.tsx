@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useCardText} from '../../hooks/useCardText';
 import {useListingText} from '../../hooks/useListingText';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -45,23 +45,21 @@ function ListingTile({listing, cardWidth}: ListingTileProps) {
         {getCardName(card)}
       </AppText>
       <CardBadges condition={condition} finish={finish} language={language}>
+        {listing.boosted && <Badge label={t('boosted')} tone="pro" />}
         {listing.mode === 'trade' && listing.askPrice !== null && (
           <Badge label={t('modes.trade')} tone="accent" />
         )}
         <PhotoCountBadge count={listing.photoKeys.length} />
       </CardBadges>
-      <View style={styles.priceRow}>
-        <AppText
-          variant={
-            listing.askPrice && ask.length > MAX_REGULAR_PRICE_LENGTH
-              ? 'secondaryStrong'
-              : 'price'
-          }
-          style={styles.price}>
-          {ask}
-        </AppText>
-        {listing.boosted && <Badge label={t('boosted')} tone="pro" />}
-      </View>
+      <AppText
+        variant={
+          listing.askPrice && ask.length > MAX_REGULAR_PRICE_LENGTH
+            ? 'secondaryStrong'
+            : 'price'
+        }
+        style={styles.price}>
+        {ask}
+      </AppText>
       <UserName user={owner} variant="metadataStrong" />
       <RatingSummary
         user={owner}
@@ -75,15 +73,7 @@ const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     tile: {flexGrow: 1, gap: spacing.xs, padding: spacing.sm},
     name: {marginTop: spacing.xxs},
-    price: {flexShrink: 1},
-    priceRow: {
-      marginTop: 'auto',
-      flexDirection: 'row',
-      flexWrap: 'wrap-reverse',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: spacing.xs,
-    },
+    price: {marginTop: 'auto'},
   });
 
 export default memo(ListingTile);

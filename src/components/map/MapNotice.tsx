@@ -20,7 +20,7 @@ function MapNotice({message, isLoading = false, action}: MapNoticeProps) {
     <View style={styles.area}>
       <View style={styles.notice}>
         <View aria-live="polite" style={styles.status}>
-          {isLoading && <ActivityIndicator color={colors.accent} />}
+          {isLoading && <ActivityIndicator aria-hidden color={colors.accent} />}
           <AppText variant="secondaryStrong" style={styles.message}>
             {message}
           </AppText>

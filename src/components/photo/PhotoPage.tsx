@@ -29,7 +29,9 @@ function PhotoPage({photoKey, number, width}: PhotoPageProps) {
 
   return (
     <View style={[styles.page, {width}]}>
-      {status === 'loading' && <ActivityIndicator color={colors.onHero} />}
+      {status === 'loading' && (
+        <ActivityIndicator aria-hidden color={colors.onHero} />
+      )}
       {status === 'failed' ? (
         <>
           <AppText color="onHero">{t('gallery.failed')}</AppText>

@@ -33,7 +33,7 @@ function ProfileSummary({user, avatarEditor}: ProfileSummaryProps) {
         <Avatar user={user} size="xl" />
       )}
       <View style={styles.identity}>
-        <UserName user={user} variant="title" />
+        <UserName user={user} variant="title" isMultiline />
         <AppText variant="secondary" color="secondary" align="center">
           {t('memberSince', {month: formatMonth(user.createdAt)})}
         </AppText>

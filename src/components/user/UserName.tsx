@@ -10,9 +10,15 @@ import ProBadge from './ProBadge';
 interface UserNameProps {
   user: Pick<PublicUser, 'displayName' | 'isPro' | 'isDeleted'>;
   variant?: TextVariant;
+  /** Wraps and centers a long name instead of truncating it. */
+  isMultiline?: boolean;
 }
 
-function UserName({user, variant = 'rowTitle'}: UserNameProps) {
+function UserName({
+  user,
+  variant = 'rowTitle',
+  isMultiline = false,
+}: UserNameProps) {
   const styles = useThemedStyles(createStyles);
   const getUserName = useUserName();
 
@@ -21,7 +27,8 @@ function UserName({user, variant = 'rowTitle'}: UserNameProps) {
       <AppText
         variant={variant}
         color={user.isDeleted ? 'secondary' : 'text'}
-        numberOfLines={1}
+        numberOfLines={isMultiline ? undefined : 1}
+        align={isMultiline ? 'center' : undefined}
         style={styles.name}>
         {getUserName(user)}
       </AppText>

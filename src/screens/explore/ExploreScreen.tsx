@@ -1,20 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import ExploreEmptyState from '../../components/explore/ExploreEmptyState';
 import ExploreHeader from '../../components/explore/ExploreHeader';
 import ExploreList from '../../components/explore/ExploreList';
 import ExploreMap from '../../components/explore/ExploreMap';
 import ProFilterChips from '../../components/explore/ProFilterChips';
 import RegionChip from '../../components/explore/RegionChip';
-import FloatingButton from '../../components/shared/FloatingButton';
 import Screen from '../../components/shared/Screen';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useExploreFilters} from '../../hooks/useExploreFilters';
 import {useHomeRegion} from '../../hooks/useHomeRegion';
 
 function ExploreScreen() {
-  const {t} = useTranslation('market');
   const navigation = useNavigation();
   const {isPro, regions} = useCurrentUser();
   const {region: homeRegion} = useHomeRegion();
@@ -36,6 +33,7 @@ function ExploreScreen() {
   const focusedRegion = selectedRegion ?? homeRegion;
   const visibleRegions = selectedRegion ? [selectedRegion] : regions;
   const filters = {...query, regionId: selectedRegion?.id};
+  const openPublish = () => navigation.navigate('PublishListing', {});
 
   return (
     <Screen>
@@ -74,23 +72,18 @@ function ExploreScreen() {
           onClearFilters={hasFilters ? clearFilters : undefined}
         />
       ) : (
-        <>
-          <ExploreList
-            filters={filters}
-            emptyState={
-              <ExploreEmptyState
-                region={focusedRegion}
-                hasFilters={hasFilters}
-                onClearFilters={clearFilters}
-              />
-            }
-          />
-          <FloatingButton
-            label={t('explore.publish')}
-            icon="plus"
-            onPress={() => navigation.navigate('PublishListing', {})}
-          />
-        </>
+        <ExploreList
+          filters={filters}
+          emptyState={
+            <ExploreEmptyState
+              region={focusedRegion}
+              hasFilters={hasFilters}
+              onClearFilters={clearFilters}
+              onPublish={openPublish}
+            />
+          }
+          onPublish={openPublish}
+        />
       )}
     </Screen>
   );

@@ -55,6 +55,19 @@ test.each(['es', 'en'])('every purpose string is localized in %s', language => {
   expect(findCaptures(strings, /^"(\w+)" = ".+";$/gm)).toEqual(expected);
 });
 
+test('the scene manifest names a scene delegate that the app defines', () => {
+  const [{UISceneDelegateClassName}] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+
+  const actual = findCaptures(
+    readText('Trocarta/AppDelegate.swift'),
+    /^class (\w+): .*UIWindowSceneDelegate/gm,
+  ).map(name => `$(PRODUCT_MODULE_NAME).${name}`);
+
+  expect(actual).toEqual([UISceneDelegateClassName]);
+});
+
 test('the default language is Spanish', () => {
   expect(info.CFBundleDevelopmentRegion).toBe('es');
 });

@@ -2,7 +2,6 @@ import {useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {
   Circle,
-  Marker,
   PROVIDER_GOOGLE,
   type Details,
   type Region,
@@ -10,9 +9,8 @@ import MapView, {
 import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '../hooks/useTheme';
 import type {MapViewProps} from '../types/platformServices';
+import GoogleMapMarker from './GoogleMapMarker';
 import {toMapRegion, toViewport} from './mapRegion';
-
-const CENTER_ANCHOR = {x: 0.5, y: 0.5};
 
 function GoogleMapView({
   viewport,
@@ -73,15 +71,11 @@ function GoogleMapView({
         />
       ))}
       {markers.map(marker => (
-        <Marker
-          key={marker.id}
-          coordinate={{latitude: marker.lat, longitude: marker.lng}}
-          anchor={CENTER_ANCHOR}
-          zIndex={marker.isSelected ? 1 : 0}
-          accessibilityLabel={marker.label}
-          onPress={marker.onPress}>
-          {marker.content}
-        </Marker>
+        <GoogleMapMarker
+          // A marker is drawn once, so a change of appearance needs a new one.
+          key={`${marker.id}/${marker.label}/${marker.isSelected}`}
+          marker={marker}
+        />
       ))}
     </MapView>
   );

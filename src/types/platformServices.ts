@@ -88,7 +88,7 @@ export interface MapMarker extends Coordinates {
   id: string;
   /** The accessible name. */
   label: string;
-  /** Centered on the position. It is drawn as an image, so it takes no touches. */
+  /** Centered on the position. It is an image that takes no touches, redrawn when `label` or `isSelected` changes. */
   content: ReactNode;
   /** Raises the marker above the others. */
   isSelected?: boolean;

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import type {ConnectivityService} from '../types/platformServices';
 
 export function createConnectivityService(
@@ -10,6 +11,13 @@ export function createConnectivityService(
     reachabilityMethod: 'GET',
     reachabilityTest: async response => response.ok,
     useNativeReachability: false,
+  });
+
+  // iOS reports no network change to a suspended app, and fails its pending probe.
+  AppState.addEventListener('change', status => {
+    if (status === 'active') {
+      NetInfo.refresh();
+    }
   });
 
   return {

@@ -121,6 +121,8 @@ function CollectionScreen() {
           )
         }
         initialNumToRender={INITIAL_ROW_COUNT}
+        // Otherwise the list takes the first tap in a row's rename sheet.
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={listHeader}
         refreshControl={
           <RefreshControl {...refreshProps} tintColor={colors.onHero} />

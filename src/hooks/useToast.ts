@@ -7,14 +7,32 @@ export interface ToastOptions {
   onUndo?: () => void;
 }
 
+let currentToast: {options: ToastOptions; expiryTime: number} | null = null;
+
+export function clearCurrentToast(): void {
+  currentToast = null;
+}
+
+/** Shows the current toast, if any, in the mounted host for the rest of its time. */
+export function presentCurrentToast(): void {
+  if (currentToast !== null) {
+    Toast.show({
+      type: 'notice',
+      props: currentToast.options,
+      visibilityTime: Math.max(0, currentToast.expiryTime - Date.now()),
+      onHide: clearCurrentToast,
+    });
+  }
+}
+
 function showToast(options: ToastOptions): void {
   const needsMoreTime =
     options.onUndo !== undefined || options.tone === 'error';
-  Toast.show({
-    type: 'notice',
-    props: options,
-    visibilityTime: needsMoreTime ? durations.toastWithAction : durations.toast,
-  });
+  const durationMs = needsMoreTime
+    ? durations.toastWithAction
+    : durations.toast;
+  currentToast = {options, expiryTime: Date.now() + durationMs};
+  presentCurrentToast();
 }
 
 export function useToast() {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Modal} from 'react-native';
 import {useModalPresentation} from '../../hooks/useModalPresentation';
+import ToastHost from './ToastHost';
 
 interface AppModalProps {
   isVisible: boolean;
@@ -22,6 +23,7 @@ function AppModal({isVisible, onClose, children}: AppModalProps) {
       visible={isPresented}
       onRequestClose={onClose}>
       {children}
+      {isPresented && <ToastHost />}
     </Modal>
   );
 }

@@ -17,7 +17,6 @@ interface SlideUpProps {
 /** Slides into position on mount. `withTiming` skips it under reduced motion. */
 function SlideUp({style, children}: SlideUpProps) {
   const {durations, spacing} = useTheme();
-  // The modal would hide a toast behind the sheet.
   const measureClearance = useMeasuredToastClearance();
   const offset = useSharedValue(spacing.xxxl);
   const animatedStyle = useAnimatedStyle(() => ({

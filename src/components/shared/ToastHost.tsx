@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {ToastClearanceContext} from '../../context/ToastClearanceContext';
+import {useIsActiveToastHost} from '../../hooks/useIsActiveToastHost';
 import {useTheme} from '../../hooks/useTheme';
 import ToastNotice from './ToastNotice';
 
@@ -21,7 +22,11 @@ function ToastHost() {
   const {sizes, spacing} = useTheme();
   const insets = useSafeAreaInsets();
   const clearance = useContext(ToastClearanceContext);
+  const isActive = useIsActiveToastHost();
 
+  if (!isActive) {
+    return null;
+  }
   return (
     <KeyboardAvoidingView
       behavior="padding"

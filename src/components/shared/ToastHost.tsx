@@ -39,6 +39,8 @@ function ToastHost() {
         ]}>
         <Toast
           config={TOAST_CONFIG}
+          // The default type mounts an invisible toast that takes taps.
+          type="notice"
           position="bottom"
           bottomOffset={spacing.sm}
           avoidKeyboard={false}

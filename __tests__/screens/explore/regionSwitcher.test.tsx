@@ -96,3 +96,12 @@ test('a failed deletion keeps the region and shows the cause', async () => {
   expect(await screen.findByText(/No pudimos conectar/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', {name: /Toledo/})).toBeOnTheScreen();
 });
+
+test('the editor replaces the region list instead of opening above it', async () => {
+  await openSwitcher();
+
+  await pressButton('Editar Madrid');
+
+  await screen.findByText('Elegir en el mapa');
+  expect(screen.queryByText('Mis regiones')).toBeNull();
+});

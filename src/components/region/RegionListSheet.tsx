@@ -39,11 +39,7 @@ function RegionListSheet({
     useRegionActions();
   const [editedRegion, setEditedRegion] = useState<Region | null>(null);
   const [isEditorVisible, setIsEditorVisible] = useState(false);
-  const [isAdditionResumed, setIsAdditionResumed] = useState(false);
-  const resumedAddition = useProAction(
-    () => setIsAdditionResumed(true),
-    'regions',
-  );
+  const resumedAddition = useProAction(() => openEditor(null), 'regions');
   const isAtLimit = !isPro && regions.length >= limits.regions;
   const isSelectable = onSelect !== undefined && regions.length > 1;
 
@@ -87,8 +83,8 @@ function RegionListSheet({
       <BottomSheet
         layout="rows"
         title={t('regions.title')}
-        // The sheet is a native modal, which would cover Go Pro.
-        isVisible={isVisible && isFocused}
+        // Each sheet is a native modal, which would cover Go Pro.
+        isVisible={isVisible && isFocused && !isEditorVisible}
         onClose={closeSheet}
         footer={footer}>
         {isSelectable && (
@@ -118,16 +114,12 @@ function RegionListSheet({
             onDelete={() => deleteRegion(region)}
           />
         ))}
-        <RegionSheet
-          region={editedRegion}
-          isVisible={isEditorVisible}
-          onClose={() => setIsEditorVisible(false)}
-        />
       </BottomSheet>
+      {/* A sibling, because iOS dismisses only the inner of two nested modals that close together. */}
       <RegionSheet
-        region={null}
-        isVisible={isAdditionResumed}
-        onClose={() => setIsAdditionResumed(false)}
+        region={editedRegion}
+        isVisible={isEditorVisible && isFocused}
+        onClose={() => setIsEditorVisible(false)}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {addCard, publishCard} from './support/cards';
-import {createRemoteRegion} from './support/market';
+import {createRemoteRegion, pressButtons, seedMarket} from './support/market';
 import {expect, test} from './support/test';
+import {SMALL_PHONE_VIEWPORT} from './support/viewports';
 import {createUser} from './support/users';
 
 test('a published card appears in Explore for a nearby collector', async ({
@@ -41,4 +42,17 @@ test('widening the radius finds a listing 33 km away', async ({openApp}) => {
   await expect(
     page.getByRole('button', {name: /^Blastoise.*33 km/}),
   ).toBeVisible();
+});
+
+test('the back button stays on screen when a listing scrolls', async ({
+  openApp,
+}) => {
+  const page = await openApp((await seedMarket()).buyer);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await page.getByRole('tab', {name: 'Explorar'}).click();
+  await pressButtons(page, /^Blastoise/);
+
+  await page.getByText('Ver su otro anuncio').scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('button', {name: 'Volver'})).toBeInViewport();
 });

@@ -21,6 +21,8 @@ export async function captureRequestStates(
   await captureScene(page, `${name}-loading`);
 
   await setConnected(page, false);
+  // The stalled request may have timed out before the disconnection.
+  await pressButtons(page, 'Reintentar');
   await page.getByRole('heading', {name: 'Sin conexión'}).waitFor();
   await captureScene(page, `${name}-offline`);
 

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,7 +7,6 @@ import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Finish} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import HeroGradient from '../shared/HeroGradient';
-import ScreenHeader from '../shared/ScreenHeader';
 import Skeleton from '../shared/Skeleton';
 import Touchable from '../shared/Touchable';
 import CardImage, {type CardImageData} from './CardImage';
@@ -19,11 +18,9 @@ interface CardHeroProps {
   /** Null while the card loads. */
   card: CardImageData | null;
   finish?: Finish;
-  /** Header buttons. They get light-on-dark colours. */
-  actions?: ReactNode;
 }
 
-function CardHero({card, finish, actions}: CardHeroProps) {
+function CardHero({card, finish}: CardHeroProps) {
   const {t} = useTranslation('cardDetail');
   const {gameColors, sizes, spacing} = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -38,9 +35,6 @@ function CardHero({card, finish, actions}: CardHeroProps) {
       glowColor={glowColors?.light}
       glowEdgeColor={glowColors?.dark}
       style={[styles.hero, {paddingTop: insets.top + spacing.xl}]}>
-      <View style={styles.header}>
-        <ScreenHeader tone="hero" actions={actions} />
-      </View>
       <View style={styles.card}>
         {card ? (
           <>
@@ -76,7 +70,6 @@ function CardHero({card, finish, actions}: CardHeroProps) {
 const createStyles = ({radii, shadows, spacing}: Theme) =>
   StyleSheet.create({
     hero: {alignItems: 'center', paddingBottom: spacing.xl},
-    header: {position: 'absolute', top: 0, left: 0, right: 0},
     card: {borderRadius: radii.row, boxShadow: shadows.floating},
   });
 

@@ -3,6 +3,8 @@ import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
 import CardHero from '../card/CardHero';
+import HeroScroll from '../shared/HeroScroll';
+import ScreenHeader from '../shared/ScreenHeader';
 import Skeleton from '../shared/Skeleton';
 import SkeletonGroup from '../shared/SkeletonGroup';
 
@@ -11,7 +13,7 @@ function ListingDetailSkeleton() {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <>
+    <HeroScroll header={<ScreenHeader tone="hero" />}>
       <CardHero card={null} />
       <SkeletonGroup style={styles.group}>
         <Skeleton width="55%" height={sizes.badge} />
@@ -20,13 +22,13 @@ function ListingDetailSkeleton() {
         <Skeleton height={sizes.illustration} radius="row" />
         <Skeleton height={sizes.illustration} radius="row" />
       </SkeletonGroup>
-    </>
+    </HeroScroll>
   );
 }
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    group: {flex: 1, overflow: 'hidden', gap: spacing.md, padding: spacing.lg},
+    group: {gap: spacing.md, padding: spacing.lg},
   });
 
 export default ListingDetailSkeleton;

@@ -52,6 +52,7 @@ function PhotoPage({photoKey, number, width}: PhotoPageProps) {
           contentContainerStyle={styles.fill}>
           <View
             accessible
+            tabIndex={0}
             role="img"
             aria-label={t('gallery.photo', {number})}
             style={styles.fill}>

@@ -7,12 +7,14 @@ import type {Theme} from '../../theme/theme';
 const SCROLL_THROTTLE_MS = 32;
 
 interface HeroScrollProps {
+  /** Stays above the content, and turns opaque when it scrolls. */
+  header?: ReactNode;
   /** Starts with a hero. */
   children: ReactNode;
 }
 
 /** Keeps the light status bar on a dark ground when the hero scrolls away or overscrolls. */
-function HeroScroll({children}: HeroScrollProps) {
+function HeroScroll({header, children}: HeroScrollProps) {
   const styles = useThemedStyles(createStyles);
   const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
@@ -20,6 +22,14 @@ function HeroScroll({children}: HeroScrollProps) {
 
   return (
     <View style={styles.container}>
+      <View
+        style={[
+          styles.header,
+          isScrolled && styles.opaque,
+          {minHeight: insets.top},
+        ]}>
+        {header}
+      </View>
       <ScrollView
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={({nativeEvent}) =>
@@ -31,7 +41,6 @@ function HeroScroll({children}: HeroScrollProps) {
         />
         {children}
       </ScrollView>
-      {isScrolled && <View style={[styles.backdrop, {height: insets.top}]} />}
     </View>
   );
 }
@@ -39,9 +48,17 @@ function HeroScroll({children}: HeroScrollProps) {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     container: {flex: 1},
-    backdrop: {
+    header: {
       position: 'absolute',
       top: 0,
+      left: 0,
+      right: 0,
+      zIndex: 1,
+      pointerEvents: 'box-none',
+    },
+    opaque: {backgroundColor: colors.heroStart},
+    backdrop: {
+      position: 'absolute',
       left: 0,
       right: 0,
       backgroundColor: colors.heroStart,

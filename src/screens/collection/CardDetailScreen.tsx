@@ -15,6 +15,7 @@ import Badge from '../../components/shared/Badge';
 import Banner from '../../components/shared/Banner';
 import HeroScroll from '../../components/shared/HeroScroll';
 import Screen from '../../components/shared/Screen';
+import ScreenHeader from '../../components/shared/ScreenHeader';
 import SectionLabel from '../../components/shared/SectionLabel';
 import WatchButton from '../../components/watchlist/WatchButton';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -44,12 +45,14 @@ function CardDetailScreen({route}: RootScreenProps<'CardDetail'>) {
   const {card, condition, finish, language, reservedQty} = item;
   return (
     <Screen tone="hero">
-      <HeroScroll>
-        <CardHero
-          card={card}
-          finish={finish}
-          actions={<WatchButton card={card} color="onHero" />}
-        />
+      <HeroScroll
+        header={
+          <ScreenHeader
+            tone="hero"
+            actions={<WatchButton card={card} color="onHero" />}
+          />
+        }>
+        <CardHero card={card} finish={finish} />
         <View style={styles.content}>
           <View>
             <AppText role="heading" variant="heading">

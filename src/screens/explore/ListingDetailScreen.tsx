@@ -82,21 +82,23 @@ function ListingDetailScreen({
   const isOwn = listing.userId === user.id;
   return (
     <Screen tone="hero">
-      <HeroScroll>
-        <CardHero
-          card={listing.card}
-          finish={listing.finish}
-          actions={
-            safety.actions.length > 0 && (
-              <IconButton
-                icon="dots-vertical"
-                color="onHero"
-                label={t('common:actions.more')}
-                onPress={() => setIsMenuVisible(true)}
-              />
-            )
-          }
-        />
+      <HeroScroll
+        header={
+          <ScreenHeader
+            tone="hero"
+            actions={
+              safety.actions.length > 0 && (
+                <IconButton
+                  icon="dots-vertical"
+                  color="onHero"
+                  label={t('common:actions.more')}
+                  onPress={() => setIsMenuVisible(true)}
+                />
+              )
+            }
+          />
+        }>
+        <CardHero card={listing.card} finish={listing.finish} />
         <ListingSummary listing={listing} isOwn={isOwn} />
       </HeroScroll>
       {isOwn && canCloseListing(listing) && (

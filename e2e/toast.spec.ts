@@ -55,3 +55,13 @@ test('a toast sits above the floating button', async ({openApp}) => {
     getButton(page, 'Añadir carta'),
   );
 });
+
+test('the tab bar takes touches before the first toast', async ({openApp}) => {
+  const page = await openApp(await createUser());
+  await pressButtons(page, 'Mi perfil', 'Volver');
+  const tab = page.getByRole('tab', {name: 'Explorar'});
+
+  await tab.click();
+
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+});

@@ -1,10 +1,21 @@
 import {captureScene} from '../support/captureScene';
 import {addCard} from '../support/cards';
-import {failRoute, stallRoute} from '../support/interception';
+import {setConnected} from '../support/device';
+import {
+  failRoute,
+  fulfillEmptyPage,
+  fulfillRoute,
+  stallRoute,
+} from '../support/interception';
+import {pressButtons} from '../support/market';
 import {fulfillHistory, openStats, pressChart} from '../support/stats';
 import {expect, test} from '../support/test';
 import {createUser} from '../support/users';
 
+const MISSING_CARDS_ROUTE = 'GET /stats/missing-cards';
+const LONG_CARD_NAME = 'Dragón ancestral de las siete lunas '
+  .repeat(4)
+  .slice(0, 140);
 const HISTORY_FACTORS = Array.from(
   {length: 61},
   (_, index) => 1 - (60 - index) / 400 + Math.sin(60 - index) / 150,
@@ -56,6 +67,41 @@ test('first day', async ({openApp}) => {
   await openStats(page);
   await expect(page.getByText(/Vuelve mañana/)).toBeVisible();
   await captureScene(page, 'stats-first-day');
+});
+
+test('loading, failed and empty missing cards', async ({openApp}) => {
+  const user = await createUser({isPro: true});
+  await addCard(user);
+  const page = await openApp(user);
+  await stallRoute(page, MISSING_CARDS_ROUTE);
+  await openStats(page);
+  await pressButtons(page, /^Base Set/);
+  await captureScene(page, 'stats-missing-loading');
+
+  await failRoute(page, MISSING_CARDS_ROUTE);
+  await page.reload();
+  await openStats(page);
+  await pressButtons(page, /^Base Set/);
+  await page.getByText('Reintentar').waitFor();
+  await captureScene(page, 'stats-missing-error');
+
+  await fulfillEmptyPage(page, MISSING_CARDS_ROUTE);
+  await pressButtons(page, 'Reintentar');
+  await page.getByText('¡Edición completa!').waitFor();
+  await captureScene(page, 'stats-missing-empty');
+});
+
+test('a long card name, offline', async ({openApp}) => {
+  const user = await createUser({isPro: true, currency: 'COP'});
+  await addCard(user, {finish: 'foil', quantity: 99});
+  const stats = await user.api.get('/stats');
+  stats.topCards[0].card.nameEs = LONG_CARD_NAME;
+  const page = await openApp(user);
+  await fulfillRoute(page, 'GET /stats', stats);
+  await openStats(page);
+  await page.getByText(LONG_CARD_NAME).last().waitFor();
+  await setConnected(page, false);
+  await captureScene(page, 'stats-offline');
 });
 
 test('failed, empty and loading statistics', async ({openApp}) => {

@@ -6,9 +6,9 @@ import {usePendingAction} from '../../hooks/usePendingAction';
 import {useTheme} from '../../hooks/useTheme';
 import {signInWithPlatform} from '../../store/session/signInWithPlatform';
 import type {PlatformSignInService} from '../../types/platformServices';
-import AppText from '../shared/AppText';
 import Banner from '../shared/Banner';
 import Button from '../shared/Button';
+import LabeledDivider from './LabeledDivider';
 
 interface PlatformSignInProps {
   service: PlatformSignInService;
@@ -38,9 +38,7 @@ function PlatformSignIn({service}: PlatformSignInProps) {
   return (
     <>
       {errorMessage === null ? (
-        <AppText variant="metadata" color="secondary" align="center">
-          {t('platformSignIn.separator')}
-        </AppText>
+        <LabeledDivider label={t('platformSignIn.separator')} />
       ) : (
         <Banner tone="error" message={errorMessage} />
       )}

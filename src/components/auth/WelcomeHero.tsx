@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {GameId} from '../../services/generatedApi';
@@ -28,6 +29,7 @@ function WelcomeHero() {
   const {colors, sizes, spacing} = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [fanHeight, setFanHeight] = useState(0);
   const cardWidth = Math.min(
     sizes.card.xl,
@@ -54,7 +56,9 @@ function WelcomeHero() {
       <AppText color="secondary" align="center">
         {t('welcome.tagline')}
       </AppText>
-      <LanguageButton style={[styles.language, {top: insets.top}]} />
+      {!isKeyboardVisible && (
+        <LanguageButton style={[styles.language, {top: insets.top}]} />
+      )}
     </HeroGradient>
   );
 }

@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {usePurchase} from '../../hooks/usePurchase';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import type {Theme} from '../../theme/theme';
 import type {StoreProduct} from '../../types/platformServices';
 import {getTrialDays} from '../../utils/subscription';
 import Banner from '../shared/Banner';
 import Button from '../shared/Button';
+import LegalLinks from '../shared/LegalLinks';
 import PendingPaymentActions from './PendingPaymentActions';
 import PlanSummary from './PlanSummary';
 import PurchaseNotice from './PurchaseNotice';
@@ -17,6 +20,7 @@ interface PurchaseActionsProps {
 
 function PurchaseActions({product}: PurchaseActionsProps) {
   const {t} = useTranslation('pro');
+  const styles = useThemedStyles(createStyles);
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const purchase = usePurchase(product);
@@ -67,16 +71,29 @@ function PurchaseActions({product}: PurchaseActionsProps) {
           isDisabled={isBusy || !isOnline}
           onPress={purchase.startPurchase}
         />
-        <Button
-          variant="text"
-          size="compact"
-          label={t('actions.restore')}
-          isDisabled={isBusy || !isOnline}
-          onPress={purchase.restorePurchase}
-        />
+        <View style={styles.links}>
+          <Button
+            variant="text"
+            size="compact"
+            label={t('actions.restore')}
+            isDisabled={isBusy || !isOnline}
+            onPress={purchase.restorePurchase}
+          />
+          <LegalLinks />
+        </View>
       </View>
     </>
   );
 }
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    links: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: spacing.sm,
+    },
+  });
 
 export default PurchaseActions;

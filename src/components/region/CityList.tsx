@@ -79,7 +79,7 @@ function CityList({onSelect}: CityListProps) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    container: {flex: 1, gap: spacing.sm},
+    container: {flex: 1, gap: spacing.sm, paddingBottom: spacing.sm},
     search: {marginHorizontal: spacing.lg},
   });
 

@@ -38,7 +38,7 @@ function MarketSettings() {
             hasDivider
             icon="map-marker-radius-outline"
             title={t('region.title')}
-            value={t('region.summary', {
+            subtitle={t('region.summary', {
               name: homeRegion.name,
               radiusKm: homeRegion.radiusKm,
             })}

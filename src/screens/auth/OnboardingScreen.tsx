@@ -15,6 +15,7 @@ import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import ScreenScroll from '../../components/shared/ScreenScroll';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useOnboardingForm} from '../../hooks/useOnboardingForm';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {signOut} from '../../store/session/sessionThunks';
@@ -34,6 +35,7 @@ function OnboardingScreen() {
     submitForm,
     validateForm,
   } = useOnboardingForm();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollRef = useRef<ScrollView>(null);
   const regionOffsetRef = useRef(0);
 
@@ -59,12 +61,14 @@ function OnboardingScreen() {
     <Screen tone="hero">
       <HeroGradient>
         <ScreenHeader variant="large" tone="hero" title={t('onboarding.title')}>
-          <AppText
-            variant="secondary"
-            color="secondary"
-            style={styles.subtitle}>
-            {t('onboarding.subtitle')}
-          </AppText>
+          {!isKeyboardVisible && (
+            <AppText
+              variant="secondary"
+              color="secondary"
+              style={styles.subtitle}>
+              {t('onboarding.subtitle')}
+            </AppText>
+          )}
         </ScreenHeader>
       </HeroGradient>
       <ScreenScroll ref={scrollRef}>

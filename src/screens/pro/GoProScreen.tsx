@@ -3,7 +3,6 @@ import ProBenefits from '../../components/pro/ProBenefits';
 import ProHero from '../../components/pro/ProHero';
 import ActionBar from '../../components/shared/ActionBar';
 import HeroScroll from '../../components/shared/HeroScroll';
-import LegalLinks from '../../components/shared/LegalLinks';
 import Screen from '../../components/shared/Screen';
 import {useCloseOnUpgrade} from '../../hooks/useCloseOnUpgrade';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -20,7 +19,6 @@ function GoProScreen({navigation, route}: RootScreenProps<'GoPro'>) {
       </HeroScroll>
       <ActionBar>
         <ProActions limit={limit} onDismiss={() => navigation.goBack()} />
-        <LegalLinks />
       </ActionBar>
     </Screen>
   );

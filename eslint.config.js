@@ -140,6 +140,11 @@ module.exports = [
           selector: 'Property[key.name=/^(notation|signDisplay)$/]',
           message: 'Hermes on iOS does not implement this NumberFormat option.',
         },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside a text component is an error on a phone.',
+        },
       ],
     },
   },

@@ -28,12 +28,14 @@ test('Settings and its sheets', async ({openApp}) => {
   await captureScene(page, 'settings-regions');
 
   await pressButtons(page, /^San Sebastián/);
+  await page.getByText('Radio de búsqueda').waitFor();
   await captureScene(page, 'settings-region');
 
   await pressButtons(page, 'Guardar');
-  await page.getByText('Región guardada').waitFor();
+  await page.getByText('Mis regiones').waitFor();
   await closeSheet(page);
   await pressButtons(page, /^Moneda/);
+  await page.getByRole('searchbox').waitFor();
   await captureScene(page, 'settings-currency');
 
   await closeSheet(page);

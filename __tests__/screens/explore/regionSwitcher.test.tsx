@@ -103,5 +103,5 @@ test('the editor replaces the region list instead of opening above it', async ()
   await pressButton('Editar Madrid');
 
   await screen.findByText('Elegir en el mapa');
-  expect(screen.queryByText('Mis regiones')).toBeNull();
+  expect(screen.queryByText('Todas mis regiones')).toBeNull();
 });

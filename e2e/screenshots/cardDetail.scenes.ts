@@ -1,31 +1,10 @@
-import type {Page} from '@playwright/test';
-import {API_BASE_URL} from '../support/addresses';
 import {captureScene} from '../support/captureScene';
 import {addCard, createFolder, publishCard} from '../support/cards';
 import {getCardTile, openFolder, searchCatalog} from '../support/collection';
 import {setConnected} from '../support/device';
+import {interceptCardData, LONG_CARD_NAME} from '../support/longCard';
 import {expect, test} from '../support/test';
 import {createUser} from '../support/users';
-
-const LONG_NAME = 'Charizard de la Gran Exposición Internacional '
-  .repeat(4)
-  .slice(0, 140);
-
-/** Gives Charizard a 140-character name and a six-figure price in every response. */
-function interceptCardData(page: Page) {
-  return page.route(
-    url =>
-      url.origin === API_BASE_URL &&
-      /^\/(collection|catalog)/.test(url.pathname),
-    async route => {
-      const response = await route.fetch();
-      const body = (await response.text())
-        .replace(/"name":"Charizard"/g, `"name":"${LONG_NAME}"`)
-        .replace(/"priceUsd":"[\d.]+"/g, '"priceUsd":"125000.00"');
-      await route.fulfill({response, body});
-    },
-  );
-}
 
 test('listed card with other copies and printings', async ({openApp}) => {
   const user = await createUser();
@@ -64,9 +43,17 @@ test('long name in pesos', async ({openApp}) => {
   await addCard(user, {finish: 'foil', quantity: 40});
   const page = await openApp(user, {beforeLoad: interceptCardData});
   await openFolder(page, 'Sin carpeta');
-  await getCardTile(page, LONG_NAME).click();
+  await getCardTile(page, LONG_CARD_NAME).click();
   await page.getByText('Valor total').scrollIntoViewIfNeeded();
   await captureScene(page, 'detail-long');
+
+  await page.getByRole('button', {name: 'Editar'}).click();
+  await page.getByLabel('Mi precio').fill('1,2,3');
+  await page.getByRole('button', {name: 'Guardar'}).click();
+  await captureScene(page, 'edit-invalid-long');
+
+  await page.getByRole('button', {name: 'Eliminar carta'}).click();
+  await captureScene(page, 'edit-delete-long');
 
   await page.reload();
   await searchCatalog(page, 'char');
@@ -87,6 +74,10 @@ test('quick add offline', async ({openApp}) => {
   await setConnected(page, false);
   await quickAddButton.click();
   await captureScene(page, 'detail-quick-add-offline');
+
+  await page.getByRole('button', {name: 'Magic', exact: true}).click();
+  await expect(page.getByText(/^Sin conexión solo buscamos/)).toBeVisible();
+  await captureScene(page, 'catalog-offline-empty');
 });
 
 test('folder organizer', async ({openApp}) => {

@@ -110,10 +110,15 @@ test('catalog search and add card', async ({openApp}) => {
   await captureScene(page, 'catalog-add-card');
 });
 
-test('failed catalog search', async ({openApp}) => {
+test('failed and pending catalog search', async ({openApp}) => {
   const page = await openApp(await createUser());
   await failRoute(page, 'GET /catalog/search');
   await searchCatalog(page, 'char');
   await expect(page.getByRole('button', {name: 'Reintentar'})).toBeVisible();
   await captureScene(page, 'catalog-error');
+
+  await stallRoute(page, 'GET /catalog/search');
+  await page.getByRole('searchbox').fill('pika');
+  await expect(page.getByRole('button', {name: 'Reintentar'})).toBeHidden();
+  await captureScene(page, 'catalog-loading');
 });

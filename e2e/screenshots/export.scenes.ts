@@ -1,5 +1,5 @@
 import {captureScene} from '../support/captureScene';
-import {stallRoute} from '../support/interception';
+import {failRoute, stallRoute} from '../support/interception';
 import {expect, test} from '../support/test';
 import {createUser} from '../support/users';
 
@@ -9,6 +9,11 @@ test('the data section of Settings', async ({openApp}) => {
   await page.getByRole('button', {name: 'Ajustes'}).click();
   await page.getByText('Cerrar sesión').scrollIntoViewIfNeeded();
   await captureScene(page, 'export-settings');
+
+  await failRoute(page, 'GET /me/export');
+  await page.getByRole('button', {name: /^Exportar todos/}).click();
+  await expect(page.getByText(/^Algo falló de nuestro lado/)).toBeVisible();
+  await captureScene(page, 'export-error');
 
   await stallRoute(page, 'GET /me/export');
   await page.getByRole('button', {name: /^Exportar todos/}).click();

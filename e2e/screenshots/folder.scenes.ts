@@ -1,7 +1,8 @@
 import {captureScene} from '../support/captureScene';
-import {addCard, publishCard} from '../support/cards';
+import {addCard, createFolder, publishCard} from '../support/cards';
 import {openFolder} from '../support/collection';
 import {chooseView, selectAllCards} from '../support/folder';
+import {interceptCardData} from '../support/longCard';
 import {expect, test} from '../support/test';
 import {createUser, signIn} from '../support/users';
 
@@ -15,6 +16,29 @@ test('folder views', async ({openApp}) => {
   await page.getByRole('button', {name: 'Página siguiente'}).click();
   await expect(page.getByText(/^Página 2 de/)).toBeVisible();
   await captureScene(page, 'folder-binder');
+});
+
+test('long names in pesos', async ({openApp}) => {
+  const user = await createUser({currency: 'COP'});
+  const folder = await createFolder(
+    user,
+    'Repetidas para cambiar en la tienda nº 1',
+  );
+  await addCard(user, {folderId: folder.id, finish: 'foil', quantity: 999});
+  await addCard(user, {folderId: folder.id, query: 'Pikachu'});
+  const page = await openApp(user, {beforeLoad: interceptCardData});
+  await expect(page.getByText(folder.name)).toBeVisible();
+  await captureScene(page, 'folder-row-long');
+
+  await openFolder(page, folder.name);
+  await captureScene(page, 'folder-grid-long');
+
+  await chooseView(page, 'Lista');
+  await selectAllCards(page);
+  await captureScene(page, 'folder-list-long');
+
+  await page.getByRole('button', {name: 'Eliminar'}).click();
+  await captureScene(page, 'folder-delete');
 });
 
 test('folder filters and selection', async ({openApp}) => {

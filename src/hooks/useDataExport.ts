@@ -1,3 +1,4 @@
+import {formatISO} from 'date-fns/formatISO';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {buildCollectionCsv} from '../services/collection/csv';
@@ -15,10 +16,7 @@ const JSON_INDENT_WIDTH = 2;
 
 /** The device's calendar date as `YYYY-MM-DD`. */
 function getLocalDate(): string {
-  const now = new Date();
-  return [now.getFullYear(), now.getMonth() + 1, now.getDate()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('-');
+  return formatISO(new Date(), {representation: 'date'});
 }
 
 /** Each function opens the share sheet or shows why it cannot, and never rejects. */

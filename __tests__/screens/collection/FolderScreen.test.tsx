@@ -125,6 +125,15 @@ test('filters that match nothing can be cleared', async () => {
   expect(await screen.findByLabelText(/^Pikachu/)).toBeOnTheScreen();
 });
 
+test('the menu of All cards opens the import', async () => {
+  const {navigationRequests} = await renderFolder('all');
+  await pressButton('Más opciones');
+
+  await pressButton('Importar mi colección');
+
+  expect(navigationRequests).toEqual([{name: 'Import'}]);
+});
+
 describe.each(['grid', 'list', 'binder'])(
   'the %s view of 10,000 cards',
   folderView => {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {CardInteraction} from '../../hooks/useCardSelection';
 import type {FolderBrowsing} from '../../hooks/useFolderBrowsing';
 import {
@@ -6,6 +7,7 @@ import {
   EMPTY_FILTERS,
 } from '../../services/collection/filters';
 import EmptyState from '../shared/EmptyState';
+import ScreenScroll from '../shared/ScreenScroll';
 import Binder from './Binder';
 import CardList from './CardList';
 
@@ -20,22 +22,32 @@ function FolderCards({browsing, interaction}: FolderCardsProps) {
   const {t} = useTranslation('collection');
 
   if (visibleItems.length === 0) {
-    return countActiveFilters(filters) > 0 ? (
-      <EmptyState
-        icon="filter-remove-outline"
-        title={t('filter.noMatchTitle')}
-        message={t('filter.noMatchMessage')}
-        action={{
-          label: t('filter.clear'),
-          onPress: () => browsing.setFilters(EMPTY_FILTERS),
-        }}
-      />
-    ) : (
-      <EmptyState
-        icon="magnify-close"
-        title={t('search.noMatchTitle', {query: query.trim()})}
-        message={t('search.noMatchMessage')}
-      />
+    const searchText = query.trim();
+    // Scrolls, since the keyboard leaves little room while the user searches.
+    return (
+      <ScreenScroll contentContainerStyle={styles.empty}>
+        {countActiveFilters(filters) > 0 ? (
+          <EmptyState
+            icon="filter-remove-outline"
+            title={
+              searchText
+                ? t('filter.noSearchMatchTitle', {query: searchText})
+                : t('filter.noMatchTitle')
+            }
+            message={t('filter.noMatchMessage')}
+            action={{
+              label: t('filter.clear'),
+              onPress: () => browsing.setFilters(EMPTY_FILTERS),
+            }}
+          />
+        ) : (
+          <EmptyState
+            icon="magnify-close"
+            title={t('search.noMatchTitle', {query: searchText})}
+            message={t('search.noMatchMessage')}
+          />
+        )}
+      </ScreenScroll>
     );
   }
   return view === 'binder' ? (
@@ -50,5 +62,7 @@ function FolderCards({browsing, interaction}: FolderCardsProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({empty: {flexGrow: 1, padding: 0}});
 
 export default FolderCards;

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -34,6 +35,7 @@ function FolderHeader({
   const {selectedItems, setSelection} = selection;
   const {selectedIds} = selection.interaction;
   const {t} = useTranslation(['collection', 'common']);
+  const navigation = useNavigation();
   const formatters = useFormatters();
   const styles = useThemedStyles(createStyles);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -75,8 +77,17 @@ function FolderHeader({
     icon: 'checkbox-multiple-marked-circle-outline',
     onPress: () => setSelection([]),
   };
-  const actions =
-    visibleItems.length > 0 ? [selectAction, addAction] : [addAction];
+  const importAction: MenuAction = {
+    label: t('empty.import'),
+    icon: 'tray-arrow-down',
+    onPress: () => navigation.navigate('Import'),
+  };
+  const actions = [
+    ...(visibleItems.length > 0 ? [selectAction] : []),
+    addAction,
+    // An import takes its folders from the file, so a named folder does not offer it.
+    ...(folder ? [] : [importAction]),
+  ];
 
   return (
     <ScreenHeader

@@ -27,11 +27,12 @@ function StatusTotals({summary, statuses}: StatusTotalsProps) {
   const {t} = useTranslation('importing');
   const navigation = useNavigation();
   const {formatNumber} = useFormatters();
+  const isPreview = summary.state === 'preview';
   // An unresolved row with an invalid quantity may count as 0 copies, so a preview always links to them.
   const visibleStatuses = statuses.filter(
     status =>
       getStatusQuantity(summary, status) > 0 ||
-      (status === 'unresolved' && summary.state === 'preview'),
+      (status === 'unresolved' && isPreview),
   );
 
   if (visibleStatuses.length === 0) {
@@ -51,7 +52,11 @@ function StatusTotals({summary, statuses}: StatusTotalsProps) {
             />
           }
           title={t(`statuses.${status}`)}
-          subtitle={t(`statusHints.${status}`)}
+          subtitle={t(
+            status === 'unresolved' && !isPreview
+              ? 'statusHints.notImported'
+              : `statusHints.${status}`,
+          )}
           value={formatNumber(getStatusQuantity(summary, status))}
           hasDivider={index < visibleStatuses.length - 1}
           onPress={() =>

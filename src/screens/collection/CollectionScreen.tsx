@@ -8,6 +8,7 @@ import FolderOrganizerRow from '../../components/collection/FolderOrganizerRow';
 import FolderRow from '../../components/collection/FolderRow';
 import FolderSectionHeader from '../../components/collection/FolderSectionHeader';
 import SyncBanner from '../../components/collection/SyncBanner';
+import AppText from '../../components/shared/AppText';
 import Button from '../../components/shared/Button';
 import EmptyState from '../../components/shared/EmptyState';
 import FloatingButton from '../../components/shared/FloatingButton';
@@ -22,20 +23,25 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {ALL_CARDS_KEY, UNFILED_KEY} from '../../services/collection/browsing';
-import {selectFolders, selectItems} from '../../store/collection/selectors';
+import {
+  selectCollectionStatus,
+  selectFolders,
+  selectItems,
+} from '../../store/collection/selectors';
 import type {Theme} from '../../theme/theme';
 
 /** The rows that fit below the hero on a tall phone. Each further one delays the start. */
 const INITIAL_ROW_COUNT = 6;
 
 function CollectionScreen() {
-  const {t} = useTranslation(['collection', 'stats', 'watchlist']);
+  const {t} = useTranslation(['collection', 'folders', 'stats', 'watchlist']);
   const navigation = useNavigation();
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const user = useCurrentUser();
   const refreshProps = useCollectionRefresh();
   const folderIds = useAppSelector(selectFolders).map(({id}) => id);
+  const status = useAppSelector(selectCollectionStatus);
   const hasCards = useAppSelector(state => selectItems(state).length > 0);
   const [isOrganizing, setIsOrganizing] = useState(false);
   if (isOrganizing && folderIds.length === 0) {
@@ -124,6 +130,14 @@ function CollectionScreen() {
         // Otherwise the list takes the first tap in a row's rename sheet.
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={listHeader}
+        ListHeaderComponentStyle={status === 'error' ? styles.fill : undefined}
+        ListEmptyComponent={
+          status === 'ready' ? (
+            <AppText variant="secondary" color="secondary" style={styles.hint}>
+              {t('folders:hint')}
+            </AppText>
+          ) : null
+        }
         refreshControl={
           <RefreshControl {...refreshProps} tintColor={colors.onHero} />
         }
@@ -134,7 +148,7 @@ function CollectionScreen() {
   );
 }
 
-const createStyles = ({colors, sizes}: Theme) =>
+const createStyles = ({colors, sizes, spacing}: Theme) =>
   StyleSheet.create({
     // Shows behind the header, and above the hero while the list is pulled down.
     backdrop: {
@@ -148,6 +162,8 @@ const createStyles = ({colors, sizes}: Theme) =>
       alignItems: 'flex-end',
       justifyContent: 'center',
     },
+    fill: {flexGrow: 1},
+    hint: {paddingHorizontal: spacing.lg},
     list: {
       flexGrow: 1,
       paddingBottom: sizes.floatingClearance,

@@ -1,8 +1,8 @@
 import {captureScene} from '../support/captureScene';
 import {addCard, createFolder, publishCard} from '../support/cards';
-import {openFolder} from '../support/collection';
+import {getCardTile, openFolder} from '../support/collection';
 import {chooseView, selectAllCards} from '../support/folder';
-import {interceptCardData} from '../support/longCard';
+import {interceptCardData, LONG_CARD_NAME} from '../support/longCard';
 import {expect, test} from '../support/test';
 import {createUser, signIn} from '../support/users';
 
@@ -31,6 +31,7 @@ test('long names in pesos', async ({openApp}) => {
   await captureScene(page, 'folder-row-long');
 
   await openFolder(page, folder.name);
+  await expect(getCardTile(page, LONG_CARD_NAME)).toBeVisible();
   await captureScene(page, 'folder-grid-long');
 
   await chooseView(page, 'Lista');

@@ -120,3 +120,17 @@ test('an undo reports the copies that it kept', async () => {
 
   expect(await screen.findByText(/Conservamos 2 cartas/)).toBeOnTheScreen();
 });
+
+test('the folder limit notice opens Go Pro', async () => {
+  const {navigationRequests} = await renderPreview({
+    folders: [
+      {sourceName: 'Caja', name: 'Caja', quantity: 7, destination: 'unfiled'},
+    ],
+  });
+
+  await pressButton('Ver Pro');
+
+  expect(navigationRequests).toEqual([
+    {name: 'GoPro', params: {limit: 'folders'}},
+  ]);
+});

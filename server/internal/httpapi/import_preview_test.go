@@ -232,3 +232,12 @@ func TestPreviewDecodesTheFileName(t *testing.T) {
 		assert.Equal(t, expected, apitest.DecodeBody[api.Import](response).FileName)
 	}
 }
+
+func TestPreviewCountsARowWithAnInvalidQuantityAsOneUnresolvedCopy(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+
+	actual := user.PreviewImport(buildImportFile(",pokemon,Charizard,,,,many,NM,normal,es,,,"))
+
+	assert.Equal(t, 1, actual.UnresolvedQuantity)
+}

@@ -39,7 +39,7 @@ func (s *Service) CorrectRow(ctx context.Context, userID, importID uuid.UUID, ro
 	})
 }
 
-// matchRow gives a row with an invalid quantity one copy. Its other invalid cells are already empty.
+// matchRow clears the cause of row, whose invalid cells are already empty.
 func (s *Service) matchRow(tx *database.Tx, row *Row, catalogCardID string) error {
 	cards, err := s.catalog.GetCardsInTransaction(tx, []string{catalogCardID})
 	if err != nil {
@@ -51,6 +51,5 @@ func (s *Service) matchRow(tx *database.Tx, row *Row, catalogCardID string) erro
 	}
 	row.Status, row.Cause = StatusMatched, ""
 	row.CatalogCardID, row.GameID = card.ID, card.GameID
-	row.Quantity = max(row.Quantity, 1)
 	return nil
 }

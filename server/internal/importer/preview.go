@@ -90,11 +90,12 @@ func (s *Service) insertPreview(tx *database.Tx, user *account.User, record *Imp
 	return tx.Save(record).Error
 }
 
-// buildRow reports the parser's cause before the resolver's.
+// buildRow reports the parser's cause before the resolver's. A row without a readable quantity counts as
+// one copy, so that the totals show it.
 func buildRow(parsed parser.Row, result resolver.Result, defaultCurrency string) *Row {
 	cause := cmp.Or(parsed.Cause, result.Cause)
 	row := &Row{
-		Line: parsed.Line, Name: parsed.Name, GameID: result.GameID, Quantity: parsed.Quantity,
+		Line: parsed.Line, Name: parsed.Name, GameID: result.GameID, Quantity: max(parsed.Quantity, 1),
 		Printing: strings.TrimSpace(cmp.Or(parsed.SetCode, parsed.SetName) + " " + parsed.Number),
 		Status:   getRowStatus(cause, result.IsConfirmed), Cause: string(cause), InvalidValue: parsed.InvalidValue,
 		Condition: parsed.Condition, Finish: parsed.Finish, Language: parsed.Language, FolderName: parsed.Folder,

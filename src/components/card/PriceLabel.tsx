@@ -56,7 +56,9 @@ function PriceLabel({
       <AppText
         variant={variant}
         color={isStale ? 'secondary' : color}
-        align={align}>
+        align={align}
+        adjustsFontSizeToFit
+        numberOfLines={1}>
         {formatMoney(money)}
       </AppText>
       {reference && (hasSource || isStale) && (

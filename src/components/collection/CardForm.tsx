@@ -1,6 +1,7 @@
 import {useFormik} from 'formik';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import * as v from 'valibot';
 import {useCardText} from '../../hooks/useCardText';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -78,7 +79,16 @@ function CardForm({
     },
   });
   const {dialogProps, allowLeaving} = useDiscardGuard(form.dirty);
-  const {values, errors, setValues} = form;
+  const {values, errors, setValues, submitCount} = form;
+
+  // The price is the last field, so its error can be below the visible area.
+  const scrollRef = useRef<ScrollView>(null);
+  const hasPriceError = errors.estPrice !== undefined;
+  useEffect(() => {
+    if (submitCount > 0 && hasPriceError) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [submitCount, hasPriceError]);
 
   // Stable, since Formik renders the form several times before a save.
   const changeValues = useCallback(
@@ -99,7 +109,7 @@ function CardForm({
 
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <CardPreview card={card} finish={values.finish} />
         {isReserved ? (
           <>

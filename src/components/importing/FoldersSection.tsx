@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useImportText} from '../../hooks/useImportText';
+import {useProAction} from '../../hooks/useProAction';
 import type {ImportFolder} from '../../services/generatedApi';
 import {joinDetails} from '../../utils/text';
 import Badge from '../shared/Badge';
@@ -20,11 +21,14 @@ const DESTINATION_TONES = {
 
 interface FoldersSectionProps {
   folders: ImportFolder[];
+  /** Called after the user buys Pro, which changes the destinations. */
+  onUpgraded: () => void;
 }
 
-function FoldersSection({folders}: FoldersSectionProps) {
+function FoldersSection({folders, onUpgraded}: FoldersSectionProps) {
   const {t} = useTranslation('importing');
   const {formatCardCount} = useImportText();
+  const {openGoPro} = useProAction(onUpgraded, 'folders');
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleFolders = isExpanded
     ? folders
@@ -39,7 +43,10 @@ function FoldersSection({folders}: FoldersSectionProps) {
   return (
     <ImportSection label={t('folders.title')}>
       {unfiledCount > 0 && (
-        <Banner message={t('folders.overLimit', {count: unfiledCount})} />
+        <Banner
+          message={t('folders.overLimit', {count: unfiledCount})}
+          action={{label: t('folders.openPro'), onPress: () => openGoPro()}}
+        />
       )}
       <Panel padding="none">
         {visibleFolders.map(

@@ -21,6 +21,7 @@ interface ImportReviewProps {
   defaults: Required<ImportDefaults>;
   onDefaultsChange: (defaults: Required<ImportDefaults>) => void;
   onCommit: () => void;
+  onUpgraded: () => void;
 }
 
 function ImportReview({
@@ -28,6 +29,7 @@ function ImportReview({
   defaults,
   onDefaultsChange,
   onCommit,
+  onUpgraded,
 }: ImportReviewProps) {
   const {t} = useTranslation('importing');
   const styles = useThemedStyles(createStyles);
@@ -72,7 +74,7 @@ function ImportReview({
           defaults={defaults}
           onChange={onDefaultsChange}
         />
-        <FoldersSection folders={summary.folders} />
+        <FoldersSection folders={summary.folders} onUpgraded={onUpgraded} />
       </ScreenScroll>
       <ActionBar>
         <Button

@@ -28,11 +28,8 @@ function StatusTotals({summary, statuses}: StatusTotalsProps) {
   const navigation = useNavigation();
   const {formatNumber} = useFormatters();
   const isPreview = summary.state === 'preview';
-  // An unresolved row with an invalid quantity may count as 0 copies, so a preview always links to them.
   const visibleStatuses = statuses.filter(
-    status =>
-      getStatusQuantity(summary, status) > 0 ||
-      (status === 'unresolved' && isPreview),
+    status => getStatusQuantity(summary, status) > 0,
   );
 
   if (visibleStatuses.length === 0) {
@@ -43,14 +40,7 @@ function StatusTotals({summary, statuses}: StatusTotalsProps) {
       {visibleStatuses.map((status, index) => (
         <ListRow
           key={status}
-          leading={
-            <IconTile
-              {...STATUS_TILES[status]}
-              {...(getStatusQuantity(summary, status) === 0 && {
-                tone: 'neutral',
-              })}
-            />
-          }
+          leading={<IconTile {...STATUS_TILES[status]} />}
           title={t(`statuses.${status}`)}
           subtitle={t(
             status === 'unresolved' && !isPreview

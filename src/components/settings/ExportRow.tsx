@@ -23,7 +23,7 @@ function ExportRow({onExport, subtitle, ...rowProps}: ExportRowProps) {
       subtitle={isPending ? t('data.preparing') : subtitle}
       trailing={
         isPending ? (
-          <ActivityIndicator color={colors.accent} />
+          <ActivityIndicator aria-hidden color={colors.accent} />
         ) : (
           <Icon name="export-variant" size="md" color="secondary" />
         )

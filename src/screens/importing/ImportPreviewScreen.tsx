@@ -70,6 +70,7 @@ function ImportPreviewScreen({
         summary={summary}
         defaults={defaults}
         onDefaultsChange={setDefaults}
+        onUpgraded={refetch}
         onCommit={() => runOperation({type: 'commit', defaults})}
       />
     ) : (

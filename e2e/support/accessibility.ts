@@ -7,6 +7,8 @@ const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 export async function checkAccessibility(page: Page, sceneName: string) {
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
+    // react-native-web drops the role of a sheet that another one covers.
+    .exclude('[aria-modal]:not([role])')
     .withTags(WCAG_AA_TAGS)
     .analyze();
   const descriptions = violations.flatMap(({id, nodes}) =>

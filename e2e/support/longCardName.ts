@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {API_BASE_URL} from './addresses';
 
-export const LONG_CARD_NAME = 'Charizard de la Gran Exposición Internacional '
+const LONG_CARD_NAME = 'Charizard de la Gran Exposición Internacional '
   .repeat(4)
   .slice(0, 140);
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', {name});
@@ -7,5 +7,8 @@ export function findButton(name: string | RegExp) {
 /** Waits until the button exists and is enabled. */
 export async function pressButton(name: string | RegExp) {
   await waitFor(() => expect(screen.getByRole('button', {name})).toBeEnabled());
-  fireEvent.press(screen.getByRole('button', {name}));
+  // An action that settles without a request updates the button in a microtask.
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', {name}));
+  });
 }

@@ -1,6 +1,7 @@
 import {
   createNavigationContainerRef,
   NavigationContainer,
+  type InitialState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render, waitFor} from '@testing-library/react-native';
@@ -69,12 +70,12 @@ export async function renderApp(options: RenderOptions) {
 }
 
 /**
- * Renders `Screen` above an empty route named `Previous`, once the user has
- * loaded. Navigation to any other route is recorded in `navigationRequests`.
+ * Renders `navigator` with `routes` as its initial state, once the user has
+ * loaded. Navigation to an unknown route is recorded in `navigationRequests`.
  */
-export async function renderScreen(
-  Screen: ComponentType<never>,
-  {params, ...options}: RenderOptions & {params?: object},
+export async function renderNavigator(
+  navigator: ReactElement,
+  {routes, ...options}: RenderOptions & Pick<InitialState, 'routes'>,
 ) {
   const {services, platformServices} = await prepareServices(options);
   const store = createStore(platformServices);
@@ -86,19 +87,14 @@ export async function renderScreen(
       <StartupGate>
         <NavigationContainer
           ref={navigationRef}
-          initialState={{
-            routes: [{name: 'Previous'}, {name: 'Subject', params}],
-          }}
+          initialState={{routes}}
           onUnhandledAction={({payload}) =>
             navigationRequests.push({
               name: payload?.name,
               params: payload?.params,
             })
           }>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
-            <Stack.Screen name="Previous" component={EmptyScreen} />
-            <Stack.Screen name="Subject" component={Screen} />
-          </Stack.Navigator>
+          {navigator}
         </NavigationContainer>
       </StartupGate>
       <ToastHost />
@@ -106,12 +102,25 @@ export async function renderScreen(
   );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 
+  return {...view, services, store, navigationRef, navigationRequests};
+}
+
+/** Renders `Screen` above an empty route named `Previous`. */
+export async function renderScreen(
+  Screen: ComponentType<never>,
+  {params, ...options}: RenderOptions & {params?: object},
+) {
+  const view = await renderNavigator(
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Previous" component={EmptyScreen} />
+      <Stack.Screen name="Subject" component={Screen} />
+    </Stack.Navigator>,
+    {routes: [{name: 'Previous'}, {name: 'Subject', params}], ...options},
+  );
+
   return {
     ...view,
-    services,
-    store,
-    navigationRequests,
-    hasGoneBack: () => navigationRef.getCurrentRoute().name === 'Previous',
+    hasGoneBack: () => view.navigationRef.getCurrentRoute().name === 'Previous',
   };
 }
 

@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import {cleanupAsync, configure} from '@testing-library/react-native';
+import {getStringsOutsideText} from './stringsOutsideText';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,7 +13,11 @@ configure({asyncUtilTimeout: 15_000});
 
 // Start-up requests can outlast a test. The library's own clean-up yields to the
 // event loop before it unmounts, so their responses would render outside `act`.
-afterEach(cleanupAsync);
+afterEach(async () => {
+  const stringsOutsideText = getStringsOutsideText();
+  await cleanupAsync();
+  expect(stringsOutsideText).toEqual([]);
+});
 
 // A store outlives its test through cache-expiry and retry timers, which would
 // fire during later tests and keep Jest from exiting.

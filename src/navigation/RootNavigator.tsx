@@ -11,20 +11,9 @@ import {useProExpiry} from '../hooks/useProExpiry';
 import {useTheme} from '../hooks/useTheme';
 import {proRequired} from '../store/pro/proRequired';
 import {selectSessionStatus} from '../store/session/sessionSlice';
-import {
-  renderAccountScreens,
-  renderOnboardingScreens,
-  renderSignInScreens,
-} from './accountScreens';
-import {renderMarketScreens} from './marketScreens';
-import {renderCollectionScreens} from './collectionScreens';
 import {createNavigationTheme} from './navigationTheme';
-import {renderOfferScreens} from './offerScreens';
-import {RootStack} from './RootStack';
+import RootStackNavigator from './RootStackNavigator';
 import type {RootStackParamList} from './routes';
-import TabNavigator from './TabNavigator';
-import {renderTradeScreens} from './tradeScreens';
-import {renderWatchlistScreens} from './watchlistScreens';
 
 function RootNavigator() {
   const dispatch = useAppDispatch();
@@ -51,21 +40,7 @@ function RootNavigator() {
       ref={navigationRef}
       theme={navigationTheme}
       onReady={() => setIsReady(true)}>
-      <RootStack.Navigator screenOptions={{headerShown: false}}>
-        {status === 'signedOut' && renderSignInScreens()}
-        {status === 'onboarding' && renderOnboardingScreens()}
-        {status === 'signedIn' && (
-          <>
-            <RootStack.Screen name="Tabs" component={TabNavigator} />
-            {renderMarketScreens()}
-            {renderCollectionScreens()}
-            {renderOfferScreens()}
-            {renderTradeScreens()}
-            {renderWatchlistScreens()}
-            {renderAccountScreens()}
-          </>
-        )}
-      </RootStack.Navigator>
+      <RootStackNavigator />
       {isReady && status === 'signedIn' && (
         <NotificationHost navigationRef={navigationRef} />
       )}

@@ -3,6 +3,7 @@ import {addCard, publishCard} from '../support/cards';
 import {setConnected} from '../support/device';
 import {failRoute, fulfillEmptyPage, stallRoute} from '../support/interception';
 import {interceptCardName} from '../support/longCardName';
+import {LONG_DISPLAY_NAME} from '../support/longListing';
 import {
   confirmZonePosition,
   getButton,
@@ -157,7 +158,7 @@ test('proposing again without an unavailable card', async ({openApp}) => {
 test('a seller proposes again, with long texts', async ({openApp}) => {
   const [owner, proposer] = await Promise.all([
     createUser({currency: 'COP'}),
-    createUser({displayName: 'María Fernanda Rodríguez'}),
+    createUser({displayName: LONG_DISPLAY_NAME}),
   ]);
   const listing = await publishCard(owner, await addCard(owner), {
     askPrice: {amount: '12500000', currency: 'COP'},

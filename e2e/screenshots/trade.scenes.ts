@@ -1,8 +1,10 @@
+import {captureRequestStates} from '../support/captureRequestStates';
 import {captureScene} from '../support/captureScene';
 import {addCard, publishCard} from '../support/cards';
 import {setConnected, setLocation} from '../support/device';
 import {failRoute, stallRoute} from '../support/interception';
 import {interceptCardName} from '../support/longCardName';
+import {LONG_DISPLAY_NAME} from '../support/longListing';
 import {test} from '../support/test';
 import {
   allowLocation,
@@ -119,7 +121,7 @@ test('awaiting an answer, in English and in pesos', async ({openApp}) => {
   const {owner, proposer} = await seedNegotiation({
     currency: 'COP',
     amount: '1250000',
-    ownerName: 'María Fernanda Rodríguez',
+    ownerName: LONG_DISPLAY_NAME,
   });
   const page = await openApp(proposer, {
     locale: {languageCode: 'en', countryCode: 'CO'},
@@ -183,38 +185,32 @@ test('an empty inbox', async ({openApp}) => {
   await captureScene(page, 'inbox-empty');
 });
 
-test('the inbox while loading and after a failure', async ({openApp}) => {
+test('the request states of the inbox', async ({openApp}) => {
   const page = await openApp(await createUser());
   await openTradesTab(page);
-  await failRoute(page, 'GET /notifications');
-  await clickButton(page, 'Notificaciones');
-  await page.getByRole('button', {name: 'Reintentar'}).waitFor();
-  await captureScene(page, 'inbox-error');
-
-  await stallRoute(page, 'GET /notifications');
-  await clickButton(page, 'Reintentar');
-  await captureScene(page, 'inbox-loading');
+  await captureRequestStates(page, {
+    name: 'inbox',
+    route: 'GET /notifications',
+    openScreen: () => clickButton(page, 'Notificaciones'),
+  });
 });
 
-test('the room while loading and after a failure', async ({openApp}) => {
+test('the request states of the room', async ({openApp}) => {
   const {owner} = await seedNegotiation();
   const page = await openApp(owner);
   await openTradesTab(page);
-  await failRoute(page, 'GET /trades/:id');
-  await clickButton(page, /^Marta ·/);
-  await page.getByRole('button', {name: 'Reintentar'}).waitFor();
-  await captureScene(page, 'room-error');
-
-  await stallRoute(page, 'GET /trades/:id');
-  await clickButton(page, 'Reintentar');
-  await captureScene(page, 'room-loading');
+  await captureRequestStates(page, {
+    name: 'room-request',
+    route: 'GET /trades/:id',
+    openScreen: () => clickButton(page, /^Marta ·/),
+  });
 });
 
 test('a handover with long texts and a full collection', async ({openApp}) => {
   const {owner, proposer, trade} = await seedNegotiation({
     currency: 'COP',
     amount: '12500000',
-    ownerName: 'María Fernanda Rodríguez',
+    ownerName: LONG_DISPLAY_NAME,
   });
   await acceptTrade(owner, trade);
   await checkIn(owner, trade);

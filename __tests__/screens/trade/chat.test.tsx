@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {FlatList} from 'react-native';
+import {AccessibilityInfo, FlatList} from 'react-native';
 import {
   USER_ID,
   buildMessage,
@@ -296,4 +296,17 @@ test('visible messages are marked as read', async () => {
       sequence: 2,
     }),
   );
+});
+
+test('a screen reader announces an arriving message and no history', async () => {
+  const announce = jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mockClear();
+  const {addMessage} = serveChannel(['a']);
+  await renderTradeRoom(api, trade);
+  await waitForTexts(['a']);
+
+  api.socket.emit('message:new', addMessage({text: 'b'}));
+
+  await waitFor(() => expect(announce.mock.calls).toEqual([['Diego: b']]));
 });

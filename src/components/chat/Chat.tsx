@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useChatBlock} from '../../hooks/useChatBlock';
 import {useChatChannel} from '../../hooks/useChatChannel';
+import {useMessageAnnouncement} from '../../hooks/useMessageAnnouncement';
 import {useReadMarker} from '../../hooks/useReadMarker';
 import type {Message, Trade} from '../../services/generatedApi';
 import type {QuickReply} from '../../utils/quickReplies';
@@ -26,6 +27,7 @@ function Chat({trade, quickReplies}: ChatProps) {
   const block = useChatBlock(trade);
   const [menuMessage, setMenuMessage] = useState<Message | null>(null);
   useReadMarker(channel);
+  useMessageAnnouncement(channel?.messages.at(-1), partner);
 
   return (
     <>

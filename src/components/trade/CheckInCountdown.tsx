@@ -26,9 +26,9 @@ function CheckInCountdown({partner, minutesLeft}: CheckInCountdownProps) {
     count > 0 ? 'checkIn.partnerDone' : 'checkIn.partnerLapsed';
 
   return (
-    <View aria-live="polite" style={styles.countdown}>
+    <View style={styles.countdown}>
       <Avatar user={partner} size="xs" />
-      <AppText variant="secondary" style={styles.text}>
+      <AppText aria-live="polite" variant="secondary" style={styles.text}>
         {t(minutesLeft.own ? 'checkIn.ownDone' : partnerKey, {name})}
       </AppText>
       {count > 0 && (

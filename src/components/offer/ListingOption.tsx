@@ -6,11 +6,10 @@ import type {Listing} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import {buildListedItem} from '../../utils/offerDraft';
 import {joinDetails} from '../../utils/text';
-import CardLine from '../card/CardLine';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
+import OfferItemLine from './OfferItemLine';
 import QuantityRow from './QuantityRow';
-import ItemValueLabel from './ItemValueLabel';
 
 interface ListingOptionProps {
   listing: Listing;
@@ -38,18 +37,14 @@ function ListingOption({listing, quantity, onChange}: ListingOptionProps) {
         role="checkbox"
         aria-checked={isSelected}
         onPress={() => onChange(isSelected ? 0 : 1)}>
-        <CardLine
-          card={card}
-          finish={listing.finish}
+        <OfferItemLine
+          item={buildListedItem(listing)}
           subtitle={subtitle}
           trailing={
-            <>
-              <ItemValueLabel item={buildListedItem(listing)} />
-              <Icon
-                name={isSelected ? 'check-circle' : 'circle-outline'}
-                color={isSelected ? 'accent' : 'secondary'}
-              />
-            </>
+            <Icon
+              name={isSelected ? 'check-circle' : 'circle-outline'}
+              color={isSelected ? 'accent' : 'secondary'}
+            />
           }
         />
       </Touchable>

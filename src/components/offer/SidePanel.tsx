@@ -5,13 +5,12 @@ import {useCardText} from '../../hooks/useCardText';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
 import type {DraftItem} from '../../utils/offerDraft';
-import CardLine from '../card/CardLine';
 import AppText from '../shared/AppText';
 import Icon from '../shared/Icon';
 import Panel from '../shared/Panel';
 import SectionLabel from '../shared/SectionLabel';
 import Touchable from '../shared/Touchable';
-import ItemValueLabel from './ItemValueLabel';
+import OfferItemLine from './OfferItemLine';
 
 interface SidePanelProps {
   label: string;
@@ -49,15 +48,11 @@ function SidePanel({
             key={item.ownedCardId}
             accessibilityHint={t('item.editHint')}
             onPress={() => onEdit(item.ownedCardId)}>
-            <CardLine
-              card={item.card}
-              finish={item.finish}
+            <OfferItemLine
+              item={item}
               subtitle={describeCopy(item)}
               trailing={
-                <>
-                  <ItemValueLabel item={item} />
-                  <Icon name="chevron-right" size="md" color="secondary" />
-                </>
+                <Icon name="chevron-right" size="md" color="secondary" />
               }
             />
             {item.quantity > getMaxQuantity(item) && (

@@ -4,6 +4,7 @@ import type {CheckIn} from '../../hooks/useCheckIn';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {useTradeText} from '../../hooks/useTradeText';
@@ -43,6 +44,7 @@ function CheckInSheet({
   const {haptics} = usePlatform();
   const getErrorMessage = useErrorMessage();
   const {describeSide} = useTradeText();
+  const isShortScreen = useIsShortScreen();
   const isOnline = useIsOnline();
   const [checkInTrade, {error, reset}] = useCheckInTradeMutation();
   const {given, received} = getOfferSides(trade, useCurrentUser().id);
@@ -96,11 +98,13 @@ function CheckInSheet({
         </>
       }>
       <View style={styles.header}>
-        <IconTile
-          size="large"
-          icon={isInZone ? 'map-marker-check' : 'map-marker-question'}
-          tone={isInZone ? 'success' : 'warning'}
-        />
+        {!isShortScreen && (
+          <IconTile
+            size="large"
+            icon={isInZone ? 'map-marker-check' : 'map-marker-question'}
+            tone={isInZone ? 'success' : 'warning'}
+          />
+        )}
         <AppText role="heading" variant="heading" align="center">
           {t(isInZone ? 'checkIn.insideTitle' : 'checkIn.outsideTitle')}
         </AppText>

@@ -8,10 +8,10 @@ import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
 import type {OfferSide} from '../../utils/tradeRules';
 import CardLine from '../card/CardLine';
+import OfferItemLine from '../offer/OfferItemLine';
 import AppText from '../shared/AppText';
 import IconTile from '../shared/IconTile';
 import SectionLabel from '../shared/SectionLabel';
-import ItemValueLabel from '../offer/ItemValueLabel';
 
 interface OfferSideListProps {
   label: string;
@@ -29,21 +29,25 @@ function OfferSideList({
   const {describeCopy, describePrinting} = useCardText();
   const {formatMoney} = useFormatters();
 
+  function renderItem(item: TradeItem) {
+    const {ownedCardId, card, finish} = item;
+    const subtitle = joinDetails([describeCopy(item), describePrinting(card)]);
+    return hasPrices ? (
+      <OfferItemLine key={ownedCardId} item={item} subtitle={subtitle} />
+    ) : (
+      <CardLine
+        key={ownedCardId}
+        card={card}
+        finish={finish}
+        subtitle={subtitle}
+      />
+    );
+  }
+
   return (
     <View style={styles.list}>
       <SectionLabel label={label} />
-      {items.map(item => (
-        <CardLine
-          key={item.ownedCardId}
-          card={item.card}
-          finish={item.finish}
-          subtitle={joinDetails([
-            describeCopy(item),
-            describePrinting(item.card),
-          ])}
-          trailing={hasPrices && <ItemValueLabel item={item} />}
-        />
-      ))}
+      {items.map(renderItem)}
       {cash && (
         <View style={styles.cash}>
           <IconTile icon="cash" tone="success" />

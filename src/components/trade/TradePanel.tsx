@@ -8,7 +8,7 @@ import {useTradeText} from '../../hooks/useTradeText';
 import type {Trade} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
-import {getCurrentStep} from '../../utils/tradeRules';
+import {getCurrentStep, isAwaitingMeetup} from '../../utils/tradeRules';
 import Icon from '../shared/Icon';
 import Touchable from '../shared/Touchable';
 import MeetupSummary from './MeetupSummary';
@@ -62,7 +62,7 @@ function TradePanel({
           <MeetupSummary
             offer={trade}
             serverTime={serverTime}
-            isCollapsed={isShortScreen}
+            isCollapsed={isShortScreen && !isAwaitingMeetup(trade.state)}
           />
           <Icon name="chevron-right" size="sm" color="secondary" />
         </OfferPreview>

@@ -9,7 +9,7 @@ import {useUserName} from '../../hooks/useUserName';
 import type {Trade} from '../../services/generatedApi';
 import type {Theme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
-import {isAwaitingMeetup} from '../../utils/tradeRules';
+import {isAwaitingMeetup, isTradeClosed} from '../../utils/tradeRules';
 import AppText from '../shared/AppText';
 import Badge from '../shared/Badge';
 import Panel from '../shared/Panel';
@@ -33,6 +33,7 @@ function TradeRow({trade, serverTime}: TradeRowProps) {
   const {describeMessage, describeOffer} = useTradeText();
   const {counterparty, lastMessage, unreadCount} = trade;
   const hasMeetup = isAwaitingMeetup(trade.state);
+  const isOpen = !isTradeClosed(trade.state);
   const hasUnread = unreadCount > 0;
   const lastMessageText =
     lastMessage && describeMessage(lastMessage, counterparty);
@@ -41,7 +42,7 @@ function TradeRow({trade, serverTime}: TradeRowProps) {
     getUserName(counterparty),
     t(`states.${trade.state}`),
     describeOffer(trade),
-    hasMeetup && formatDayAndTime(trade.meetAt, serverTime),
+    isOpen && formatDayAndTime(trade.meetAt, serverTime),
     hasUnread && t('list.unread', {count: unreadCount}),
     lastMessageText,
   ]);
@@ -51,7 +52,7 @@ function TradeRow({trade, serverTime}: TradeRowProps) {
       accessibilityLabel={accessibilityLabel}
       onPress={() => navigation.navigate('TradeRoom', {tradeId: trade.id})}
       style={styles.row}>
-      <View style={styles.header}>
+      <View style={styles.line}>
         <Avatar user={counterparty} size="sm" />
         <View style={styles.fill}>
           <UserName user={counterparty} />
@@ -63,38 +64,26 @@ function TradeRow({trade, serverTime}: TradeRowProps) {
         )}
       </View>
       <OfferPreview offer={trade}>
-        {hasMeetup ? (
+        {isOpen ? (
           <MeetupSummary offer={trade} serverTime={serverTime} />
-        ) : (
-          <View style={styles.fill}>
-            <AppText
-              variant={hasUnread ? 'metadataStrong' : 'metadata'}
-              color={hasUnread ? 'text' : 'secondary'}
-              align="right"
-              numberOfLines={2}>
-              {lastMessageText}
-            </AppText>
-            <AppText variant="metadata" color="secondary" align="right">
-              {formatTimeAgo(
-                lastMessage?.createdAt ?? trade.updatedAt,
-                serverTime,
-              )}
-            </AppText>
-          </View>
-        )}
-        {hasUnread && !hasMeetup && (
-          <Badge tone="solid" label={String(unreadCount)} />
-        )}
+        ) : undefined}
       </OfferPreview>
-      {hasUnread && hasMeetup && (
-        <View style={styles.header}>
+      {(hasUnread || !hasMeetup) && (
+        <View style={styles.line}>
           <AppText
-            variant="metadataStrong"
+            variant={hasUnread ? 'metadataStrong' : 'metadata'}
+            color={hasUnread ? 'text' : 'secondary'}
             numberOfLines={1}
             style={styles.fill}>
             {lastMessageText}
           </AppText>
-          <Badge tone="solid" label={String(unreadCount)} />
+          <AppText variant="metadata" color="secondary">
+            {formatTimeAgo(
+              lastMessage?.createdAt ?? trade.updatedAt,
+              serverTime,
+            )}
+          </AppText>
+          {hasUnread && <Badge tone="solid" label={String(unreadCount)} />}
         </View>
       )}
     </Panel>
@@ -104,7 +93,7 @@ function TradeRow({trade, serverTime}: TradeRowProps) {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     row: {gap: spacing.sm, marginTop: spacing.sm},
-    header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     fill: {flex: 1},
   });
 

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import texts from '../i18n/es/card.json';
 import type {CatalogCard, Condition, OwnedCard} from '../services/generatedApi';
 import {getCardName, getLanguageCode} from '../utils/cardAttributes';
 import {joinDetails} from '../utils/text';
@@ -7,6 +8,10 @@ import {joinDetails} from '../utils/text';
 type CopyAttributes = Pick<OwnedCard, 'condition' | 'finish' | 'language'> & {
   quantity?: number;
 };
+
+function isTranslatedRarity(key: string): key is keyof typeof texts.rarities {
+  return Object.keys(texts.rarities).includes(key);
+}
 
 export function useCardText() {
   const {t, i18n} = useTranslation('card');
@@ -29,6 +34,11 @@ export function useCardText() {
           getLanguageCode(language),
           quantity > 1 && `×${quantity}`,
         ]),
+      /** A game's own code or trade name, such as `SR` or `Starlight Rare`, stays as it is. */
+      describeRarity: ({rarity}: Pick<CatalogCard, 'rarity'>) => {
+        const key = rarity.toLowerCase().replace(/ /g, '_');
+        return isTranslatedRarity(key) ? t(`rarities.${key}`) : rarity;
+      },
       describeCondition: (condition: Condition) =>
         joinDetails([
           t(`conditions.${condition}`),

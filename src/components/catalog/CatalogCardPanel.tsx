@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCardText} from '../../hooks/useCardText';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {CatalogCard} from '../../services/generatedApi';
@@ -19,6 +20,7 @@ interface CatalogCardPanelProps {
 }
 
 function CatalogCardPanel({card, onPress, children}: CatalogCardPanelProps) {
+  const {describeRarity} = useCardText();
   const {t} = useTranslation('catalog');
   const styles = useThemedStyles(createStyles);
   const ownedCount = useAppSelector(
@@ -29,7 +31,11 @@ function CatalogCardPanel({card, onPress, children}: CatalogCardPanelProps) {
     <Panel style={styles.panel}>
       <PricedCardLine
         card={card}
-        subtitle={joinDetails([card.setName, card.number, card.rarity])}
+        subtitle={joinDetails([
+          card.setName,
+          card.number,
+          describeRarity(card),
+        ])}
         badge={
           ownedCount > 0 && (
             <Badge

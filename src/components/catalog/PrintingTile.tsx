@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useCardText} from '../../hooks/useCardText';
 import {usePricing} from '../../hooks/usePricing';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
@@ -19,6 +20,7 @@ interface PrintingTileProps {
 }
 
 function PrintingTile({card, onPress}: PrintingTileProps) {
+  const {describeRarity} = useCardText();
   const {t} = useTranslation('cardDetail');
   const {sizes} = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -36,7 +38,7 @@ function PrintingTile({card, onPress}: PrintingTileProps) {
         {card.setName}
       </AppText>
       <AppText variant="metadata" color="secondary" numberOfLines={1}>
-        {joinDetails([card.number, card.rarity])}
+        {joinDetails([card.number, describeRarity(card)])}
       </AppText>
       <PriceLabel {...price} />
     </Touchable>

@@ -31,7 +31,7 @@ function CardDetailScreen({route}: RootScreenProps<'CardDetail'>) {
   const {ownedCardId} = route.params;
   const {t} = useTranslation('collection');
   const styles = useThemedStyles(createStyles);
-  const {describePrinting, getCardName} = useCardText();
+  const {describePrinting, describeRarity, getCardName} = useCardText();
   const item = useAppSelector(state => selectItem(state, ownedCardId));
   const {currentData: listingPage} = useListMyListingsQuery(
     item ? {ownedCardId} : skipToken,
@@ -59,7 +59,7 @@ function CardDetailScreen({route}: RootScreenProps<'CardDetail'>) {
               {getCardName(card)}
             </AppText>
             <AppText variant="secondary" color="secondary">
-              {joinDetails([describePrinting(card), card.rarity])}
+              {joinDetails([describePrinting(card), describeRarity(card)])}
             </AppText>
           </View>
           <CardBadges

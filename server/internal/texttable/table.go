@@ -11,6 +11,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/samber/lo"
+	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
@@ -46,16 +48,33 @@ type Record struct {
 	endOffset   int
 }
 
-// DecodeText returns content as UTF-8 with LF line endings. Content that is not UTF-8 and has no byte
-// order mark is read as Windows-1252, which Excel writes in Spanish and English locales.
+// DecodeText returns content as UTF-8 with LF line endings. Content that is not mostly UTF-8 and has no
+// byte order mark is read as Windows-1252, which Excel writes in Spanish and English locales.
 func DecodeText(content []byte) (string, error) {
 	var err error
 	if !utf8.Valid(content) {
-		content, _, err = transform.Bytes(unicode.BOMOverride(charmap.Windows1252.NewDecoder()), content)
+		fallback := lo.Ternary[encoding.Encoding](isMostlyUTF8(content), unicode.UTF8, charmap.Windows1252)
+		content, _, err = transform.Bytes(unicode.BOMOverride(fallback.NewDecoder()), content)
 	}
 	text := strings.ToValidUTF8(strings.TrimPrefix(string(content), byteOrderMark), "\uFFFD")
 	// Excel's Macintosh CSV has bare CRs, which encoding/csv reads as text.
 	return strings.ReplaceAll(strings.ReplaceAll(text, "\r\n", "\n"), "\r", "\n"), err
+}
+
+// isMostlyUTF8 reports whether content has no more invalid bytes than valid multibyte sequences.
+// Reading such content as Windows-1252 would corrupt every accent because of a stray byte.
+func isMostlyUTF8(content []byte) bool {
+	invalidCount, multibyteCount := 0, 0
+	for len(content) > 0 {
+		codePoint, size := utf8.DecodeRune(content)
+		if size > 1 {
+			multibyteCount++
+		} else if codePoint == utf8.RuneError {
+			invalidCount++
+		}
+		content = content[size:]
+	}
+	return invalidCount <= multibyteCount
 }
 
 // FindTable returns the table whose delimiter and header row get the highest score, then have the

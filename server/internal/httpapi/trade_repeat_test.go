@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"trocarta/server/internal/api"
 	"trocarta/server/internal/apitest"
@@ -63,6 +64,42 @@ func TestRepeatedProposalCannotRaiseQuantityOfPrivateCard(t *testing.T) {
 	proposal.RequestedItems[0].Quantity = 2
 
 	fixture.Owner.Post("/trades", proposal).AssertError(http.StatusConflict, api.ErrorCodeInsufficientQuantity)
+}
+
+func TestRepeatedProposalDoesNotShowRegradedPrivateCard(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	trade := fixture.Owner.CancelTrade(fixture.CreateProposedTrade())
+	fixture.Proposer.SaveCard(api.OwnedCardChanges{ID: fixture.OfferedCardID, Condition: new(api.ConditionHP)})
+
+	fixture.Owner.Post("/trades", fixture.Owner.NewRepeatedProposal(trade)).AssertError(http.StatusConflict, api.ErrorCodeCardChanged)
+}
+
+func TestRepeatedProposalFollowsCurrentListingMode(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	trade := fixture.Owner.CancelTrade(fixture.CreateProposedTrade())
+	setListingMode(fixture.Owner, fixture.Listing, api.ListingModeSell)
+
+	fixture.Proposer.Post("/trades", fixture.Proposer.NewRepeatedProposal(trade)).AssertError(http.StatusBadRequest, api.ErrorCodeCashRequired)
+}
+
+func TestRepeatedProposalReachesFreeLimit(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	trade := fixture.Owner.CancelTrade(fixture.CreateProposedTrade())
+	fillTradeLimit(fixture.Owner)
+
+	fixture.Owner.Post("/trades", fixture.Owner.NewRepeatedProposal(trade)).AssertError(http.StatusPaymentRequired, api.ErrorCodeLimitReached)
+}
+
+func TestTradeWithSuspendedUserCannotBeRepeated(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewTradeFixture(t)
+	trade := fixture.Owner.CancelTrade(fixture.CreateProposedTrade())
+	require.NoError(t, fixture.Server.App.DB.Exec("UPDATE users SET suspended_at = now() WHERE id = ?", fixture.Proposer.ID).Error)
+
+	fixture.Owner.Post("/trades", fixture.Owner.NewRepeatedProposal(trade)).AssertError(http.StatusConflict, api.ErrorCodeListingUnavailable)
 }
 
 func TestOpenTradeCannotBeRepeated(t *testing.T) {

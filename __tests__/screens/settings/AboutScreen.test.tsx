@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import AboutScreen from '../../../src/screens/settings/AboutScreen';
 import {NETWORK_ERROR, setUpFakeApi} from '../../support/fakeApi';
@@ -6,6 +7,14 @@ import {findButton, pressButton} from '../trade/buttons';
 
 const api = setUpFakeApi();
 const about = {operatorName: 'Cartas SL', supportEmail: 'ayuda@example.com'};
+
+test('About shows the non-affiliation notice', async () => {
+  api.respond('GET /about', about);
+
+  await renderScreen(AboutScreen, {api});
+
+  expect(await screen.findByText(/no está afiliada/)).toBeOnTheScreen();
+});
 
 test("the support row writes to the server's address", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);

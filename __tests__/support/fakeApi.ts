@@ -98,6 +98,8 @@ export function setUpFakeApi() {
     routes = [];
     requests = [];
     server = createServer(handleRequest);
+    // After a slow render, the idle timeout could close a connection as a request reuses it.
+    server.keepAliveTimeout = 0;
     socket = attachFakeSocket(server);
     await once(server.listen(0, '127.0.0.1'), 'listening');
   });

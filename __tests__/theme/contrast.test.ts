@@ -11,6 +11,11 @@ const TEXT_PAIRS = [
     ],
   ),
   ...Object.values(tones).map(tone => [tone.foreground, tone.background]),
+  // A banner's action.
+  ...['neutral', 'accent', 'success', 'warning', 'error'].map(tone => [
+    'accent',
+    tones[tone].background,
+  ]),
   ['secondary', 'input'],
   ['onAccent', 'error'],
   ['onToast', 'toast'],

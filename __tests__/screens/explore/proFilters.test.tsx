@@ -90,10 +90,9 @@ test('a lapse clears the Pro filters', async () => {
   await expectLastQuery({finish: 'foil'});
   api.respond('GET /me', buildUser({isPro: false}));
 
-  await act(() =>
-    store.dispatch(
-      generatedApi.endpoints.getMe.initiate(undefined, {forceRefetch: true}),
-    ),
+  // Unlike a forced refetch, an invalidation is not dropped while a request is pending.
+  await act(async () =>
+    store.dispatch(generatedApi.util.invalidateTags(['Me'])),
   );
 
   await expectLastQuery({});

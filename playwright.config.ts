@@ -23,7 +23,7 @@ const sharedServerOptions = {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? '50%' : 1,
+  workers: '50%',
   reporter: 'list',
   timeout: 180_000,
   expect: {timeout: 20_000},

@@ -10,6 +10,7 @@ import {formatAmountInput, parseAmount} from '../../utils/money';
 import PriceLabel from '../card/PriceLabel';
 import AmountField from '../shared/AmountField';
 import Button from '../shared/Button';
+import FieldError from '../shared/FieldError';
 import FormField from '../shared/FormField';
 import Panel from '../shared/Panel';
 import PriceComparison from './PriceComparison';
@@ -23,7 +24,7 @@ interface AskPriceFieldProps {
   onBlur: () => void;
 }
 
-function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
+function AskPriceField({item, error, ...fieldProps}: AskPriceFieldProps) {
   const {currency, value, onChangeText} = fieldProps;
   const {t} = useTranslation(['market', 'common']);
   const styles = useThemedStyles(createStyles);
@@ -41,6 +42,7 @@ function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
           <AmountField
             label={t('publish.askPrice')}
             placeholder={t('common:optional')}
+            isInvalid={error !== undefined}
             {...fieldProps}
           />
         </View>
@@ -50,6 +52,11 @@ function AskPriceField({item, ...fieldProps}: AskPriceFieldProps) {
           </FormField>
         </View>
       </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
       {referenceMoney?.currency === currency && (
         <View style={styles.footer}>
           {ask === null ? (
@@ -75,6 +82,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
     row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg},
     ask: {flex: 1, minWidth: '45%'},
     reference: {minWidth: '45%'},
+    error: {marginTop: spacing.sm},
     footer: {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',

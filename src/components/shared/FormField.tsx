@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import type {Theme} from '../../theme/theme';
 import AppText from './AppText';
-import Icon from './Icon';
+import FieldError from './FieldError';
 
 interface FormFieldProps {
   label: string;
@@ -27,18 +27,7 @@ function FormField({label, hint, error, children}: FormFieldProps) {
         )}
       </View>
       {children}
-      {error !== undefined && (
-        <View style={styles.errorRow}>
-          <Icon name="alert-circle" size="sm" color="error" />
-          <AppText
-            role="alert"
-            variant="metadata"
-            color="error"
-            style={styles.error}>
-            {error}
-          </AppText>
-        </View>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }
@@ -53,8 +42,6 @@ const createStyles = ({spacing}: Theme) =>
       justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
-    errorRow: {flexDirection: 'row', gap: spacing.xs},
-    error: {flex: 1},
   });
 
 export default FormField;

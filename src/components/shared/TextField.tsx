@@ -11,6 +11,8 @@ export interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   label: string;
   hint?: string;
   error?: string;
+  /** Marks the frame when the parent renders the `FieldError` itself. */
+  isInvalid?: boolean;
   icon?: IconName;
   suffix?: string;
 }
@@ -19,6 +21,7 @@ function TextField({
   label,
   hint,
   error,
+  isInvalid = error !== undefined,
   icon,
   suffix,
   onFocus,
@@ -34,7 +37,7 @@ function TextField({
         style={[
           styles.frame,
           isFocused && styles.focused,
-          error !== undefined && styles.invalid,
+          isInvalid && styles.invalid,
         ]}>
         {icon && <Icon name={icon} size="md" color="secondary" />}
         <BareInput

@@ -23,7 +23,7 @@ function UserName({
   const getUserName = useUserName();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isMultiline && styles.multiline]}>
       <AppText
         variant={variant}
         color={user.isDeleted ? 'secondary' : 'text'}
@@ -46,6 +46,7 @@ const createStyles = ({spacing}: Theme) =>
       alignItems: 'center',
       gap: spacing.sm,
     },
+    multiline: {flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.xs},
     name: {flexShrink: 1},
   });
 

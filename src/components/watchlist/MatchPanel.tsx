@@ -98,7 +98,7 @@ const createStyles = ({radii, spacing}: Theme) =>
     panel: {gap: spacing.md, marginBottom: spacing.xs},
     sides: {
       flexDirection: 'row',
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.sm,
       paddingVertical: spacing.md,
       overflow: 'hidden',
       borderRadius: radii.row,

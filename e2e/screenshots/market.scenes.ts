@@ -7,6 +7,7 @@ import {
   fulfillEmptyPage,
   fulfillRoute,
 } from '../support/interception';
+import {interceptCardName} from '../support/longCardName';
 import {buildLongListing} from '../support/longListing';
 import {pressButtons} from '../support/market';
 import {expect, test} from '../support/test';
@@ -147,6 +148,30 @@ test('publishing and closing a listing', async ({openApp}) => {
   await getButton(page, 'Sí, cerrar').click();
   await expect(page.getByText('Este anuncio está cerrado.')).toBeVisible();
   await captureScene(page, 'listing-closed');
+});
+
+test('publishing with failed requests and long text', async ({openApp}) => {
+  const user = await createUser({currency: 'COP'});
+  await addCard(user, {query: 'Charizard', finish: 'foil'});
+  const page = await openApp(user, {
+    beforeLoad: newPage => interceptCardName(newPage, /^\/collection/),
+  });
+  await openExplore(page);
+  await captureRequestStates(page, {
+    name: 'publish',
+    route: 'GET /listings',
+    openScreen: () => pressButtons(page, 'Publicar', /^Charizard de la Gran/),
+  });
+
+  await fulfillEmptyPage(page, 'GET /listings');
+  await pressButtons(page, 'Reintentar');
+  await page.getByLabel('Precio por unidad').fill('12496000');
+  await captureScene(page, 'publish-long-text');
+
+  await failRoute(page, 'POST /listings');
+  await pressButtons(page, 'Publicar anuncio');
+  await expect(page.getByText(/^Algo falló/)).toBeVisible();
+  await captureScene(page, 'publish-submit-error');
 });
 
 test('own listings', async ({openApp}) => {

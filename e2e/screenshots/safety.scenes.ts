@@ -48,6 +48,36 @@ test("a collector's profile, a report and a block", async ({
   await captureScene(page, 'safety-profile-blocked');
 });
 
+test('a report with failed requests and long text', async ({openApp}) => {
+  const {seller, buyer} = await seedMarket();
+  const profile = await buyer.api.get(`/users/${seller.id}`);
+  const page = await openApp(buyer);
+  await page.getByLabel('Explorar', {exact: true}).click();
+  await captureRequestStates(page, {
+    name: 'safety-report',
+    route: 'GET /users/:id',
+    openScreen: () =>
+      pressButtons(page, /^Blastoise/, 'Más opciones', 'Denunciar el anuncio'),
+  });
+
+  await fulfillRoute(page, 'GET /users/:id', {
+    ...profile,
+    displayName: LONG_DISPLAY_NAME,
+    isPro: true,
+  });
+  await pressButtons(page, 'Reintentar');
+  await page.getByRole('radio', {name: 'Carta falsa'}).click();
+  await page
+    .getByLabel('Detalles')
+    .fill('El holograma no coincide con el de la carta original. '.repeat(5));
+  await captureScene(page, 'safety-report-long-text');
+
+  await failRoute(page, 'POST /reports');
+  await pressButtons(page, 'Enviar denuncia');
+  await expect(page.getByText(/^Algo falló/)).toBeVisible();
+  await captureScene(page, 'safety-report-submit-error');
+});
+
 test('reviews, blocked users and reports', async ({openApp}) => {
   const {seller, buyer} = await seedMarket();
   const page = await openApp(await signIn('lucia@trocarta.test'));

@@ -19,11 +19,11 @@ test('getDistanceMeters crosses the antimeridian', () => {
 });
 
 test.each([
-  [40.4, '40 m'],
-  [999.6, '1 km'],
-  [1440, '1,4 km'],
-  [9970, '10 km'],
-  [24_600, '25 km'],
+  [40.4, '40\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [1440, '1,4\u00a0km'],
+  [9970, '10\u00a0km'],
+  [24_600, '25\u00a0km'],
 ])('formatDistance formats %d m as %s', (meters, expected) => {
   expect(formatDistance(meters, 'es-ES')).toBe(expected);
 });

@@ -17,7 +17,7 @@ test('the map and a pin preview', async ({openApp}) => {
     .getByRole('button', {name: /^Ver \d+ anuncios/})
     .first()
     .click();
-  await expect(page.getByText(/a \d+ km|muy cerca/).first()).toBeVisible();
+  await expect(page.getByText(/a \d+\skm|muy cerca/).first()).toBeVisible();
   await captureScene(page, 'map-preview');
 });
 

@@ -33,8 +33,8 @@ async function renderReviews() {
 }
 
 test.each([
-  [2, 'Promedio: Nuevo'],
-  [3, 'Promedio: 4,5'],
+  [2, 'Reputación: Nuevo'],
+  [3, 'Reputación: 4,5'],
 ])('with %i ratings the average reads "%s"', async (ratingCount, expected) => {
   api.respond('GET /users/:id', buildPublicUser({ratingAvg: 4.5, ratingCount}));
 

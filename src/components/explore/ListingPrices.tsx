@@ -28,11 +28,14 @@ function ListingPrices({listing, isOwn}: ListingPricesProps) {
   );
   const displayedAsk = getDisplayedAskPrice(listing);
   const {askPrice} = listing;
+  const askLabel = t(isOwn ? 'detail.ownAsk' : 'detail.ask');
 
   return (
     <View style={styles.row}>
       <Panel style={styles.tile}>
-        <SectionLabel label={t(isOwn ? 'detail.ownAsk' : 'detail.ask')} />
+        <SectionLabel
+          label={askPrice === null ? t('detail.price') : askLabel}
+        />
         <AppText variant="heading">{describeAsk(listing)}</AppText>
         <PriceComparison ask={displayedAsk} referencePrice={referencePrice} />
         {askPrice !== null && askPrice.currency !== displayedAsk?.currency && (

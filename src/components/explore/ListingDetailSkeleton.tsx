@@ -13,7 +13,7 @@ function ListingDetailSkeleton() {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <HeroScroll header={<ScreenHeader tone="hero" />}>
+    <HeroScroll renderHeader={() => <ScreenHeader tone="hero" />}>
       <CardHero card={null} />
       <SkeletonGroup style={styles.group}>
         <Skeleton width="55%" height={sizes.badge} />

@@ -8,13 +8,13 @@ const SCROLL_THROTTLE_MS = 32;
 
 interface HeroScrollProps {
   /** Stays above the content, and turns opaque when it scrolls. */
-  header?: ReactNode;
+  renderHeader?: (isScrolled: boolean) => ReactNode;
   /** Starts with a hero. */
   children: ReactNode;
 }
 
 /** Keeps the light status bar on a dark ground when the hero scrolls away or overscrolls. */
-function HeroScroll({header, children}: HeroScrollProps) {
+function HeroScroll({renderHeader, children}: HeroScrollProps) {
   const styles = useThemedStyles(createStyles);
   const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
@@ -28,7 +28,7 @@ function HeroScroll({header, children}: HeroScrollProps) {
           isScrolled && styles.opaque,
           {minHeight: insets.top},
         ]}>
-        {header}
+        {renderHeader?.(isScrolled)}
       </View>
       <ScrollView
         scrollEventThrottle={SCROLL_THROTTLE_MS}

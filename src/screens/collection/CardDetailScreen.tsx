@@ -46,12 +46,13 @@ function CardDetailScreen({route}: RootScreenProps<'CardDetail'>) {
   return (
     <Screen tone="hero">
       <HeroScroll
-        header={
+        renderHeader={isScrolled => (
           <ScreenHeader
             tone="hero"
+            title={isScrolled ? getCardName(card) : undefined}
             actions={<WatchButton card={card} color="onHero" />}
           />
-        }>
+        )}>
         <CardHero card={card} finish={finish} />
         <View style={styles.content}>
           <View>

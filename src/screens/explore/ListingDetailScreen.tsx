@@ -16,6 +16,7 @@ import IconButton from '../../components/shared/IconButton';
 import Screen from '../../components/shared/Screen';
 import ScreenHeader from '../../components/shared/ScreenHeader';
 import WatchButton from '../../components/watchlist/WatchButton';
+import {useCardText} from '../../hooks/useCardText';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSafetyActions} from '../../hooks/useSafetyActions';
@@ -31,6 +32,7 @@ function ListingDetailScreen({
   const {listingId} = route.params;
   const {t} = useTranslation(['market', 'common']);
   const user = useCurrentUser();
+  const {getCardName} = useCardText();
   const isOnline = useIsOnline();
   const {
     currentData: listing,
@@ -83,9 +85,10 @@ function ListingDetailScreen({
   return (
     <Screen tone="hero">
       <HeroScroll
-        header={
+        renderHeader={isScrolled => (
           <ScreenHeader
             tone="hero"
+            title={isScrolled ? getCardName(listing.card) : undefined}
             actions={
               safety.actions.length > 0 && (
                 <IconButton
@@ -97,7 +100,7 @@ function ListingDetailScreen({
               )
             }
           />
-        }>
+        )}>
         <CardHero card={listing.card} finish={listing.finish} />
         <ListingSummary listing={listing} isOwn={isOwn} />
       </HeroScroll>

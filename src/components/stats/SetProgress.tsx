@@ -65,7 +65,7 @@ const createStyles = ({sizes, spacing}: Theme) =>
   StyleSheet.create({
     row: {
       minHeight: sizes.touchTarget,
-      gap: spacing.sm,
+      gap: spacing.xs,
       paddingVertical: spacing.sm,
     },
     line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},

@@ -86,12 +86,22 @@ function ValuePanel({stats}: ValuePanelProps) {
         )}
       </View>
       {hasChart ? (
-        <ValueChart
-          key={range}
-          history={history}
-          accessibilityLabel={describeChart(first, last)}
-          onScrub={setScrubbedSnapshot}
-        />
+        <View>
+          <ValueChart
+            key={range}
+            history={history}
+            accessibilityLabel={describeChart(first, last)}
+            onScrub={setScrubbedSnapshot}
+          />
+          <View aria-hidden style={styles.dateAxis}>
+            <AppText variant="metadata" color="secondary">
+              {formatSnapshotDate(first)}
+            </AppText>
+            <AppText variant="metadata" color="secondary">
+              {formatSnapshotDate(last)}
+            </AppText>
+          </View>
+        </View>
       ) : (
         <AppText variant="secondary" color="secondary">
           {t(hasHistory ? 'value.noHistoryInRange' : 'value.noHistory')}
@@ -131,6 +141,7 @@ const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     panel: {gap: spacing.xs},
     header: {gap: spacing.xxs, marginBottom: spacing.xs},
+    dateAxis: {flexDirection: 'row', justifyContent: 'space-between'},
   });
 
 export default ValuePanel;

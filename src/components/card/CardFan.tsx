@@ -20,10 +20,12 @@ function CardFan({cards, cardWidth}: CardFanProps) {
   const styles = useThemedStyles(createStyles);
   const [frontCard, leftCard, rightCard] = cards;
   const borderRadius = (cardFace.radius * cardWidth) / cardFace.width;
+  // Two cards have no right side, so both shift to stay centered.
+  const centerOffset = cards.length === 2 ? SIDE_OFFSET / 2 : 0;
 
   function renderCard(card: CardImageData | undefined, side: -1 | 0 | 1) {
     const transform = [
-      {translateX: side * SIDE_OFFSET * cardWidth},
+      {translateX: (side * SIDE_OFFSET + centerOffset) * cardWidth},
       {translateY: Math.abs(side) * SIDE_DROP * cardWidth},
       {rotate: `${side * SIDE_ANGLE_DEGREES}deg`},
     ];

@@ -45,7 +45,11 @@ function OwnedCardActions({item, listing}: OwnedCardActionsProps) {
       );
     }
     return (
-      <AppText variant="secondary" color="secondary" style={styles.reason}>
+      <AppText
+        variant="secondary"
+        color="secondary"
+        align="center"
+        style={styles.reason}>
         {t(
           isAvailable
             ? 'cardDetail:publish.offline'

@@ -30,10 +30,10 @@ function CardTile({width, ...cellProps}: CardTileProps) {
         </AppText>
         <CardStatusIcons item={item} isSelected={isSelected} />
       </View>
+      <PriceLabel {...price} variant="metadataStrong" color="success" />
       <AppText variant="metadata" color="secondary">
         {cardText.describeCopy(item)}
       </AppText>
-      <PriceLabel {...price} variant="metadataStrong" color="success" />
     </CardPressable>
   );
 }

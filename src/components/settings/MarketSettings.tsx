@@ -61,6 +61,7 @@ function MarketSettings() {
           description: currency,
         }))}
         value={user.currency}
+        valueLabel={user.currency}
         isDisabled={isLoading}
         onSelect={saveCurrency}
       />

@@ -8,6 +8,8 @@ interface PickerRowProps<Value extends string> {
   title: string;
   options: {value: Value; label: string; description?: string}[];
   value: Value;
+  /** Replaces the selected option's label in the row, where a long one does not fit. */
+  valueLabel?: string;
   searchPlaceholder?: string;
   isDisabled?: boolean;
   hasDivider?: boolean;
@@ -17,6 +19,7 @@ interface PickerRowProps<Value extends string> {
 /** A row that shows the selected option and opens a sheet to change it. */
 function PickerRow<Value extends string>({
   icon,
+  valueLabel,
   isDisabled,
   hasDivider,
   ...pickerProps
@@ -29,7 +32,9 @@ function PickerRow<Value extends string>({
       <ListRow
         icon={icon}
         title={title}
-        value={options.find(option => option.value === value)?.label}
+        value={
+          valueLabel ?? options.find(option => option.value === value)?.label
+        }
         isDisabled={isDisabled}
         hasDivider={hasDivider}
         onPress={() => setIsVisible(true)}

@@ -41,6 +41,7 @@ const storedRecordsQuery = `
 	UNION SELECT user_id, 'withdrawal', id FROM listings WHERE is_withdrawn OR state = 'closed'
 	UNION SELECT blocker_id, 'block', blocked_id FROM blocks
 	UNION SELECT author_id, 'revision ' || revision, trade_id FROM trade_offers
+	UNION SELECT unnest(ARRAY[proposer_id, owner_id]), 'cancelled state', id FROM trades WHERE state = 'cancelled'
 	UNION SELECT sender_id, kind, trades.id FROM chat_messages JOIN trades ON chat_channel_id = channel_id WHERE sender_id IS NOT NULL`
 
 // assertInvariants stops the replicas, then compares the database with itself and with the ledger.

@@ -45,7 +45,7 @@ async function searchFor(texts: string[], user = buildUser()) {
   return view;
 }
 
-const findResult = () => screen.findByText('Base Set · 4 · Rare');
+const findResult = () => screen.findByText('Base Set · 4 · Rara');
 
 async function pressQuickAdd() {
   const button = await screen.findByRole('button', {name: /^Añadir una copia/});

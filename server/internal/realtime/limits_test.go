@@ -89,12 +89,25 @@ func TestSocketWithTooManyPendingEventsIsDropped(t *testing.T) {
 	tx := fixture.Server.App.DB.Begin()
 	defer tx.Rollback()
 	require.NoError(t, tx.Exec("LOCK TABLE chat_channels").Error)
+	require.NoError(t, connection.Emit("typing", channel))
+	waitUntilTypingHandlerBlocks(t, fixture.Server)
 
 	for range realtime.MaxPendingEventCount + 1 {
 		require.NoError(t, connection.Emit("typing", channel))
 	}
 
 	assertDropped(t, connection)
+}
+
+// waitUntilTypingHandlerBlocks matches the handler's query, because a scheduled job can wait for the same lock.
+func waitUntilTypingHandlerBlocks(t *testing.T, server *apitest.Server) {
+	t.Helper()
+	const query = `SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database()
+		AND wait_event_type = 'Lock' AND query LIKE '%IN (first_member_id, second_member_id)%')`
+	require.Eventually(t, func() bool {
+		var isBlocked bool
+		return server.App.DB.Raw(query).Scan(&isBlocked).Error == nil && isBlocked
+	}, closeTimeout, pollInterval)
 }
 
 func TestSocketsOfOneUserShareEventLimit(t *testing.T) {

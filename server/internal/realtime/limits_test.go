@@ -73,9 +73,11 @@ func TestFloodDoesNotBlockOtherUsers(t *testing.T) {
 	fixture := apitest.NewTradeFixture(t)
 	channelID := fixture.CreateProposedTrade().ChatChannelID
 	sender, recipient, flooder := fixture.Proposer.ConnectSocket(), fixture.Owner.ConnectSocket(), fixture.Server.CreateUser()
+	// A flood spends the user's event limit, which can then drop a new socket of theirs.
+	floodingSockets := lo.Times(realtime.MaxUserSocketCount, func(int) *apitest.Socket { return flooder.ConnectSocket() })
 
-	for range realtime.MaxUserSocketCount {
-		floodSocket(flooder.ConnectSocket(), `42["join",{"channelId":"`+channelID.String()+`"}]`)
+	for _, connection := range floodingSockets {
+		floodSocket(connection, `42["join",{"channelId":"`+channelID.String()+`"}]`)
 
 		requireMessageDelivery(sender, recipient, channelID)
 	}
